@@ -1,0 +1,88 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+// A layer imports only from the layers after it.
+const LAYERS = [
+  'app',
+  'shell',
+  'features',
+  'components',
+  'sync',
+  'api',
+  'store',
+  'ui',
+  'services',
+  'theme',
+  'lib',
+  'types',
+];
+const FEATURES = [
+  'auth',
+  'rooms',
+  'messages',
+  'search',
+  'notifications',
+  'tasks',
+  'files',
+  'agents',
+  'bots',
+  'integrations',
+  'admin',
+  'profile',
+];
+// The feed and Room Settings render cards and sections of these features.
+const EMBEDDED_FEATURES = ['files', 'tasks', 'agents', 'bots'];
+const ALLOWED_FEATURE_IMPORTS = { messages: EMBEDDED_FEATURES, rooms: EMBEDDED_FEATURES };
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((higherLayer) => `./src/${higherLayer}`),
+}));
+const featureZones = FEATURES.map((feature) => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: [feature, ...(ALLOWED_FEATURE_IMPORTS[feature] ?? [])].map((name) => `./${name}`),
+}));
+const productionZone = { target: ['./index.ts', './src'], from: ['./dev', './e2e', './test', './server'] };
+
+module.exports = defineConfig(
+  globalIgnores(['server', '**/dist', '**/.expo', 'test-results', 'src/types/api.generated.ts']),
+  expoConfig,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    extends: [typescriptEslint.configs.recommended],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      // TypeScript checks these, without parsing every dependency again.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['index.ts', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['index.ts', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, productionZone] }],
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', '__DEV__'],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: ['lucide-react-native', 'date-fns', '@expo-google-fonts/nunito'].map((name) => ({
+            name,
+            allowTypeImports: true,
+            message: 'Metro does not tree-shake: import the subpath.',
+          })),
+        },
+      ],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+);
