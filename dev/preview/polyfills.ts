@@ -1,0 +1,7 @@
+import { TextInput } from 'react-native';
+
+/** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
+export function installPolyfills(): void {
+  // BottomSheetTextInput calls currentlyFocusedInput on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+}

@@ -1,0 +1,9 @@
+import type { Services } from '../../src/services/services';
+import { previewSecureStorage } from './secure-storage';
+import { createPreviewSocket } from './socket';
+
+/** Fakes for the device services that do not work in a browser. */
+export const previewServices = {
+  createSocket: createPreviewSocket,
+  secureStorage: previewSecureStorage,
+} satisfies Partial<Services>;
