@@ -1,0 +1,26 @@
+import { getErrorCode } from './api-error';
+
+const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
+
+/** What users read for each error code. The server's `detail` is never shown. */
+const ERROR_MESSAGES: Record<string, string> = {
+  // Any request
+  offline: "You're offline. Connect and try again.",
+  network_error: "Can't reach server",
+  timeout: 'The server took too long to answer. Try again.',
+  unexpected_response: "Can't reach server",
+  internal_error: 'The server had a problem. Try again in a moment.',
+  unauthorized: 'Your session has ended. Sign in again.',
+  forbidden: "You don't have access",
+  not_found: 'This no longer exists',
+  rate_limited: 'Too many attempts. Wait a moment and try again.',
+  outbox_full: 'Too much is waiting to be sent. Connect, or delete some unsent messages.',
+};
+
+export function getMessageForErrorCode(code: string): string {
+  return ERROR_MESSAGES[code] ?? DEFAULT_MESSAGE;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return getMessageForErrorCode(getErrorCode(error));
+}

@@ -1,0 +1,29 @@
+import { createAccountStore } from './account-store';
+
+/** A room's composer, or with `threadParentId` a thread's. */
+export interface DraftTarget {
+  roomId: string;
+  threadParentId?: string;
+}
+
+export const useDraftsStore = createAccountStore<{ drafts: Record<string, string> }>({
+  name: 'drafts',
+  version: 1,
+  initialState: { drafts: {} },
+});
+
+function getDraftKey({ roomId, threadParentId }: DraftTarget): string {
+  return threadParentId ? `${roomId}/${threadParentId}` : roomId;
+}
+
+export function useDraft(target: DraftTarget): string {
+  return useDraftsStore((state) => state.drafts[getDraftKey(target)] ?? '');
+}
+
+/** Stores `text` as the draft of `target`; an empty `text` removes the draft. */
+export function saveDraft(target: DraftTarget, text: string): void {
+  const key = getDraftKey(target);
+  const drafts = { ...useDraftsStore.getState().drafts, [key]: text };
+  if (text === '') delete drafts[key];
+  useDraftsStore.setState({ drafts });
+}
