@@ -1,0 +1,41 @@
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { MINUTE_MS } from './lib/clock.js';
+import { createActorFinder } from './modules/auth/find-actor.js';
+import type { ServerContext } from './modules/context.js';
+import { routePlugins } from './modules/routes.js';
+import { authenticationPlugin } from './plugins/authentication.js';
+import { errorsPlugin, sendProblem } from './plugins/errors.js';
+import { rateLimitsPlugin } from './plugins/rate-limits.js';
+import { securityHeadersPlugin } from './plugins/security-headers.js';
+
+// Limits inactivity rather than total duration, so that a slow upload can finish.
+const SOCKET_INACTIVITY_TIMEOUT_MS = 3 * MINUTE_MS;
+
+/** Builds the HTTP application without listening or querying. The hooks of `entryPlugins` run before all others. */
+export async function buildApp(
+  context: ServerContext,
+  entryPlugins: FastifyPluginAsync[] = [],
+): Promise<FastifyInstance> {
+  const { config } = context;
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    trustProxy: config.trustedProxies,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
+    frameworkErrors: sendProblem,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  await app.register(errorsPlugin);
+  for (const plugin of entryPlugins) await app.register(plugin);
+  await app.register(securityHeadersPlugin);
+  await app.register(authenticationPlugin, { findActor: createActorFinder(context) });
+  await app.register(rateLimitsPlugin, { config });
+  for (const plugin of routePlugins) await app.register(plugin, { context });
+
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,27 @@
+import type { Config } from './config.js';
+import { createDatabase } from './db/connection.js';
+import { migrateDatabase } from './db/migrate.js';
+import { systemClock } from './lib/clock.js';
+import { createLogger } from './lib/logger.js';
+import type { ServerContext } from './modules/context.js';
+import { initializeWorkspace } from './modules/workspace/initialize-workspace.js';
+
+/** The dependencies that an entry point may replace. */
+export type ContextOverrides = Partial<Pick<ServerContext, 'clock' | 'logger'>>;
+
+/** Wires the dependencies together without opening a connection. */
+export function createServerContext(config: Config, overrides: ContextOverrides = {}): ServerContext {
+  const { clock = systemClock, logger = createLogger(config.logLevel) } = overrides;
+  const database = createDatabase(config.databaseUrl, logger);
+  return { config, database, clock, logger };
+}
+
+/** Brings the database up to date and opens the long-lived connections. */
+export async function startServerContext(context: ServerContext): Promise<void> {
+  await migrateDatabase(context.config.databaseUrl);
+  await initializeWorkspace(context);
+}
+
+export async function stopServerContext(context: ServerContext): Promise<void> {
+  await context.database.$client.end();
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+/** Lower-cased, so that an id from a request compares equal to the same id from the database. */
+export const idSchema = z.uuid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** An ISO 8601 string in UTC. */
+export const timestampSchema = z.iso.datetime();
+
+/** The response schema of a status without a body. */
+export const noContentSchema = z.undefined().describe('No content');
+
+/** A query parameter holding the `nextCursor` of a list that is ordered by an integer column. */
+export const integerCursorSchema = z
+  .string()
+  .regex(/^\d{1,15}$/, 'Invalid cursor: expected a cursor from a previous page')
+  .transform(Number);
+
+export interface List<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createListSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{ items: z.ZodArray<ItemSchema>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Builds a page from a query with `LIMIT pageSize + 1`; the extra row only shows that a next page exists. */
+export function createPage<Item>(
+  rows: Item[],
+  pageSize: number,
+  getCursor: (item: Item) => string | number,
+): List<Item> {
+  const items = rows.slice(0, pageSize);
+  const lastItem = items.at(-1);
+  return { items, nextCursor: lastItem && rows.length > pageSize ? String(getCursor(lastItem)) : null };
+}

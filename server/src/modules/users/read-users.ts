@@ -1,0 +1,34 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Queryable } from '../../db/connection.js';
+import { users, type UserRow } from '../../db/schema/users.js';
+import { NotFoundError } from '../../lib/errors.js';
+import type { List } from '../../lib/schemas.js';
+import type { User } from './schemas.js';
+
+const nameCollator = new Intl.Collator('en');
+
+export const activeAdminCondition = and(eq(users.role, 'admin'), eq(users.active, true));
+
+export function serializeUser(row: UserRow): User {
+  const { id, displayName, username, email, avatarFileId, role, active } = row;
+  return { id, displayName, username, email, avatarFileId, role, active, createdAt: row.createdAt.toISOString() };
+}
+
+export async function getUser(database: Queryable, userId: string): Promise<User> {
+  const [row] = await database.select().from(users).where(eq(users.id, userId));
+  if (!row) throw new NotFoundError('User', userId);
+  return serializeUser(row);
+}
+
+/** Returns the whole directory in one page. It includes deactivated users, whose messages still show their names. */
+export async function listUsers(database: Queryable): Promise<List<User>> {
+  const rows = await database.select().from(users).orderBy(users.normalizedUsername);
+  // Sorted here because the cluster's collation may be C, which puts "Åsa" and "bo" after "Zoe".
+  rows.sort((first, second) => nameCollator.compare(first.displayName, second.displayName));
+  return { items: rows.map(serializeUser), nextCursor: null };
+}
+
+export async function isAdmin(database: Queryable, userId: string): Promise<boolean> {
+  return (await database.$count(users, and(eq(users.id, userId), activeAdminCondition))) > 0;
+}

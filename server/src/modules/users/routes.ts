@@ -1,0 +1,27 @@
+import { createListSchema } from '../../lib/schemas.js';
+import type { RoutePlugin } from '../context.js';
+import { getUser, listUsers } from './read-users.js';
+import { userSchema } from './schemas.js';
+
+const tags = ['Users'];
+
+export const userRoutes: RoutePlugin = async (app, { context }) => {
+  app.get(
+    '/me',
+    { schema: { tags, operationId: 'getCurrentUser', summary: 'Get the caller', response: { 200: userSchema } } },
+    (request) => getUser(context.database, request.actor.id),
+  );
+
+  app.get(
+    '/users',
+    {
+      schema: {
+        tags,
+        operationId: 'listUsers',
+        summary: 'List every user by display name, including deactivated users',
+        response: { 200: createListSchema(userSchema) },
+      },
+    },
+    () => listUsers(context.database),
+  );
+};
