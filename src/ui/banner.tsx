@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { tones, type Tone } from '../theme/tones';
+import { TextButton } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({ message, tone = 'warning', icon = CircleAlert, action, style }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <Icon icon={icon} size={16} color={foreground} />
+      <Text role="alert" aria-live="polite" variant="label" color={foreground} style={styles.message}>
+        {message}
+      </Text>
+      {action && <TextButton color={foreground} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radii.bubble,
+    borderCurve: 'continuous',
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,7 @@
+import { Dialog, type DialogOptions } from './dialog';
+import { showOverlay } from './overlay';
+
+/** Resolves with whether the user confirmed. */
+export function showConfirmDialog(options: DialogOptions): Promise<boolean> {
+  return showOverlay((close) => <Dialog {...options} onConfirm={() => close(true)} onCancel={() => close(false)} />);
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { createStyles } from '../theme/create-styles';
+import { durations, radii, spacing } from '../theme/metrics';
+import { Button, ButtonRow } from './button';
+import { Card } from './card';
+import { Text } from './text';
+
+export interface DialogOptions {
+  /** A question that names the object, such as `Delete "design"?`. */
+  title: string;
+  message?: string;
+  /** Repeats the verb of the title. */
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface DialogProps extends DialogOptions {
+  onConfirm: () => void;
+  onCancel: () => void;
+  isSubmitting?: boolean;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  onConfirm,
+  onCancel,
+  isSubmitting,
+  children,
+}: DialogProps): ReactNode {
+  const styles = useStyles();
+  return (
+    // The Modal itself is not animated: iOS refuses to present a second one during the first one's exit animation.
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
+      <Animated.View entering={FadeIn.duration(durations.short)} style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.viewport}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <Card style={styles.card}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message ? <Text color="textSecondary">{message}</Text> : null}
+              {children}
+              <ButtonRow>
+                <Button label={cancelLabel} variant="neutral" size="small" onPress={onCancel} />
+                <Button
+                  label={confirmLabel}
+                  variant={destructive ? 'destructive' : 'filled'}
+                  size="small"
+                  loading={isSubmitting}
+                  onPress={onConfirm}
+                />
+              </ButtonRow>
+            </Card>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </Animated.View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  viewport: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: 2 * spacing.xxxl,
+  },
+  card: { width: '100%', maxWidth: 380, gap: spacing.lg, padding: spacing.xl, borderRadius: radii.sheet },
+}));

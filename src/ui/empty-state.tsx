@@ -1,0 +1,89 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Folder from 'lucide-react-native/icons/folder';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../theme/create-styles';
+import { spacing } from '../theme/metrics';
+import type { Tone } from '../theme/tones';
+import { Button, type ButtonProps } from './button';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+interface IllustrationProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  /** The icons of the two small tiles, or `null` for the main tile alone. */
+  sideIcons?: [LucideIcon, LucideIcon] | null;
+}
+
+export interface EmptyStateProps extends IllustrationProps {
+  title: string;
+  description?: string;
+  action?: ButtonProps;
+  secondaryAction?: ButtonProps;
+}
+
+/** Fills the space of absent content with an illustration, one sentence and the next action. */
+export function EmptyState({
+  title,
+  description,
+  action,
+  secondaryAction,
+  ...illustrationProps
+}: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <Illustration {...illustrationProps} />
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      {description ? (
+        <Text color="textSecondary" align="center" style={styles.description}>
+          {description}
+        </Text>
+      ) : null}
+      <View style={styles.actions}>
+        {action && <Button {...action} />}
+        {secondaryAction && <Button variant="tonal" {...secondaryAction} />}
+      </View>
+    </View>
+  );
+}
+
+function Illustration({ icon, tone, sideIcons = [SquareKanban, Folder] }: IllustrationProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.illustration}>
+      {sideIcons && <IconTile icon={sideIcons[0]} tone="info" size={60} style={styles.leftTile} />}
+      <View style={styles.mainTile}>
+        <IconTile icon={icon} tone={tone} size={88} />
+      </View>
+      {sideIcons && <IconTile icon={sideIcons[1]} tone="warning" size={60} style={styles.rightTile} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xxl,
+    paddingBottom: 2 * spacing.xxxl,
+  },
+  description: { maxWidth: 300 },
+  actions: { minWidth: 240, maxWidth: '100%', gap: spacing.md, marginTop: spacing.md },
+  illustration: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
+  mainTile: {
+    zIndex: 1,
+    marginHorizontal: -spacing.md,
+    padding: spacing.xs,
+    borderRadius: 30,
+    backgroundColor: colors.background,
+  },
+  leftTile: { marginTop: spacing.lg, transform: [{ rotate: '-12deg' }] },
+  rightTile: { marginTop: spacing.lg, transform: [{ rotate: '12deg' }] },
+}));

@@ -1,0 +1,17 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { EmptyState, type EmptyStateProps } from './empty-state';
+
+interface ErrorStateProps extends Partial<EmptyStateProps> {
+  /** What went wrong, in the user's words. */
+  title: string;
+  /** Adds the Retry button. Pass `action` instead where retrying cannot help. */
+  onRetry?: () => void;
+  isRetrying?: boolean;
+}
+
+export function ErrorState({ onRetry, isRetrying, ...stateProps }: ErrorStateProps): ReactNode {
+  const retryAction = onRetry && { label: 'Retry', icon: RotateCw, loading: isRetrying, onPress: onRetry };
+  return <EmptyState icon={TriangleAlert} tone="warning" sideIcons={null} action={retryAction} {...stateProps} />;
+}

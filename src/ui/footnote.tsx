@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/metrics';
+import { Icon } from './icon';
+import { Text } from './text';
+
+/** A centered line of small print, such as "Runs on your organisation's server". */
+export function Footnote({ text, icon }: { text: string; icon?: LucideIcon }): ReactNode {
+  return (
+    <View style={styles.footnote}>
+      {icon && <Icon icon={icon} size={14} color="textTertiary" />}
+      <Text variant="caption" color="textTertiary" align="center" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  text: { flexShrink: 1 },
+});
