@@ -13,7 +13,7 @@ export class ApiError extends Error {
   readonly code: string;
   /** The HTTP status of our API's own answer. Undefined without a response, and for a proxy's error page. */
   readonly status?: number;
-  /** The request field that the server rejected. */
+  /** The first request field that the server rejected. */
   readonly field?: string;
   readonly retryAfterSeconds?: number;
 
@@ -27,14 +27,18 @@ export class ApiError extends Error {
   }
 }
 
-const problemSchema = z.object({ code: z.string(), detail: z.string(), field: z.string().optional() });
+const problemSchema = z.object({
+  code: z.string(),
+  detail: z.string(),
+  errors: z.array(z.object({ field: z.string() })).optional(),
+});
 
 /** Converts a response that is not 2xx, whose `body` is parsed JSON or text. */
 export function createResponseError(status: number, body: unknown, retryAfterHeader?: unknown): ApiError {
   const { data: problem } = problemSchema.safeParse(body);
   if (!problem) return new ApiError('unexpected_response', `Response with status ${status} is not problem+json`);
   const retryAfterSeconds = Number(retryAfterHeader) || undefined;
-  return new ApiError(problem.code, problem.detail, { status, field: problem.field, retryAfterSeconds });
+  return new ApiError(problem.code, problem.detail, { status, field: problem.errors?.[0]?.field, retryAfterSeconds });
 }
 
 export function convertAxiosError({ response, code, message }: AxiosError): ApiError {

@@ -1,0 +1,45 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Services } from '../services/services';
+import { restoreSession, useSessionStore } from '../store/session-store';
+import type { Session } from '../types/session';
+import { createCacheStorage } from './persistence/cache-storage';
+import { startSync } from './start-sync';
+
+/** Loads the stored session with its drafts, outbox and query cache. Makes no request. */
+export async function restoreData(queryClient: QueryClient, services: Services): Promise<void> {
+  await restoreSession(services.secureStorage);
+  const { session } = useSessionStore.getState();
+  if (session) await createCacheStorage(queryClient, session).restoreCache();
+}
+
+function startSessionTasks(queryClient: QueryClient, services: Services, session: Session) {
+  const { startSaving, eraseCache } = createCacheStorage(queryClient, session);
+  const stopSaving = startSaving();
+  const stopSync = startSync(queryClient, services, session);
+  return {
+    eraseCache,
+    stopTasks() {
+      stopSync();
+      stopSaving();
+    },
+  };
+}
+
+/** Syncs and saves while there is a session, and erases its cache when it ends. Returns the function that stops it. */
+export function watchSession(queryClient: QueryClient, services: Services): () => void {
+  const startTasks = (session: Session | null) => session && startSessionTasks(queryClient, services, session);
+  let tasks = startTasks(useSessionStore.getState().session);
+
+  const unsubscribe = useSessionStore.subscribe(({ session }, previousState) => {
+    if (session?.token === previousState.session?.token) return;
+    tasks?.stopTasks();
+    tasks?.eraseCache();
+    tasks = startTasks(session);
+  });
+
+  return () => {
+    unsubscribe();
+    tasks?.stopTasks();
+  };
+}

@@ -1,0 +1,7 @@
+import { messageEventHandlers } from './messages/message-events';
+import type { EventHandlers } from './realtime/event-handler';
+import { roomEventHandlers } from './rooms/room-events';
+import { workspaceEventHandlers } from './workspace/workspace-events';
+
+/** Several domains may handle the same event type; they run in this order. */
+export const EVENT_HANDLERS: EventHandlers[] = [workspaceEventHandlers, roomEventHandlers, messageEventHandlers];

@@ -1,0 +1,11 @@
+import { deleteMessageHandler, editMessageHandler, sendMessageHandler, setReactionHandler } from './messages/message-outbox';
+import type { OutboxHandler } from './outbox/outbox-handler';
+import { setReadMarkerHandler } from './rooms/read-marker-outbox';
+
+export const OUTBOX_HANDLERS: OutboxHandler[] = [
+  sendMessageHandler,
+  editMessageHandler,
+  deleteMessageHandler,
+  setReactionHandler,
+  setReadMarkerHandler,
+];
