@@ -7,5 +7,7 @@ export function getLastActivityTime(room: RoomListEntry): string {
 
 /** Returns a copy of `rooms`, the most recently active first. */
 export function sortRoomsByActivity(rooms: RoomListEntry[]): RoomListEntry[] {
-  return [...rooms].sort((first, second) => Date.parse(getLastActivityTime(second)) - Date.parse(getLastActivityTime(first)));
+  return [...rooms].sort(
+    (first, second) => Date.parse(getLastActivityTime(second)) - Date.parse(getLastActivityTime(first)),
+  );
 }

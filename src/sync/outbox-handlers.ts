@@ -1,4 +1,9 @@
-import { deleteMessageHandler, editMessageHandler, sendMessageHandler, setReactionHandler } from './messages/message-outbox';
+import {
+  deleteMessageHandler,
+  editMessageHandler,
+  sendMessageHandler,
+  setReactionHandler,
+} from './messages/message-outbox';
 import type { OutboxHandler } from './outbox/outbox-handler';
 import { setReadMarkerHandler } from './rooms/read-marker-outbox';
 

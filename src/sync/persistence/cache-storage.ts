@@ -10,6 +10,7 @@ import { SYNCED_SEQUENCES_KEY } from '../../api/rooms/synced-sequences';
 import { sortRoomsByActivity } from '../../lib/room-activity';
 import { getAccountStorageKey } from '../../store/account-store';
 import type { Account } from '../../types/session';
+import { serializeCache } from './serialize-cache';
 
 /** Increase it when the shape of a persisted query changes; a cache of another version is discarded. */
 const FORMAT_VERSION = '1';

@@ -6,7 +6,10 @@ import type { EventContext, EventHandlers } from '../realtime/event-handler';
 
 const MEMBER_COUNT_CHANGES = { 'room.member.added': 1, 'room.member.updated': 0, 'room.member.removed': -1 };
 
-function handleMemberEvent(event: EventOfType<keyof typeof MEMBER_COUNT_CHANGES>, { queryClient, userId }: EventContext) {
+function handleMemberEvent(
+  event: EventOfType<keyof typeof MEMBER_COUNT_CHANGES>,
+  { queryClient, userId }: EventContext,
+) {
   updateRoomEntry(queryClient, event, (entry) => ({
     ...entry,
     memberCount: entry.memberCount + MEMBER_COUNT_CHANGES[event.type],
@@ -16,20 +19,21 @@ function handleMemberEvent(event: EventOfType<keyof typeof MEMBER_COUNT_CHANGES>
 }
 
 export const roomEventHandlers: EventHandlers = {
-  'room.joined': async ({ roomId }, { queryClient, resyncRoom }) => {
+  'room.joined': async ({ data: { roomId } }, { queryClient, resyncRoom }) => {
     void refreshQueries(queryClient, getChannelsQuery().queryKey);
     const entry = await refreshRoomEntry(queryClient, roomId);
     if (entry) await resyncRoom(roomId, entry.lastSequence);
   },
-  'room.left': ({ roomId }, { queryClient }) => {
+  'room.left': ({ data: { roomId } }, { queryClient }) => {
     eraseRoom(queryClient, roomId);
     void refreshQueries(queryClient, getChannelsQuery().queryKey);
   },
-  'room.updated': (event, { queryClient }) => updateRoomEntry(queryClient, event, (entry) => ({ ...entry, ...event.data })),
+  'room.updated': (event, { queryClient }) =>
+    updateRoomEntry(queryClient, event, (entry) => ({ ...entry, ...event.data })),
   'room.member.added': handleMemberEvent,
   'room.member.updated': handleMemberEvent,
   'room.member.removed': handleMemberEvent,
-  'room.preferences.updated': ({ roomId }, { queryClient }) => refreshRoomEntry(queryClient, roomId),
-  'read.marker.updated': ({ roomId }, { queryClient }) => refreshRoomEntry(queryClient, roomId),
+  'room.preferences.updated': ({ data: { roomId } }, { queryClient }) => refreshRoomEntry(queryClient, roomId),
+  'read.marker.updated': ({ data: { roomId } }, { queryClient }) => refreshRoomEntry(queryClient, roomId),
   'channel.changed': (_event, { queryClient }) => refreshQueries(queryClient, getChannelsQuery().queryKey),
 };

@@ -11,7 +11,9 @@ import { applyReadMarker } from './room-entry-rules';
 
 function useEntryOverlay(): (entry: RoomListEntry) => RoomListEntry {
   const markers = useOutboxStore(
-    useShallow(({ items }) => items.filter((item) => isItemOfKind(item, setReadMarkerHandler)).map((item) => item.payload)),
+    useShallow(({ items }) =>
+      items.filter((item) => isItemOfKind(item, setReadMarkerHandler)).map((item) => item.payload),
+    ),
   );
   return useCallback((entry) => markers.reduce(applyReadMarker, entry), [markers]);
 }
