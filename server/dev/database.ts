@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 
 import pg from 'pg';
 
+import { ConfigError } from '../src/config.js';
 import { withClient } from '../src/db/connection.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/roomstead_dev';
@@ -30,7 +31,14 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
     if (rowCount) return;
     // template1 has the cluster's default encoding, which is SQL_ASCII on a host without a locale.
-    await client.query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`);
+    await client
+      .query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`)
+      .catch((error: Error) => {
+        const advice = 'Set DATABASE_URL to a role that has the CREATEDB privilege.';
+        throw new ConfigError(`Cannot create database "${databaseName}": ${error.message}.\n${advice}`, {
+          cause: error,
+        });
+      });
   });
 }
 

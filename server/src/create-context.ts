@@ -3,17 +3,22 @@ import { createDatabase } from './db/connection.js';
 import { migrateDatabase } from './db/migrate.js';
 import { systemClock } from './lib/clock.js';
 import { createLogger } from './lib/logger.js';
+import { createSmtpMailer } from './mail/mailer.js';
 import type { ServerContext } from './modules/context.js';
 import { initializeWorkspace } from './modules/workspace/initialize-workspace.js';
 
 /** The dependencies that an entry point may replace. */
-export type ContextOverrides = Partial<Pick<ServerContext, 'clock' | 'logger'>>;
+export type ContextOverrides = Partial<Pick<ServerContext, 'clock' | 'logger' | 'mailer'>>;
 
 /** Wires the dependencies together without opening a connection. */
 export function createServerContext(config: Config, overrides: ContextOverrides = {}): ServerContext {
-  const { clock = systemClock, logger = createLogger(config.logLevel) } = overrides;
+  const {
+    clock = systemClock,
+    logger = createLogger(config.logLevel),
+    mailer = config.smtp && createSmtpMailer(config.smtp),
+  } = overrides;
   const database = createDatabase(config.databaseUrl, logger);
-  return { config, database, clock, logger };
+  return { config, database, clock, logger, mailer };
 }
 
 /** Brings the database up to date and opens the long-lived connections. */

@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { SECOND_MS } from '../lib/clock.js';
+import { createConnectionError } from './errors.js';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
@@ -35,7 +36,9 @@ export async function withClient<Result>(
   callback: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
-  await client.connect();
+  await client.connect().catch((error) => {
+    throw createConnectionError(client, error);
+  });
   try {
     return await callback(client);
   } finally {

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../config.js';
 import type { Database } from '../db/connection.js';
 import type { Clock } from '../lib/clock.js';
+import type { Mailer } from '../mail/mailer.js';
 
 /** The dependencies of every service function, route and job. */
 export interface ServerContext {
@@ -11,6 +12,8 @@ export interface ServerContext {
   database: Database;
   clock: Clock;
   logger: Logger;
+  /** Null when `SMTP_URL` is not set. */
+  mailer: Mailer | null;
 }
 
 /** On whose behalf a service function runs: a route's `request.actor`, or any user that a job or command acts for. */

@@ -1,7 +1,23 @@
+import { adminRoutes } from './admin/routes.js';
+import { auditRoutes } from './audit/routes.js';
+import { invitationRoutes } from './auth/invitation-routes.js';
+import { sessionRoutes } from './auth/session-routes.js';
+import { signInRoutes } from './auth/sign-in-routes.js';
 import type { RoutePlugin } from './context.js';
+import { teamRoutes } from './teams/routes.js';
 import { userRoutes } from './users/routes.js';
+import { linkRoutes } from './workspace/link-routes.js';
+import { workspaceRoutes } from './workspace/routes.js';
 
 export const routePlugins: RoutePlugin[] = [
   // In module order.
+  auditRoutes,
+  workspaceRoutes,
+  linkRoutes,
   userRoutes,
+  signInRoutes,
+  sessionRoutes,
+  invitationRoutes,
+  teamRoutes,
+  adminRoutes,
 ];

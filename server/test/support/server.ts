@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
 import { createFakeClock } from '../../dev/fake-clock.js';
+import { createFakeMailer } from '../../dev/fake-mailer.js';
 import { buildApp } from '../../src/app.js';
 import { loadConfig, type Environment } from '../../src/config.js';
 import {
@@ -35,7 +36,8 @@ export function createTestEnvironment(environment?: Environment): Environment {
 /** Starts a server on this worker's database and a free loopback port. A second one acts as a second process. */
 export async function startTestServer({ environment, overrides }: TestServerOptions = {}) {
   const clock = createFakeClock();
-  const context = createServerContext(loadConfig(createTestEnvironment(environment)), { clock, ...overrides });
+  const mailer = createFakeMailer();
+  const context = createServerContext(loadConfig(createTestEnvironment(environment)), { clock, mailer, ...overrides });
   await startServerContext(context);
   const app = await buildApp(context);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -45,7 +47,7 @@ export async function startTestServer({ environment, overrides }: TestServerOpti
     await stopServerContext(context);
   }
 
-  return { app, url, context, database: context.database, clock, anonymous: createClient(app), stop };
+  return { app, url, context, database: context.database, clock, mailer, anonymous: createClient(app), stop };
 }
 
 /** Runs one server for the enclosing file or `describe` block. Each test starts with an empty workspace. */
@@ -58,6 +60,7 @@ export function useTestServer(options?: TestServerOptions): TestServer {
   });
   beforeEach(async () => {
     server.clock.setTime(new Date());
+    server.mailer.sentMails.length = 0;
     await deleteAllRows(server.database);
     await initializeWorkspace(server.context);
   });

@@ -19,6 +19,8 @@ export const workspaces = pgTable(
       .default({ channel: null, group: null, direct: null, crossTeam: null }),
     pushPreviews: boolean().notNull().default(false),
     maxUploadBytes: integer().notNull().default(MAX_UPLOAD_BYTES),
+    /** A value encrypted at the first start; decrypting it shows that `ENCRYPTION_KEY` is unchanged. */
+    keyCheckValue: text().notNull(),
   },
   // A unique index on a constant allows one row: a server hosts one workspace.
   () => [uniqueIndex('workspaces_singleton_index').on(sql`(true)`)],

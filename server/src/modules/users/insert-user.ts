@@ -14,7 +14,7 @@ export interface NewUser extends Omit<typeof users.$inferInsert, 'username' | 'n
   username?: string;
 }
 
-async function findDefaultUsername(database: Queryable, email: string): Promise<string> {
+export async function findDefaultUsername(database: Queryable, email: string): Promise<string> {
   const baseUsername = deriveUsername(email);
   const rows = await database
     .select({ normalizedUsername: users.normalizedUsername })

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { Queryable } from '../../db/connection.js';
+import type { Queryable, Transaction } from '../../db/connection.js';
 import { users, type UserRow } from '../../db/schema/users.js';
 import { NotFoundError } from '../../lib/errors.js';
 import type { List } from '../../lib/schemas.js';
@@ -19,6 +19,13 @@ export async function getUser(database: Queryable, userId: string): Promise<User
   const [row] = await database.select().from(users).where(eq(users.id, userId));
   if (!row) throw new NotFoundError('User', userId);
   return serializeUser(row);
+}
+
+/** Locks the user's row until the transaction ends, which orders sign-ins against changes to the account. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+  const [row] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!row) throw new NotFoundError('User', userId);
+  return row;
 }
 
 /** Returns the whole directory in one page. It includes deactivated users, whose messages still show their names. */

@@ -1,7 +1,8 @@
 import { createListSchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
 import { getUser, listUsers } from './read-users.js';
-import { userSchema } from './schemas.js';
+import { updateProfileSchema, userSchema } from './schemas.js';
+import { updateProfile } from './update-profile.js';
 
 const tags = ['Users'];
 
@@ -10,6 +11,20 @@ export const userRoutes: RoutePlugin = async (app, { context }) => {
     '/me',
     { schema: { tags, operationId: 'getCurrentUser', summary: 'Get the caller', response: { 200: userSchema } } },
     (request) => getUser(context.database, request.actor.id),
+  );
+
+  app.patch(
+    '/me',
+    {
+      schema: {
+        tags,
+        operationId: 'updateProfile',
+        summary: "Change the caller's display name or username",
+        body: updateProfileSchema,
+        response: { 200: userSchema },
+      },
+    },
+    (request) => updateProfile(context, request.actor, request.body),
   );
 
   app.get(

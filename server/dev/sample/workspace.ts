@@ -1,0 +1,20 @@
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/lib/clock.js';
+import type { ServerContext } from '../../src/modules/context.js';
+import { updateWorkspace } from '../../src/modules/workspace/update-workspace.js';
+import { createFakeClock } from '../fake-clock.js';
+import type { SampleContext } from './context.js';
+import { seedInvitations, seedTeams, seedUsers } from './people.js';
+
+/** Fills an empty database with a week at Fernhill Studio. */
+export async function seedSampleWorkspace(serverContext: ServerContext): Promise<void> {
+  const context: SampleContext = { ...serverContext, clock: createFakeClock(), mailer: null };
+  const currentTime = serverContext.clock.getCurrentTime();
+
+  context.clock.setTime(addMilliseconds(currentTime, -30 * DAY_MS));
+  const users = await seedUsers(context);
+  await updateWorkspace(context, users.maya, { name: 'Fernhill Studio' });
+  await seedTeams(context, users);
+
+  context.clock.setTime(addMilliseconds(currentTime, -HOUR_MS));
+  await seedInvitations(context, users);
+}

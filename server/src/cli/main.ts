@@ -1,0 +1,15 @@
+import { program } from 'commander';
+
+import { exitWithError } from '../lib/process.js';
+import { SERVER_VERSION } from '../lib/version.js';
+import { createAdminCommand } from './create-admin.js';
+import { revokeSessionsCommand } from './revoke-sessions.js';
+
+await program
+  .name('roomstead')
+  .description("Operator commands. They read the server's environment variables.")
+  .version(SERVER_VERSION)
+  .addCommand(createAdminCommand)
+  .addCommand(revokeSessionsCommand)
+  .parseAsync()
+  .catch(exitWithError);

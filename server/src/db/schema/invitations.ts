@@ -1,0 +1,19 @@
+import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { idColumn, timestampColumn } from './columns.js';
+import { userRole, users } from './users.js';
+
+/** Accepting or revoking an invitation deletes its row. An expired one stays, so that an admin can resend it. */
+export const invitations = pgTable('invitations', {
+  id: idColumn(),
+  email: text().notNull().unique('invitations_email_unique'),
+  role: userRole().notNull(),
+  codeHash: text().notNull().unique('invitations_code_hash_unique'),
+  invitedBy: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  createdAt: timestampColumn().notNull(),
+  expiresAt: timestampColumn().notNull(),
+});
+
+export type InvitationRow = typeof invitations.$inferSelect;

@@ -1,0 +1,21 @@
+import { createListSchema } from '../../lib/schemas.js';
+import type { RoutePlugin } from '../context.js';
+import { listAuditEvents } from './list-audit-events.js';
+import { auditEventSchema, auditEventsQuerySchema } from './schemas.js';
+
+export const auditRoutes: RoutePlugin = async (app, { context }) => {
+  app.get(
+    '/audit-events',
+    {
+      config: { access: 'admin' },
+      schema: {
+        tags: ['Workspace'],
+        operationId: 'listAuditEvents',
+        summary: 'List the audit log, newest first',
+        querystring: auditEventsQuerySchema,
+        response: { 200: createListSchema(auditEventSchema) },
+      },
+    },
+    (request) => listAuditEvents(context.database, request.query.cursor),
+  );
+};

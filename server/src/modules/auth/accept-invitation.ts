@@ -1,0 +1,60 @@
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+
+import { invitations } from '../../db/schema/invitations.js';
+import { users } from '../../db/schema/users.js';
+import { ValidationError } from '../../lib/errors.js';
+import { recordAuditEvent } from '../audit/record-audit-event.js';
+import type { ServerContext } from '../context.js';
+import { findDefaultUsername, insertUser } from '../users/insert-user.js';
+import { getWorkspace } from '../workspace/read-workspace.js';
+import { hashInvitationCode } from './codes.js';
+import { hashPassword } from './passwords.js';
+import type { AcceptInvitationInput, InvitationPreview, SignInResult } from './schemas.js';
+import { startSession, type ClientDetails } from './start-session.js';
+
+class InvalidInvitationError extends ValidationError {
+  constructor() {
+    super('code', 'invalid_invitation', 'code is unknown, expired, revoked or already used');
+  }
+}
+
+function createValidCodeCondition({ clock }: ServerContext, code: string): SQL | undefined {
+  return and(eq(invitations.codeHash, hashInvitationCode(code)), gt(invitations.expiresAt, clock.getCurrentTime()));
+}
+
+/** Describes an invitation to the holder of its code, without consuming it. */
+export async function previewInvitation(context: ServerContext, code: string): Promise<InvitationPreview> {
+  const [invitation] = await context.database
+    .select({ email: invitations.email, inviterName: users.displayName })
+    .from(invitations)
+    .innerJoin(users, eq(users.id, invitations.invitedBy))
+    .where(createValidCodeCondition(context, code));
+  if (!invitation) throw new InvalidInvitationError();
+
+  const workspace = await getWorkspace(context);
+  const username = await findDefaultUsername(context.database, invitation.email);
+  return { ...invitation, username, workspaceName: workspace.name };
+}
+
+/** Creates the account and signs it in. A failure, such as a taken username, leaves the invitation usable. */
+export async function acceptInvitation(
+  context: ServerContext,
+  { code, displayName, username, password, ...client }: AcceptInvitationInput & ClientDetails,
+): Promise<SignInResult> {
+  const passwordHash = await hashPassword(password);
+  const createdAt = context.clock.getCurrentTime();
+
+  const result = await context.database.transaction(async (transaction) => {
+    const [invitation] = await transaction
+      .delete(invitations)
+      .where(createValidCodeCondition(context, code))
+      .returning();
+    if (!invitation) throw new InvalidInvitationError();
+
+    const { email, role } = invitation;
+    const user = await insertUser(transaction, { email, role, displayName, username, passwordHash, createdAt });
+    await recordAuditEvent(context, transaction, { action: 'user.joined', actorId: user.id, details: { role } });
+    return startSession(context, transaction, { user, signInMethod: 'invitation', client });
+  });
+  return result;
+}

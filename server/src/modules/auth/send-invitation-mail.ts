@@ -1,0 +1,45 @@
+import { renderMail } from '../../mail/render-mail.js';
+import type { ServerContext } from '../context.js';
+import { getUser } from '../users/read-users.js';
+import { getWorkspace } from '../workspace/read-workspace.js';
+import type { IssuedInvitation } from './schemas.js';
+
+export const INVITATION_LIFETIME_DAYS = 7;
+
+/** Returns whether the mail was sent. It is not a job, so that the admin learns of a failure and can share the link. */
+export async function sendInvitationMail(
+  context: ServerContext,
+  invitation: Omit<IssuedInvitation, 'isMailed'>,
+): Promise<boolean> {
+  if (!context.mailer) return false;
+
+  const workspace = await getWorkspace(context);
+  const inviter = await getUser(context.database, invitation.invitedBy);
+  const mail = renderMail({
+    to: invitation.email,
+    subject: `${inviter.displayName} invited you to ${workspace.name}`,
+    workspaceName: workspace.name,
+    heading: `Join ${workspace.name}`,
+    paragraphs: [
+      `${inviter.displayName} invited you to the place where your team keeps its conversations, tasks and files.`,
+      'Open this email on a phone that has the Roomstead app.',
+    ],
+    button: { label: 'Accept invitation', url: invitation.url },
+    manualEntry: {
+      instruction: 'Or connect to the server in the app and choose “I have an invitation”.',
+      fields: [
+        { label: 'Server address', value: workspace.serverUrl },
+        { label: 'Invitation code', value: invitation.code },
+      ],
+    },
+    footer: `This invitation works once, for the next ${INVITATION_LIFETIME_DAYS} days. If you weren't expecting it, you can ignore it.`,
+  });
+
+  try {
+    await context.mailer.sendMail(mail);
+    return true;
+  } catch (error) {
+    context.logger.warn({ err: error, invitationId: invitation.id }, 'Failed to send the invitation mail');
+    return false;
+  }
+}

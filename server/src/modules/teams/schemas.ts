@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from '../../lib/schemas.js';
+import { createNameSchema } from '../../lib/text.js';
+
+const MAX_TEAM_SIZE = 5000;
+
+const teamNameSchema = createNameSchema(80);
+
+const memberIdsSchema = z
+  .array(idSchema)
+  .max(MAX_TEAM_SIZE)
+  .overwrite((memberIds) => [...new Set(memberIds)]);
+
+export const teamSchema = z
+  .object({ id: idSchema, name: z.string(), memberIds: z.array(idSchema), createdAt: timestampSchema })
+  .meta({ id: 'Team' });
+
+export const createTeamSchema = z.object({ name: teamNameSchema, memberIds: memberIdsSchema.default([]) });
+
+export const updateTeamSchema = z
+  .object({ name: teamNameSchema, memberIds: memberIdsSchema.describe('Replaces the whole member list') })
+  .partial();
+
+export type Team = z.infer<typeof teamSchema>;
+export type CreateTeamInput = z.infer<typeof createTeamSchema>;
+export type UpdateTeamInput = z.infer<typeof updateTeamSchema>;

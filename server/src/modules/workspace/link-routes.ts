@@ -1,0 +1,29 @@
+import type { FastifyReply } from 'fastify';
+
+import { idParamsSchema } from '../../lib/schemas.js';
+import type { RoutePlugin } from '../context.js';
+import { LINK_PAGE_POLICY, renderLinkPage } from './link-page.js';
+
+/** Pages that open the app. They never query the database, so a mail scanner's visit reveals and consumes nothing. */
+export const linkRoutes: RoutePlugin = async (app, { context }) => {
+  function sendLinkPage(reply: FastifyReply, heading: string, appPath: string): FastifyReply {
+    return reply
+      .type('text/html; charset=utf-8')
+      .header('content-security-policy', LINK_PAGE_POLICY)
+      .send(renderLinkPage({ heading, appPath, serverUrl: context.config.publicUrl }));
+  }
+
+  app.get('/links/invitation', { config: { access: 'public' }, schema: { hide: true } }, (_request, reply) =>
+    sendLinkPage(reply, 'Join your team in Roomstead', 'invitation'),
+  );
+
+  app.get('/links/sign-in', { config: { access: 'public' }, schema: { hide: true } }, (_request, reply) =>
+    sendLinkPage(reply, 'Finish signing in', 'magic-link'),
+  );
+
+  app.get(
+    '/links/messages/:id',
+    { config: { access: 'public' }, schema: { hide: true, params: idParamsSchema } },
+    (request, reply) => sendLinkPage(reply, 'Read this message in Roomstead', `messages/${request.params.id}`),
+  );
+};

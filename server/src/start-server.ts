@@ -1,0 +1,39 @@
+import type { FastifyInstance, FastifyPluginAsync } from 'fastify';
+
+import { buildApp } from './app.js';
+import { ConfigError, type Config } from './config.js';
+import { startServerContext, stopServerContext } from './create-context.js';
+import { startJobRunner } from './jobs/runner.js';
+import type { ServerContext } from './modules/context.js';
+import { createJobHandlers } from './modules/jobs.js';
+
+export interface RunningServer {
+  /** The listening address, with the actual port if `PORT` is 0. */
+  url: string;
+  context: ServerContext;
+  /** Lets running requests and jobs finish, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+function startListening(app: FastifyInstance, { host, port }: Config): Promise<string> {
+  return app.listen({ host, port }).catch((error: Error) => {
+    throw new ConfigError(`Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`, { cause: error });
+  });
+}
+
+/** Migrates the database, then runs jobs and serves requests. */
+export async function startServer(context: ServerContext, entryPlugins?: FastifyPluginAsync[]): Promise<RunningServer> {
+  await startServerContext(context);
+  const app = await buildApp(context, entryPlugins);
+  const url = await startListening(app, context.config);
+  const jobRunner = await startJobRunner(context.database, context.logger, createJobHandlers(context));
+
+  return {
+    url,
+    context,
+    async stop() {
+      await Promise.all([app.close(), jobRunner.stop()]);
+      await stopServerContext(context);
+    },
+  };
+}
