@@ -15,6 +15,18 @@ const ERROR_MESSAGES: Record<string, string> = {
   not_found: 'This no longer exists',
   rate_limited: 'Too many attempts. Wait a moment and try again.',
   outbox_full: 'Too much is waiting to be sent. Connect, or delete some unsent messages.',
+
+  // Accounts
+  invalid_credentials: 'That email or password is wrong',
+  invalid_code: 'That code is wrong, used or expired. Check it, or send a new one.',
+  account_deactivated: 'This account is deactivated. Ask your admin to reactivate it.',
+  invalid_invitation: 'That invitation is wrong, used or expired. Check it, or ask for a new one.',
+  email_taken: 'This email already has an account',
+  username_taken: 'Someone already has that username',
+  incorrect_password: "That isn't your current password",
+  last_admin: 'A workspace needs an admin. Make someone else an admin first.',
+  team_name_taken: 'A team already has that name',
+  mail_not_configured: "This server doesn't send email. Sign in with your password.",
 };
 
 export function getMessageForErrorCode(code: string): string {

@@ -18,3 +18,6 @@ export const durations = { short: 140, long: 240 } as const;
 
 /** A `boxShadow` value. Only floating controls have a shadow. */
 export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.08)';
+
+/** The shadow that the page casts on the open drawer. */
+export const drawerEdgeShadow = 'inset -10px 0 12px -10px rgba(0, 0, 0, 0.2)';

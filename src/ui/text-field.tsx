@@ -59,7 +59,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          secureTextEntry={secureTextEntry && !isRevealed}
+          {...(secureTextEntry && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

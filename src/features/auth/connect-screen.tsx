@@ -1,0 +1,84 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import ServerIcon from 'lucide-react-native/icons/server';
+import ServerOff from 'lucide-react-native/icons/server-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { isSecureUrl } from '../../lib/server-address';
+import { saveServer } from '../../store/server-store';
+import { Button } from '../../ui/button';
+import { Footnote } from '../../ui/footnote';
+import { IconTile } from '../../ui/icon-tile';
+import { ListRow, type ListRowProps } from '../../ui/list-row';
+import { ListSection } from '../../ui/list-section';
+import { TextField } from '../../ui/text-field';
+import { AuthScreen } from './auth-screen';
+import { describeConnectionFailure } from './connection-failure';
+import { useServerCheck } from './use-server-check';
+
+export function ConnectScreen(): ReactNode {
+  const params = useLocalSearchParams<{ address?: string }>();
+  const { address, changeAddress, checkServer, isChecking, addressError, connectionError, reachedServer } =
+    useServerCheck(params.address);
+
+  async function submitAddress(): Promise<void> {
+    // The result appears below the field, where the keyboard would cover it.
+    Keyboard.dismiss();
+    if (!reachedServer) return checkServer();
+    await saveServer({ url: reachedServer.url, name: reachedServer.name });
+    router.dismissTo('/sign-in');
+  }
+
+  return (
+    <AuthScreen
+      title="Connect to your workspace"
+      description="Enter the address your organisation gave you."
+      footer={
+        <>
+          <Footnote icon={ShieldCheck} text="Your data stays on your organisation's server" />
+          <Button label={reachedServer ? 'Continue' : 'Connect'} loading={isChecking} onPress={submitAddress} />
+        </>
+      }
+    >
+      <TextField
+        label="Server address"
+        icon={ServerIcon}
+        placeholder="work.example.com"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        value={address}
+        error={addressError}
+        onChangeText={changeAddress}
+        onSubmitEditing={submitAddress}
+      />
+      {reachedServer && (
+        <CheckResult
+          leading={<IconTile icon={Check} tone="success" />}
+          title={reachedServer.name}
+          subtitle={`Roomstead ${reachedServer.version} · ${isSecureUrl(reachedServer.url) ? 'Secure connection' : 'Not encrypted'}`}
+        />
+      )}
+      {connectionError && (
+        <CheckResult
+          leading={<IconTile icon={ServerOff} tone="danger" />}
+          title="Can't reach server"
+          subtitle={describeConnectionFailure(connectionError)}
+        />
+      )}
+    </AuthScreen>
+  );
+}
+
+function CheckResult(rowProps: ListRowProps): ReactNode {
+  return (
+    <View accessible role="alert" aria-live="polite">
+      <ListSection>
+        <ListRow emphasized numberOfLines={0} {...rowProps} />
+      </ListSection>
+    </View>
+  );
+}

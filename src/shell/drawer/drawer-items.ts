@@ -1,0 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Compass from 'lucide-react-native/icons/compass';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ComponentType } from 'react';
+
+import { UnreadMessagesBadge } from './unread-messages-badge';
+
+export interface DrawerItem {
+  label: string;
+  icon: LucideIcon;
+  href: string;
+  Badge?: ComponentType;
+}
+
+export const MEMBER_DRAWER_ITEMS: DrawerItem[] = [
+  { label: 'Rooms', icon: MessagesSquare, href: '/', Badge: UnreadMessagesBadge },
+  { label: 'Browse channels', icon: Compass, href: '/channels' },
+];
+
+export const ADMIN_DRAWER_ITEMS: DrawerItem[] = [];

@@ -1,0 +1,24 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+
+// Forms are stack cards and not native modals, because on iOS a bottom sheet opens behind a native modal.
+const SLIDE_UP: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 240,
+  gestureEnabled: false,
+};
+
+/** The routes that do not open with the platform's push, by their path under `src/app/(workspace)/`. */
+const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
+  'rooms/new': SLIDE_UP,
+};
+
+/** Returns the `screenOptions` of a Stack. Under Reduce Motion every screen fades. */
+export function useStackScreenOptions(): (screen: { route: { name: string } }) => NativeStackNavigationOptions {
+  const isMotionReduced = useReducedMotion();
+  return ({ route }) => ({
+    headerShown: false,
+    ...SCREEN_TRANSITIONS[route.name],
+    ...(isMotionReduced && { animation: 'fade' }),
+  });
+}
