@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RoomIcon } from '../../../components/room-icon';
+import { useRoomName } from '../../../components/use-room-name';
+import { formatBadgeCount, formatCount } from '../../../lib/format-count';
+import { formatListTimestamp } from '../../../lib/format-date';
+import { getLastActivityTime } from '../../../lib/room-activity';
+import { retryOutboxItem } from '../../../store/outbox-store';
+import { sendMessageHandler } from '../../../sync/messages/message-outbox';
+import { isItemOfKind } from '../../../sync/outbox/outbox-handler';
+import { isFailedItem } from '../../../sync/outbox/outbox-rules';
+import { useRoomOutbox } from '../../../sync/outbox/use-room-outbox';
+import { spacing } from '../../../theme/metrics';
+import type { RoomListEntry } from '../../../types/rooms';
+import { CountBadge } from '../../../ui/badge';
+import { Icon } from '../../../ui/icon';
+import { IconButton } from '../../../ui/icon-button';
+import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { RoomPreview } from './room-preview';
+
+export const RoomRow = memo(function RoomRow({ room }: { room: RoomListEntry }): ReactNode {
+  const name = useRoomName(room);
+  const outboxItems = useRoomOutbox(room.id);
+  const failedItems = outboxItems.filter(isFailedItem);
+  const queuedSends = outboxItems.filter((item) => isItemOfKind(item, sendMessageHandler));
+  const unreadCount = room.muted ? 0 : room.unreadCount;
+
+  function openRoom(): void {
+    // A failed reply shows only in its thread, which the user could not find from the feed.
+    const threadParentId = queuedSends.find(isFailedItem)?.payload.threadParentId;
+    router.navigate(`/rooms/${room.id}`);
+    if (threadParentId) router.navigate(`/threads/${threadParentId}`);
+  }
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={<RoomPreview room={room} outboxItems={outboxItems} />}
+      numberOfLines={1}
+      emphasized={unreadCount + room.mentionCount > 0}
+      leading={<RoomIcon room={room} />}
+      trailing={
+        <View style={styles.status}>
+          <Text variant="caption" color="textTertiary">
+            {formatListTimestamp(getLastActivityTime(room))}
+          </Text>
+          <View style={styles.indicators}>
+            {!queuedSends.every(isFailedItem) && <Icon icon={Clock} size={14} color="textTertiary" label="Has unsent messages" />}
+            {room.muted && <Icon icon={BellOff} size={14} color="textTertiary" label="Muted" />}
+            <CountBadge count={room.mentionCount} color="danger" prefix="@" label={formatCount(room.mentionCount, 'mention')} />
+            <CountBadge count={unreadCount} label={`${formatBadgeCount(unreadCount)} unread`} />
+          </View>
+        </View>
+      }
+      control={
+        failedItems.length > 0 && (
+          <IconButton
+            icon={RotateCw}
+            color="danger"
+            label={`Retry sending in ${name}`}
+            onPress={() => failedItems.forEach((item) => retryOutboxItem(item.clientTempId))}
+          />
+        )
+      }
+      onPress={openRoom}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'flex-end', gap: spacing.xxs },
+  indicators: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
