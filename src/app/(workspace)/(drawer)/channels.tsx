@@ -1,0 +1,1 @@
+export { BrowseChannelsScreen as default } from '../../../features/rooms/browse/browse-channels-screen';

@@ -1,0 +1,1 @@
+export { RoomListScreen as default } from '../../../features/rooms/list/room-list-screen';

@@ -1,0 +1,1 @@
+export { EditRoomScreen as default } from '../../../../features/rooms/form/edit-room-screen';

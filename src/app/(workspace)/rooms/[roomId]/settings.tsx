@@ -1,0 +1,1 @@
+export { RoomSettingsScreen as default } from '../../../../features/rooms/settings/room-settings-screen';

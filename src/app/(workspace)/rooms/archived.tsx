@@ -1,0 +1,1 @@
+export { ArchivedRoomsScreen as default } from '../../../features/rooms/browse/archived-rooms-screen';

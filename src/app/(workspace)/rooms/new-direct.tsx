@@ -1,0 +1,1 @@
+export { NewDirectRoomScreen as default } from '../../../features/rooms/form/new-direct-room-screen';

@@ -1,0 +1,31 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { openDirectRoom } from '../../../api/rooms/room-requests';
+import { MemberPicker } from '../../../components/member-picker';
+import { useFormSubmission } from '../../../components/use-form-submission';
+import { useCurrentUserId } from '../../../store/session-store';
+import { newDirectRoomSchema } from './room-form-schemas';
+import { RoomFormScreen } from './room-form-screen';
+
+export function NewDirectRoomScreen(): ReactNode {
+  const queryClient = useQueryClient();
+  const currentUserId = useCurrentUserId();
+  const form = useForm({ resolver: zodResolver(newDirectRoomSchema), defaultValues: { otherUserIds: [] }, mode: 'onChange' });
+  const { field, fieldState } = useController({ control: form.control, name: 'otherUserIds' });
+  const submission = useFormSubmission(form, {
+    async onSubmit({ otherUserIds }) {
+      const room = await openDirectRoom(queryClient, otherUserIds);
+      router.replace(`/rooms/${room.id}`);
+    },
+  });
+
+  return (
+    <RoomFormScreen title="New direct message" submitLabel="Open conversation" {...submission} errorMessage={fieldState.error?.message ?? submission.errorMessage}>
+      <MemberPicker excludedIds={[currentUserId]} selectedIds={field.value} onChange={field.onChange} />
+    </RoomFormScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { getTeamsQuery } from '../../../api/teams/team-queries';
+import { QueryState } from '../../../components/query-state';
+import { formatCount } from '../../../lib/format-count';
+import { toggleItem } from '../../../lib/toggle-item';
+import { ListRow } from '../../../ui/list-row';
+import { ListSection } from '../../../ui/list-section';
+import { SelectableRow } from '../../../ui/selectable-row';
+import { ListSkeleton } from '../../../ui/skeleton';
+import type { NewRoomValues } from './room-form-schemas';
+
+export function TeamsField(): ReactNode {
+  const { field } = useController<NewRoomValues, 'teamIds'>({ name: 'teamIds' });
+  const teamsQuery = useQuery(getTeamsQuery());
+
+  return (
+    <QueryState query={teamsQuery} skeleton={<ListSkeleton rowCount={2} />}>
+      {(teams) => (
+        <ListSection title="Teams">
+          {teams.map((team) => (
+            <SelectableRow
+              key={team.id}
+              role="checkbox"
+              title={team.name}
+              subtitle={formatCount(team.memberIds.length, 'person', 'people')}
+              selected={field.value.includes(team.id)}
+              onPress={() => field.onChange(toggleItem(field.value, team.id))}
+            />
+          ))}
+          {teams.length === 0 && <ListRow title="No teams yet" subtitle="An admin can add them in the Admin Console." />}
+        </ListSection>
+      )}
+    </QueryState>
+  );
+}

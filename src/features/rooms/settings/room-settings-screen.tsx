@@ -1,0 +1,45 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import { OfflineBanner } from '../../../components/offline-banner';
+import { QueryState } from '../../../components/query-state';
+import { useRoomPermissions } from '../../../components/use-room-permissions';
+import { useRoom } from '../../../sync/rooms/use-rooms';
+import { Header } from '../../../ui/header';
+import { ScrollScreen } from '../../../ui/screen';
+import { LifecycleSection } from './lifecycle-section';
+import { MembersSection } from './members-section';
+import { PreferencesSection } from './preferences-section';
+import { SummarySection } from './summary-section';
+import { TeamSuggestionsSection } from './team-suggestions-section';
+
+export function RoomSettingsScreen(): ReactNode {
+  const { roomId } = useLocalSearchParams<{ roomId: string }>();
+  const roomQuery = useRoom(roomId);
+  const { canEdit } = useRoomPermissions(roomQuery.data);
+  const editAction = { icon: Pencil, label: 'Edit name and topic', onPress: () => router.navigate(`/rooms/${roomId}/edit`) };
+
+  return (
+    <ScrollScreen
+      header={
+        <>
+          <Header title="Room settings" actions={canEdit ? [editAction] : []} />
+          <OfflineBanner consequence="Changes need a connection." />
+        </>
+      }
+    >
+      <QueryState query={roomQuery} notFoundTitle="This room was deleted">
+        {(room) => (
+          <>
+            <SummarySection room={room} />
+            <PreferencesSection room={room} />
+            <TeamSuggestionsSection room={room} />
+            <MembersSection room={room} />
+            <LifecycleSection room={room} />
+          </>
+        )}
+      </QueryState>
+    </ScrollScreen>
+  );
+}
