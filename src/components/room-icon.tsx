@@ -14,7 +14,7 @@ interface RoomIconProps {
 /** The tile of the room's type, or the other person's avatar for a direct room of two. */
 export function RoomIcon({ room, size }: RoomIconProps): ReactNode {
   const currentUserId = useCurrentUserId();
-  const otherUserId = room.directMemberIds?.length === 2 && room.directMemberIds.find((id) => id !== currentUserId);
+  const otherUserId = room.directMemberIds.length === 2 && room.directMemberIds.find((id) => id !== currentUserId);
   if (otherUserId) return <UserAvatar userId={otherUserId} size={size} />;
 
   const { icon, tone } = ROOM_TYPES[room.type];

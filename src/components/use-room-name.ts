@@ -10,7 +10,7 @@ type NamedRoom = Pick<Room, 'type' | 'name' | 'directMemberIds'>;
 /** Returns a room's name. A direct room is named after its other members. */
 export function getRoomName(room: NamedRoom, users: User[], currentUserId: string): string {
   if (room.name !== null) return room.name;
-  const otherUsers = users.filter((user) => user.id !== currentUserId && room.directMemberIds?.includes(user.id));
+  const otherUsers = users.filter((user) => user.id !== currentUserId && room.directMemberIds.includes(user.id));
   return otherUsers.map((user) => user.displayName).join(', ') || 'Direct message';
 }
 

@@ -41,6 +41,15 @@ export function getRoomMembersQuery(roomId: string): QueryDefinition<RoomMember[
   });
 }
 
+/** The ids of people who joined a cross-team room's teams later. Its key extends the members', so both refresh together. */
+export function getMemberSuggestionsQuery(roomId: string): QueryDefinition<string[]> {
+  return queryOptions({
+    queryKey: createRoomKey(roomId, 'members', 'suggestions'),
+    queryFn: async () => (await api.get('/rooms/{id}/member-suggestions', { path: { id: roomId } })).items,
+    staleTime: 0,
+  });
+}
+
 export function getChannelsQuery(): QueryDefinition<Channel[]> {
   return queryOptions({
     queryKey: createWorkspaceKey('channels'),

@@ -5,7 +5,7 @@ import type { RoomListEntry, RoomRole } from '../../types/rooms';
 import { api, requireSession } from '../client';
 import { refreshQueries } from '../query-cache';
 import { eraseRoom, getCachedRooms, refreshRoomEntry, upsertRoomEntry } from './room-cache';
-import { getRoomMembersQuery } from './room-queries';
+import { getChannelsQuery, getMemberSuggestionsQuery, getRoomMembersQuery } from './room-queries';
 
 // Each function resolves once the cache shows its change, without waiting for the event.
 
@@ -22,7 +22,7 @@ export async function createRoom(
 export async function openDirectRoom(queryClient: QueryClient, otherUserIds: string[]): Promise<RoomListEntry> {
   const existingRoom = getCachedRooms(queryClient).find(
     ({ directMemberIds }) =>
-      directMemberIds?.length === otherUserIds.length + 1 && otherUserIds.every((id) => directMemberIds.includes(id)),
+      directMemberIds.length === otherUserIds.length + 1 && otherUserIds.every((id) => directMemberIds.includes(id)),
   );
   return existingRoom ?? createRoom(queryClient, { type: 'direct', memberIds: otherUserIds });
 }
@@ -49,13 +49,13 @@ async function refreshMembership(queryClient: QueryClient, roomId: string): Prom
 }
 
 export async function addRoomMembers(queryClient: QueryClient, roomId: string, userIds: string[]): Promise<void> {
-  for (const userId of userIds)
-    await api.put('/rooms/{id}/members/{userId}', { path: { id: roomId, userId }, body: {} });
+  await api.post('/rooms/{id}/members', { path: { id: roomId }, body: { userIds } });
   await refreshMembership(queryClient, roomId);
 }
 
-export function joinChannel(queryClient: QueryClient, roomId: string): Promise<void> {
-  return addRoomMembers(queryClient, roomId, [requireSession().userId]);
+export async function joinChannel(queryClient: QueryClient, roomId: string): Promise<void> {
+  await api.put('/rooms/{id}/members/{userId}', { path: { id: roomId, userId: requireSession().userId }, body: {} });
+  await Promise.all([refreshMembership(queryClient, roomId), refreshQueries(queryClient, getChannelsQuery().queryKey)]);
 }
 
 export async function setMemberRole(
@@ -73,7 +73,19 @@ export async function removeRoomMember(queryClient: QueryClient, roomId: string,
   await refreshMembership(queryClient, roomId);
 }
 
-export async function leaveRoom(queryClient: QueryClient, roomId: string): Promise<void> {
-  await api.delete('/rooms/{id}/members/{userId}', { path: { id: roomId, userId: requireSession().userId } });
+export async function dismissMemberSuggestion(queryClient: QueryClient, roomId: string, userId: string): Promise<void> {
+  await api.delete('/rooms/{id}/member-suggestions/{userId}', { path: { id: roomId, userId } });
+  await refreshQueries(queryClient, getMemberSuggestionsQuery(roomId).queryKey);
+}
+
+/** `successorId` is the member who becomes an owner first. The last owner must name one. */
+export async function leaveRoom(queryClient: QueryClient, roomId: string, successorId?: string): Promise<void> {
+  const path = { id: roomId, userId: requireSession().userId };
+  await api.delete('/rooms/{id}/members/{userId}', { path, query: { successorId } });
   eraseRoom(queryClient, roomId);
+}
+
+export async function setRoomMuted(queryClient: QueryClient, roomId: string, muted: boolean): Promise<void> {
+  await api.put('/rooms/{id}/preferences', { path: { id: roomId }, body: { muted } });
+  await refreshRoomEntry(queryClient, roomId);
 }

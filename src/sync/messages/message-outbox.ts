@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { getErrorStatus } from '../../api/api-error';
 import { api } from '../../api/client';
 import { upsertMessage } from '../../api/messages/message-cache';
@@ -26,19 +28,21 @@ export const editMessageHandler: OutboxHandler<{ messageId: string; text: string
   supersedesEarlierItems: true,
 };
 
+/** Waits for `request`, whose 204 has no body, then caches the changed message. A 404 counts as success. */
+async function completeDeletion(queryClient: QueryClient, messageId: string, request: Promise<unknown>): Promise<void> {
+  try {
+    await request;
+    upsertMessage(queryClient, await api.get('/messages/{id}', { path: { id: messageId } }));
+  } catch (error) {
+    if (getErrorStatus(error) !== 404) throw error;
+  }
+}
+
 export const deleteMessageHandler: OutboxHandler<{ messageId: string }> = {
   kind: 'message.delete',
   getEntityId: ({ messageId }) => messageId,
-  async sendItem({ payload }, queryClient) {
-    const path = { id: payload.messageId };
-    try {
-      await api.delete('/messages/{id}', { path });
-      // The 204 carries no tombstone, and the text must not reappear until the event arrives.
-      upsertMessage(queryClient, await api.get('/messages/{id}', { path }));
-    } catch (error) {
-      if (getErrorStatus(error) !== 404) throw error;
-    }
-  },
+  sendItem: ({ payload: { messageId } }, queryClient) =>
+    completeDeletion(queryClient, messageId, api.delete('/messages/{id}', { path: { id: messageId } })),
   rollbackMessage: "The message wasn't deleted",
   supersedesEarlierItems: true,
 };
@@ -54,9 +58,8 @@ export const setReactionHandler: OutboxHandler<ReactionChange> = {
   getEntityId: ({ messageId, emoji }) => `${messageId}/reactions/${emoji}`,
   async sendItem({ payload: { messageId, emoji, isSet } }, queryClient) {
     const path = { id: messageId, emoji };
-    if (isSet) await api.put('/messages/{id}/reactions/{emoji}', { path });
-    else await api.delete('/messages/{id}/reactions/{emoji}', { path });
-    upsertMessage(queryClient, await api.get('/messages/{id}', { path }));
+    if (isSet) return upsertMessage(queryClient, await api.put('/messages/{id}/reactions/{emoji}', { path }));
+    await completeDeletion(queryClient, messageId, api.delete('/messages/{id}/reactions/{emoji}', { path }));
   },
   rollbackMessage: "Your reaction wasn't saved",
   supersedesEarlierItems: true,

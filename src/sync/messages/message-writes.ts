@@ -1,6 +1,6 @@
 import type { Message } from '../../types/messages';
 import { enqueueWrite } from '../outbox/enqueue-write';
-import { type ReadMarker, setReadMarkerHandler } from '../rooms/read-marker-outbox';
+import { advanceReadMarkerHandler, markUnreadHandler, type ReadMarker } from '../rooms/read-marker-outbox';
 import {
   deleteMessageHandler,
   editMessageHandler,
@@ -29,6 +29,11 @@ export function setReaction({ id, roomId }: MessageReference, emoji: string, isS
   return enqueueWrite(setReactionHandler, roomId, { messageId: id, emoji, isSet });
 }
 
+/** Marks a room or thread as read up to `marker.sequence`. The server ignores a sequence below the stored one. */
 export function setReadMarker(marker: ReadMarker): Promise<void> {
-  return enqueueWrite(setReadMarkerHandler, marker.roomId, marker);
+  return enqueueWrite(advanceReadMarkerHandler, marker.roomId, marker);
+}
+
+export function markMessageUnread({ id, roomId, threadParentId, sequence }: Message): Promise<void> {
+  return enqueueWrite(markUnreadHandler, roomId, { messageId: id, roomId, threadParentId, sequence: sequence - 1 });
 }

@@ -33,7 +33,7 @@ export const roomEventHandlers: EventHandlers = {
   'room.member.added': handleMemberEvent,
   'room.member.updated': handleMemberEvent,
   'room.member.removed': handleMemberEvent,
-  'room.preferences.updated': ({ data: { roomId } }, { queryClient }) => refreshRoomEntry(queryClient, roomId),
-  'read.marker.updated': ({ data: { roomId } }, { queryClient }) => refreshRoomEntry(queryClient, roomId),
+  'room.preferences.updated': ({ roomId }, { queryClient }) => refreshRoomEntry(queryClient, roomId),
+  'read.marker.updated': ({ roomId }, { queryClient }) => refreshRoomEntry(queryClient, roomId),
   'channel.changed': (_event, { queryClient }) => refreshQueries(queryClient, getChannelsQuery().queryKey),
 };

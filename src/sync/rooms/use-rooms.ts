@@ -6,13 +6,13 @@ import { getRoomQuery, getRoomsQuery } from '../../api/rooms/room-queries';
 import { useOutboxStore } from '../../store/outbox-store';
 import type { Room, RoomListEntry } from '../../types/rooms';
 import { isItemOfKind } from '../outbox/outbox-handler';
-import { setReadMarkerHandler } from './read-marker-outbox';
+import { advanceReadMarkerHandler, markUnreadHandler } from './read-marker-outbox';
 import { applyReadMarker } from './room-entry-rules';
 
 function useEntryOverlay(): (entry: RoomListEntry) => RoomListEntry {
   const markers = useOutboxStore(
     useShallow(({ items }) =>
-      items.filter((item) => isItemOfKind(item, setReadMarkerHandler)).map((item) => item.payload),
+      items.filter((item) => isItemOfKind(item, advanceReadMarkerHandler) || isItemOfKind(item, markUnreadHandler)).map((item) => item.payload),
     ),
   );
   return useCallback((entry) => markers.reduce(applyReadMarker, entry), [markers]);

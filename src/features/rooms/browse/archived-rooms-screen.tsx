@@ -8,7 +8,6 @@ import { OfflineBanner } from '../../../components/offline-banner';
 import { QueryState } from '../../../components/query-state';
 import { RoomIcon } from '../../../components/room-icon';
 import { ROOM_TYPES } from '../../../components/room-types';
-import { useRoomPermissions } from '../../../components/use-room-permissions';
 import { useRooms } from '../../../sync/rooms/use-rooms';
 import type { Room } from '../../../types/rooms';
 import { Button } from '../../../ui/button';
@@ -18,6 +17,7 @@ import { ListRow } from '../../../ui/list-row';
 import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { RoomListSkeleton } from '../room-list-skeleton';
+import { getRoomPermissions } from '../room-permissions';
 import { setRoomArchived } from '../set-room-archived';
 import { RoomCardList } from './room-card-list';
 
@@ -51,7 +51,7 @@ export function ArchivedRoomsScreen(): ReactNode {
 
 function ArchivedRoomRow({ room }: { room: Room }): ReactNode {
   const queryClient = useQueryClient();
-  const { canManage } = useRoomPermissions(room);
+  const { canManage } = getRoomPermissions(room);
   return (
     <ListRow
       title={room.name ?? ''}

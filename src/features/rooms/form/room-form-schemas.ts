@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 80;
+import { nameSchema } from '../../../lib/account-schemas';
+
 const MAX_TOPIC_LENGTH = 250;
 const MIN_TEAM_COUNT = 2;
 const MAX_DIRECT_MEMBER_COUNT = 8;
 
 export const roomDetailsSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a name').max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
+  name: nameSchema,
   topic: z.string().trim().max(MAX_TOPIC_LENGTH, `Use at most ${MAX_TOPIC_LENGTH} characters`),
 });
 

@@ -45,7 +45,7 @@ export function RoomPreview({ room, outboxItems }: { room: RoomListEntry; outbox
 
   const text = formatPreview(lastMessage.plainText);
   if (lastMessage.senderId === currentUserId) return `You: ${text}`;
-  const isNamedByTitle = sender !== undefined && room.directMemberIds?.length === 2;
+  const isNamedByTitle = sender !== undefined && room.directMemberIds.length === 2;
   const senderName = sender?.displayName.split(' ')[0] ?? lastMessage.senderName;
   return senderName && !isNamedByTitle ? `${senderName}: ${text}` : text;
 }

@@ -9,12 +9,12 @@ import { z } from 'zod';
 
 import { getErrorMessage } from '../../../api/error-messages';
 import { deleteRoom } from '../../../api/rooms/room-requests';
-import { useRoomPermissions } from '../../../components/use-room-permissions';
 import type { Room } from '../../../types/rooms';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { showPromptDialog } from '../../../ui/prompt-dialog';
 import { showToast } from '../../../ui/toast';
+import { getRoomPermissions } from '../room-permissions';
 import { setRoomArchived } from '../set-room-archived';
 import { useLeaveRoom } from './use-leave-room';
 
@@ -35,7 +35,7 @@ async function promptToDeleteRoom(queryClient: QueryClient, { id, name }: Room):
 
 export function LifecycleSection({ room }: { room: Room }): ReactNode {
   const queryClient = useQueryClient();
-  const { canLeave, canManage } = useRoomPermissions(room);
+  const { canLeave, canManage } = getRoomPermissions(room);
   const leaveRoom = useLeaveRoom(room);
   if (!canLeave && !canManage) return null;
 

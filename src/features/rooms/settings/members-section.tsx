@@ -7,26 +7,22 @@ import { addRoomMembers } from '../../../api/rooms/room-requests';
 import { showMemberPicker } from '../../../components/member-picker';
 import { QueryState } from '../../../components/query-state';
 import { runAction } from '../../../components/run-action';
-import { useRoomPermissions } from '../../../components/use-room-permissions';
 import { formatCount } from '../../../lib/format-count';
-import type { Room, RoomMember } from '../../../types/rooms';
+import type { Room } from '../../../types/rooms';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { ListSkeleton } from '../../../ui/skeleton';
+import { getRoomPermissions } from '../room-permissions';
 import { MemberRow } from './member-row';
 
 // Few enough that the sections below stay within reach in a large room.
 const INITIAL_ROW_COUNT = 4;
 const ADDITIONAL_ROW_COUNT = 50;
 
-function sortOwnersFirst(members: RoomMember[]): RoomMember[] {
-  return [...members].sort((first, second) => Number(second.role === 'owner') - Number(first.role === 'owner'));
-}
-
 export function MembersSection({ room }: { room: Room }): ReactNode {
   const queryClient = useQueryClient();
   const membersQuery = useQuery(getRoomMembersQuery(room.id));
-  const { canAddMembers, canEdit } = useRoomPermissions(room);
+  const { canAddMembers, canEdit } = getRoomPermissions(room);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   async function addMembers(): Promise<void> {
@@ -49,7 +45,7 @@ export function MembersSection({ room }: { room: Room }): ReactNode {
           title={formatCount(members.length, 'member')}
           action={canAddMembers ? { label: 'Add', 'aria-label': 'Add people', onPress: addMembers } : undefined}
         >
-          {sortOwnersFirst(members).slice(0, rowCount).map((member) => (
+          {members.slice(0, rowCount).map((member) => (
             <MemberRow key={member.userId} room={room} member={member} canEdit={canEdit} />
           ))}
           {members.length > rowCount && (

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 
 import { OfflineBanner } from '../../../components/offline-banner';
 import { QueryState } from '../../../components/query-state';
-import { useRoomPermissions } from '../../../components/use-room-permissions';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import { Header } from '../../../ui/header';
 import { ScrollScreen } from '../../../ui/screen';
+import { getRoomPermissions } from '../room-permissions';
 import { LifecycleSection } from './lifecycle-section';
 import { MembersSection } from './members-section';
 import { PreferencesSection } from './preferences-section';
@@ -17,7 +17,7 @@ import { TeamSuggestionsSection } from './team-suggestions-section';
 export function RoomSettingsScreen(): ReactNode {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const roomQuery = useRoom(roomId);
-  const { canEdit } = useRoomPermissions(roomQuery.data);
+  const canEdit = roomQuery.data && getRoomPermissions(roomQuery.data).canEdit;
   const editAction = { icon: Pencil, label: 'Edit name and topic', onPress: () => router.navigate(`/rooms/${roomId}/edit`) };
 
   return (
