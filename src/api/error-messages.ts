@@ -13,6 +13,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   unauthorized: 'Your session has ended. Sign in again.',
   forbidden: "You don't have access",
   not_found: 'This no longer exists',
+  invalid_input: "The server couldn't accept that. Check what you entered.",
   rate_limited: 'Too many attempts. Wait a moment and try again.',
   outbox_full: 'Too much is waiting to be sent. Connect, or delete some unsent messages.',
 
@@ -27,6 +28,18 @@ const ERROR_MESSAGES: Record<string, string> = {
   last_admin: 'A workspace needs an admin. Make someone else an admin first.',
   team_name_taken: 'A team already has that name',
   mail_not_configured: "This server doesn't send email. Sign in with your password.",
+
+  // Rooms and messages
+  channel_name_taken: 'A channel already has that name',
+  room_archived: 'This room is archived',
+  last_owner: 'A room needs an owner. Make someone else an owner first.',
+  unknown_user: 'One of those people is no longer in the workspace',
+  unknown_member: 'That person is no longer in this room',
+  unknown_team: 'One of those teams no longer exists',
+  edit_window_expired: 'Messages can only be edited for 24 hours',
+  message_deleted: 'That message was deleted',
+  invalid_thread_parent: 'That thread no longer exists',
+  too_many_reactions: "That message can't take any more reactions",
 };
 
 export function getMessageForErrorCode(code: string): string {

@@ -11,6 +11,8 @@ const SLIDE_UP: NativeStackNavigationOptions = {
 /** The routes that do not open with the platform's push, by their path under `src/app/(workspace)/`. */
 const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
   'rooms/new': SLIDE_UP,
+  'rooms/new-direct': SLIDE_UP,
+  'rooms/[roomId]/edit': SLIDE_UP,
 };
 
 /** Returns the `screenOptions` of a Stack. Under Reduce Motion every screen fades. */

@@ -15,7 +15,8 @@ export function getRoomPermissions(room: Room): RoomPermissions {
   const role = isJoinedRoom(room) && room.type !== 'direct' ? room.role : null;
   const canEdit = role === 'owner' && !room.archived;
   return {
-    canLeave: role !== null,
+    // The only member has no successor to name, and archives or deletes the room instead.
+    canLeave: role !== null && room.memberCount > 1,
     canAddMembers: canEdit || (role !== null && room.type === 'channel' && !room.archived),
     canManage: role === 'owner',
     canEdit,

@@ -19,12 +19,12 @@ function handleMemberEvent(
 }
 
 export const roomEventHandlers: EventHandlers = {
-  'room.joined': async ({ data: { roomId } }, { queryClient, resyncRoom }) => {
+  'room.joined': async ({ roomId }, { queryClient, resyncRoom }) => {
     void refreshQueries(queryClient, getChannelsQuery().queryKey);
     const entry = await refreshRoomEntry(queryClient, roomId);
     if (entry) await resyncRoom(roomId, entry.lastSequence);
   },
-  'room.left': ({ data: { roomId } }, { queryClient }) => {
+  'room.left': ({ roomId }, { queryClient }) => {
     eraseRoom(queryClient, roomId);
     void refreshQueries(queryClient, getChannelsQuery().queryKey);
   },

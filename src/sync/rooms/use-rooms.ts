@@ -12,7 +12,9 @@ import { applyReadMarker } from './room-entry-rules';
 function useEntryOverlay(): (entry: RoomListEntry) => RoomListEntry {
   const markers = useOutboxStore(
     useShallow(({ items }) =>
-      items.filter((item) => isItemOfKind(item, advanceReadMarkerHandler) || isItemOfKind(item, markUnreadHandler)).map((item) => item.payload),
+      items
+        .filter((item) => isItemOfKind(item, advanceReadMarkerHandler) || isItemOfKind(item, markUnreadHandler))
+        .map((item) => item.payload),
     ),
   );
   return useCallback((entry) => markers.reduce(applyReadMarker, entry), [markers]);

@@ -60,7 +60,13 @@ function ArchivedRoomRow({ room }: { room: Room }): ReactNode {
       leading={<RoomIcon room={room} />}
       control={
         canManage && (
-          <Button label="Restore" aria-label={`Restore ${room.name}`} variant="tonal" size="small" onPress={() => setRoomArchived(queryClient, room, false)} />
+          <Button
+            label="Restore"
+            aria-label={`Restore ${room.name}`}
+            variant="tonal"
+            size="small"
+            onPress={() => setRoomArchived(queryClient, room, false)}
+          />
         )
       }
       onPress={() => router.navigate(`/rooms/${room.id}`)}

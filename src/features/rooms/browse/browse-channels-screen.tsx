@@ -22,17 +22,31 @@ import { ChannelRow } from './channel-row';
 import { RoomCardList } from './room-card-list';
 
 const NEW_CHANNEL_ACTION = { label: 'New channel', icon: Plus, onPress: () => router.navigate('/rooms/new') };
-const ARCHIVED_ROOMS_ACTION = { label: 'Archived rooms', icon: Archive, onPress: () => router.navigate('/rooms/archived') };
+const ARCHIVED_ROOMS_ACTION = {
+  label: 'Archived rooms',
+  icon: Archive,
+  onPress: () => router.navigate('/rooms/archived'),
+};
 
 export function BrowseChannelsScreen(): ReactNode {
   const channelsQuery = useQuery(getChannelsQuery());
   const [searchText, setSearchText] = useState('');
 
   function renderChannels(channels: Channel[]): ReactNode {
-    const matches = channels.filter(({ archived, name, topic }) => !archived && matchesSearchText(searchText, [name, topic]));
-    if (matches.length > 0) return <RoomCardList rooms={matches} renderRow={(channel) => <ChannelRow channel={channel} />} />;
+    const matches = channels.filter(
+      ({ archived, name, topic }) => !archived && matchesSearchText(searchText, [name, topic]),
+    );
+    if (matches.length > 0)
+      return <RoomCardList rooms={matches} renderRow={(channel) => <ChannelRow channel={channel} />} />;
     if (!searchText) {
-      return <EmptyState icon={Hash} title="No channels yet" description="Everyone in the workspace can read and join a channel." action={NEW_CHANNEL_ACTION} />;
+      return (
+        <EmptyState
+          icon={Hash}
+          title="No channels yet"
+          description="Everyone in the workspace can read and join a channel."
+          action={NEW_CHANNEL_ACTION}
+        />
+      );
     }
     return (
       <EmptyState
@@ -46,7 +60,9 @@ export function BrowseChannelsScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<Header leading="menu" title="Browse channels" actions={[ARCHIVED_ROOMS_ACTION, NEW_CHANNEL_ACTION]} />}>
+    <Screen
+      header={<Header leading="menu" title="Browse channels" actions={[ARCHIVED_ROOMS_ACTION, NEW_CHANNEL_ACTION]} />}
+    >
       <OfflineBanner consequence="Joining needs a connection." />
       <SearchField label="Search channels" value={searchText} onChangeText={setSearchText} style={styles.search} />
       <QueryState query={channelsQuery} skeleton={<RoomListSkeleton />}>

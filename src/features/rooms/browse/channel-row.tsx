@@ -14,7 +14,10 @@ import { ListRow } from '../../../ui/list-row';
 
 export function ChannelRow({ channel }: { channel: Channel }): ReactNode {
   const queryClient = useQueryClient();
-  const join = useMutation({ mutationFn: (roomId: string) => joinChannel(queryClient, roomId), onError: showErrorToast });
+  const join = useMutation({
+    mutationFn: (roomId: string) => joinChannel(queryClient, roomId),
+    onError: showErrorToast,
+  });
 
   return (
     <ListRow

@@ -31,14 +31,20 @@ export function EditRoomScreen(): ReactNode {
 
 function EditRoomForm({ room }: { room: Room }): ReactNode {
   const queryClient = useQueryClient();
-  const form = useForm({ resolver: zodResolver(roomDetailsSchema), defaultValues: { name: room.name ?? '', topic: room.topic ?? '' } });
+  const form = useForm({
+    resolver: zodResolver(roomDetailsSchema),
+    defaultValues: { name: room.name ?? '', topic: room.topic ?? '' },
+  });
   const { isDirty, dirtyFields } = form.formState;
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
   const submission = useFormSubmission(form, {
     fieldsByErrorCode: ROOM_FIELDS_BY_ERROR_CODE,
     async onSubmit({ name, topic }) {
       // An untouched field is left out, so that it does not overwrite another owner's edit.
-      await updateRoom(queryClient, room.id, { ...(dirtyFields.name && { name }), ...(dirtyFields.topic && { topic }) });
+      await updateRoom(queryClient, room.id, {
+        ...(dirtyFields.name && { name }),
+        ...(dirtyFields.topic && { topic }),
+      });
       leaveScreen();
     },
   });

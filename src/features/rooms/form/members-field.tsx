@@ -18,7 +18,12 @@ export function MembersField(): ReactNode {
   const currentUserId = useCurrentUserId();
 
   async function chooseMembers(): Promise<void> {
-    const memberIds = await showMemberPicker({ title: 'Add people', confirmLabel: 'Done', initialIds: field.value, excludedIds: [currentUserId] });
+    const memberIds = await showMemberPicker({
+      title: 'Add people',
+      confirmLabel: 'Done',
+      initialIds: field.value,
+      excludedIds: [currentUserId],
+    });
     if (memberIds) field.onChange(memberIds);
   }
 

@@ -14,7 +14,11 @@ import { RoomFormScreen } from './room-form-screen';
 export function NewDirectRoomScreen(): ReactNode {
   const queryClient = useQueryClient();
   const currentUserId = useCurrentUserId();
-  const form = useForm({ resolver: zodResolver(newDirectRoomSchema), defaultValues: { otherUserIds: [] }, mode: 'onChange' });
+  const form = useForm({
+    resolver: zodResolver(newDirectRoomSchema),
+    defaultValues: { otherUserIds: [] },
+    mode: 'onChange',
+  });
   const { field, fieldState } = useController({ control: form.control, name: 'otherUserIds' });
   const submission = useFormSubmission(form, {
     async onSubmit({ otherUserIds }) {
@@ -24,7 +28,12 @@ export function NewDirectRoomScreen(): ReactNode {
   });
 
   return (
-    <RoomFormScreen title="New direct message" submitLabel="Open conversation" {...submission} errorMessage={fieldState.error?.message ?? submission.errorMessage}>
+    <RoomFormScreen
+      title="New direct message"
+      submitLabel="Open conversation"
+      {...submission}
+      errorMessage={fieldState.error?.message ?? submission.errorMessage}
+    >
       <MemberPicker excludedIds={[currentUserId]} selectedIds={field.value} onChange={field.onChange} />
     </RoomFormScreen>
   );

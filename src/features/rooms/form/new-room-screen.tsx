@@ -31,7 +31,12 @@ export function NewRoomScreen(): ReactNode {
   });
 
   return (
-    <RoomFormScreen title="New room" submitLabel="Create room" {...submission} errorMessage={errors.teamIds?.message ?? submission.errorMessage}>
+    <RoomFormScreen
+      title="New room"
+      submitLabel="Create room"
+      {...submission}
+      errorMessage={errors.teamIds?.message ?? submission.errorMessage}
+    >
       <FormProvider {...form}>
         <RoomDetailsFields />
         <RoomTypeField />

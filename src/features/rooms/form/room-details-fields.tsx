@@ -20,7 +20,13 @@ export function RoomDetailsFields(): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('topic')}
       />
-      <FormTextField control={control} name="topic" label="Topic (optional)" placeholder="What is this room about?" returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="topic"
+        label="Topic (optional)"
+        placeholder="What is this room about?"
+        returnKeyType="done"
+      />
     </>
   );
 }

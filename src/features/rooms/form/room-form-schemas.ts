@@ -28,7 +28,10 @@ export const newDirectRoomSchema = z.object({
   otherUserIds: z
     .array(z.string())
     .min(1, 'Choose at least one person')
-    .max(MAX_DIRECT_MEMBER_COUNT - 1, `A direct message holds up to ${MAX_DIRECT_MEMBER_COUNT} people, including you. For more, create a private group.`),
+    .max(
+      MAX_DIRECT_MEMBER_COUNT - 1,
+      `A direct message holds up to ${MAX_DIRECT_MEMBER_COUNT} people, including you. For more, create a private group.`,
+    ),
 });
 
 export const ROOM_FIELDS_BY_ERROR_CODE = { channel_name_taken: 'name' } as const;

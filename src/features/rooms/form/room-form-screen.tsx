@@ -15,7 +15,14 @@ interface RoomFormScreenProps {
   children: ReactNode;
 }
 
-export function RoomFormScreen({ title, submitLabel, submitForm, isSubmitting, errorMessage, children }: RoomFormScreenProps): ReactNode {
+export function RoomFormScreen({
+  title,
+  submitLabel,
+  submitForm,
+  isSubmitting,
+  errorMessage,
+  children,
+}: RoomFormScreenProps): ReactNode {
   return (
     <FormScreen
       header={

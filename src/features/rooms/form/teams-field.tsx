@@ -30,7 +30,9 @@ export function TeamsField(): ReactNode {
               onPress={() => field.onChange(toggleItem(field.value, team.id))}
             />
           ))}
-          {teams.length === 0 && <ListRow title="No teams yet" subtitle="An admin can add them in the Admin Console." />}
+          {teams.length === 0 && (
+            <ListRow title="No teams yet" subtitle="An admin can add them in the Admin Console." />
+          )}
         </ListSection>
       )}
     </QueryState>

@@ -22,7 +22,13 @@ export function RoomList({ rooms }: { rooms: RoomListEntry[] }): ReactNode {
   const items = useMemo(() => buildRoomListItems(rooms), [rooms]);
   const archivedCount = rooms.filter((room) => room.archived).length;
   const archivedRow = archivedCount > 0 && (
-    <ListRow icon={Archive} title="Archived rooms" value={String(archivedCount)} chevron onPress={() => router.navigate('/rooms/archived')} />
+    <ListRow
+      icon={Archive}
+      title="Archived rooms"
+      value={String(archivedCount)}
+      chevron
+      onPress={() => router.navigate('/rooms/archived')}
+    />
   );
 
   if (items.length === 0) {

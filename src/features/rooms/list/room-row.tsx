@@ -51,9 +51,16 @@ export const RoomRow = memo(function RoomRow({ room }: { room: RoomListEntry }):
             {formatListTimestamp(getLastActivityTime(room))}
           </Text>
           <View style={styles.indicators}>
-            {!queuedSends.every(isFailedItem) && <Icon icon={Clock} size={14} color="textTertiary" label="Has unsent messages" />}
+            {!queuedSends.every(isFailedItem) && (
+              <Icon icon={Clock} size={14} color="textTertiary" label="Has unsent messages" />
+            )}
             {room.muted && <Icon icon={BellOff} size={14} color="textTertiary" label="Muted" />}
-            <CountBadge count={room.mentionCount} color="danger" prefix="@" label={formatCount(room.mentionCount, 'mention')} />
+            <CountBadge
+              count={room.mentionCount}
+              color="danger"
+              prefix="@"
+              label={formatCount(room.mentionCount, 'mention')}
+            />
             <CountBadge count={unreadCount} label={`${formatBadgeCount(unreadCount)} unread`} />
           </View>
         </View>

@@ -25,7 +25,12 @@ async function promptToDeleteRoom(queryClient: QueryClient, { id, name }: Room):
     confirmLabel: 'Delete',
     destructive: true,
     field: { label: "Type the room's name to confirm", autoCapitalize: 'none', autoCorrect: false },
-    schema: z.string().trim().normalize().toLowerCase().refine((text) => text === name?.toLowerCase(), "That isn't the room's name"),
+    schema: z
+      .string()
+      .trim()
+      .normalize()
+      .toLowerCase()
+      .refine((text) => text === name?.toLowerCase(), "That isn't the room's name"),
     submission: { submit: () => deleteRoom(queryClient, id), getErrorMessage },
   });
   if (typedName === undefined) return;

@@ -40,7 +40,10 @@ export function MemberRow({ room, member: { userId, role }, canEdit }: MemberRow
   }
 
   function removeMember(): void {
-    void runAction(() => removeRoomMember(queryClient, room.id, userId), { successMessage: `Removed ${name}`, undo: restoreMember });
+    void runAction(() => removeRoomMember(queryClient, room.id, userId), {
+      successMessage: `Removed ${name}`,
+      undo: restoreMember,
+    });
   }
 
   function showMemberActions(): void {

@@ -49,7 +49,11 @@ export function MembersSection({ room }: { room: Room }): ReactNode {
             <MemberRow key={member.userId} room={room} member={member} canEdit={canEdit} />
           ))}
           {members.length > rowCount && (
-            <ListRow icon={ChevronDown} title="Show more members" onPress={() => setRowCount(rowCount + ADDITIONAL_ROW_COUNT)} />
+            <ListRow
+              icon={ChevronDown}
+              title="Show more members"
+              onPress={() => setRowCount(rowCount + ADDITIONAL_ROW_COUNT)}
+            />
           )}
         </ListSection>
       )}

@@ -21,7 +21,10 @@ export function PreferencesSection({ room }: { room: Room }): ReactNode {
 
 function NotificationsRow({ room }: { room: RoomListEntry }): ReactNode {
   const queryClient = useQueryClient();
-  const mute = useMutation({ mutationFn: (muted: boolean) => setRoomMuted(queryClient, room.id, muted), onError: showErrorToast });
+  const mute = useMutation({
+    mutationFn: (muted: boolean) => setRoomMuted(queryClient, room.id, muted),
+    onError: showErrorToast,
+  });
   const isMuted = mute.isPending ? mute.variables : room.muted;
 
   return (

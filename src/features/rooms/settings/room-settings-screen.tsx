@@ -18,7 +18,11 @@ export function RoomSettingsScreen(): ReactNode {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const roomQuery = useRoom(roomId);
   const canEdit = roomQuery.data && getRoomPermissions(roomQuery.data).canEdit;
-  const editAction = { icon: Pencil, label: 'Edit name and topic', onPress: () => router.navigate(`/rooms/${roomId}/edit`) };
+  const editAction = {
+    icon: Pencil,
+    label: 'Edit name and topic',
+    onPress: () => router.navigate(`/rooms/${roomId}/edit`),
+  };
 
   return (
     <ScrollScreen

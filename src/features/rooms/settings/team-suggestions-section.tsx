@@ -39,8 +39,19 @@ function SuggestionRow({ roomId, userId }: { roomId: string; userId: string }): 
       leading={<UserAvatar userId={userId} size={34} />}
       control={
         <View style={styles.actions}>
-          <IconButton icon={X} color="textTertiary" label={`Don't add ${name}`} onPress={() => runAction(() => dismissMemberSuggestion(queryClient, roomId, userId))} />
-          <Button label="Add" aria-label={`Add ${name}`} variant="tonal" size="small" onPress={() => runAction(() => addRoomMembers(queryClient, roomId, [userId]))} />
+          <IconButton
+            icon={X}
+            color="textTertiary"
+            label={`Don't add ${name}`}
+            onPress={() => runAction(() => dismissMemberSuggestion(queryClient, roomId, userId))}
+          />
+          <Button
+            label="Add"
+            aria-label={`Add ${name}`}
+            variant="tonal"
+            size="small"
+            onPress={() => runAction(() => addRoomMembers(queryClient, roomId, [userId]))}
+          />
         </View>
       }
     />

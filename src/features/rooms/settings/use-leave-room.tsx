@@ -16,12 +16,19 @@ function chooseSuccessor(candidates: User[]): Promise<User | undefined> {
   return showOptionSheet({
     title: 'Choose a new owner',
     footer: "You're the only owner, so someone has to take over before you leave.",
-    options: candidates.map((user) => ({ value: user, label: user.displayName, leading: <UserAvatar userId={user.id} size={34} /> })),
+    options: candidates.map((user) => ({
+      value: user,
+      label: user.displayName,
+      leading: <UserAvatar userId={user.id} size={34} />,
+    })),
   });
 }
 
 function confirmLeaving(room: Room, successor?: User): Promise<boolean> {
-  const consequence = room.type === 'channel' ? 'You can still read it in Browse channels.' : "You won't see it again unless an owner adds you.";
+  const consequence =
+    room.type === 'channel'
+      ? 'You can still read it in Browse channels.'
+      : "You won't see it again unless an owner adds you.";
   return showConfirmDialog({
     title: `Leave "${room.name}"?`,
     message: successor ? `${successor.displayName} becomes its owner. ${consequence}` : consequence,
@@ -40,14 +47,17 @@ export function useLeaveRoom(room: Room): () => Promise<void> {
   return async () => {
     const roleByUserId = new Map(members.map((member) => [member.userId, member.role]));
     const otherUsers = users.filter(({ id, active }) => active && id !== currentUserId && roleByUserId.has(id));
-    const isLastOwner = roleByUserId.get(currentUserId) === 'owner' && otherUsers.every(({ id }) => roleByUserId.get(id) !== 'owner');
+    const isLastOwner =
+      roleByUserId.get(currentUserId) === 'owner' && otherUsers.every(({ id }) => roleByUserId.get(id) !== 'owner');
     const needsSuccessor = isLastOwner && otherUsers.length > 0;
 
     const successor = needsSuccessor ? await chooseSuccessor(otherUsers) : undefined;
     if (needsSuccessor && !successor) return;
     if (!(await confirmLeaving(room, successor))) return;
 
-    const hasLeft = await runAction(() => leaveRoom(queryClient, room.id, successor?.id), { successMessage: `You left "${room.name}"` });
+    const hasLeft = await runAction(() => leaveRoom(queryClient, room.id, successor?.id), {
+      successMessage: `You left "${room.name}"`,
+    });
     if (hasLeft) router.dismissTo('/');
   };
 }
