@@ -1,3 +1,6 @@
+CREATE TYPE "public"."sender_kind" AS ENUM('user', 'agent', 'bot', 'system');--> statement-breakpoint
+CREATE TYPE "public"."room_role" AS ENUM('owner', 'member');--> statement-breakpoint
+CREATE TYPE "public"."room_type" AS ENUM('channel', 'group', 'direct', 'crossTeam');--> statement-breakpoint
 CREATE TYPE "public"."sign_in_method" AS ENUM('password', 'magicLink', 'invitation');--> statement-breakpoint
 CREATE TYPE "public"."account_attempt_kind" AS ENUM('password', 'magicLink');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'admin');--> statement-breakpoint
@@ -27,6 +30,109 @@ CREATE TABLE "invitations" (
 CREATE TABLE "job_runners" (
 	"id" text PRIMARY KEY NOT NULL,
 	"heartbeat_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mentions" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"thread_parent_id" uuid,
+	"sequence" bigint NOT NULL,
+	CONSTRAINT "mentions_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"updated_sequence" bigint NOT NULL,
+	"thread_parent_id" uuid,
+	"sender_kind" "sender_kind" NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"sender_name" text,
+	"client_temp_id" text,
+	"text" text NOT NULL,
+	"body" jsonb NOT NULL,
+	"plain_text" text NOT NULL,
+	"mentions" uuid[] DEFAULT '{}' NOT NULL,
+	"mentions_all" boolean DEFAULT false NOT NULL,
+	"attachment_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"replier_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"last_reply_at" timestamp (3) with time zone,
+	"pinned_by" uuid,
+	"pinned_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"message_id" uuid NOT NULL,
+	"emoji" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	CONSTRAINT "reactions_message_id_emoji_user_id_pk" PRIMARY KEY("message_id","emoji","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_messages" (
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "saved_messages_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "saved_messages_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_read_markers" (
+	"thread_parent_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_read_sequence" bigint NOT NULL,
+	CONSTRAINT "thread_read_markers_thread_parent_id_user_id_pk" PRIMARY KEY("thread_parent_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "dismissed_member_suggestions" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "dismissed_member_suggestions_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "room_events" (
+	"room_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"entity_id" uuid,
+	"removed_user_id" uuid,
+	"frame" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "room_events_room_id_sequence_pk" PRIMARY KEY("room_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "room_members" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" "room_role" DEFAULT 'member' NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"joined_through_team" boolean DEFAULT false NOT NULL,
+	"joined_sequence" bigint DEFAULT 0 NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"last_read_sequence" bigint DEFAULT 0 NOT NULL,
+	"last_read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "room_members_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" "room_type" NOT NULL,
+	"name" text,
+	"normalized_channel_name" text,
+	"direct_member_ids" uuid[],
+	"team_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"topic" text,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	"inherits_retention" boolean DEFAULT true NOT NULL,
+	"retention_days" integer,
+	"archived" boolean DEFAULT false NOT NULL,
+	"last_sequence" bigint DEFAULT 0 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -96,10 +202,37 @@ CREATE TABLE "workspaces" (
 --> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_room_member_fk" FOREIGN KEY ("room_id","user_id") REFERENCES "public"."room_members"("room_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_parent_id_messages_id_fk" FOREIGN KEY ("thread_parent_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_pinned_by_users_id_fk" FOREIGN KEY ("pinned_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_messages" ADD CONSTRAINT "saved_messages_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_messages" ADD CONSTRAINT "saved_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_markers" ADD CONSTRAINT "thread_read_markers_thread_parent_id_messages_id_fk" FOREIGN KEY ("thread_parent_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_markers" ADD CONSTRAINT "thread_read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dismissed_member_suggestions" ADD CONSTRAINT "dismissed_member_suggestions_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dismissed_member_suggestions" ADD CONSTRAINT "dismissed_member_suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_events" ADD CONSTRAINT "room_events_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "magic_codes" ADD CONSTRAINT "magic_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "mentions_room_member_index" ON "mentions" USING btree ("user_id","room_id","thread_parent_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_room_sequence_unique" ON "messages" USING btree ("room_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_temp_id_unique" ON "messages" USING btree ("sender_id","client_temp_id","room_id") WHERE "messages"."client_temp_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_thread_index" ON "messages" USING btree ("thread_parent_id","sequence") WHERE "messages"."thread_parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","sequence") WHERE "messages"."pinned_at" is not null;--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("room_id","sequence","sender_id") WHERE thread_parent_id is null and deleted_at is null and sender_kind <> 'system';--> statement-breakpoint
+CREATE INDEX "saved_messages_user_index" ON "saved_messages" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "room_members_user_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "rooms_normalized_channel_name_unique" ON "rooms" USING btree ("normalized_channel_name");--> statement-breakpoint
+CREATE UNIQUE INDEX "rooms_direct_member_ids_unique" ON "rooms" USING btree ("direct_member_ids");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "workspaces_singleton_index" ON "workspaces" USING btree ((true));

@@ -3,6 +3,8 @@ import { writeFile } from 'node:fs/promises';
 import { buildApp } from '../src/app.js';
 import { loadConfig } from '../src/config.js';
 import { createServerContext } from '../src/create-context.js';
+// Registers the RealtimeEvent component, which no HTTP route refers to.
+import '../src/modules/events.js';
 import { openApiPlugin } from '../src/plugins/openapi.js';
 
 // The context is never started, so these values only have to pass validation.

@@ -9,6 +9,7 @@ import { authenticationPlugin } from './plugins/authentication.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
 import { rateLimitsPlugin } from './plugins/rate-limits.js';
 import { securityHeadersPlugin } from './plugins/security-headers.js';
+import { socketPlugin } from './realtime/socket-plugin.js';
 
 // Limits inactivity rather than total duration, so that a slow upload can finish.
 const SOCKET_INACTIVITY_TIMEOUT_MS = 3 * MINUTE_MS;
@@ -32,6 +33,7 @@ export async function buildApp(
   await app.register(errorsPlugin);
   for (const plugin of entryPlugins) await app.register(plugin);
   await app.register(securityHeadersPlugin);
+  await app.register(socketPlugin, { realtime: context.realtime });
   await app.register(authenticationPlugin, { findActor: createActorFinder(context) });
   await app.register(rateLimitsPlugin, { config });
   for (const plugin of routePlugins) await app.register(plugin, { context });

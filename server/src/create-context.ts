@@ -2,10 +2,13 @@ import type { Config } from './config.js';
 import { createDatabase } from './db/connection.js';
 import { migrateDatabase } from './db/migrate.js';
 import { systemClock } from './lib/clock.js';
+import { KeyedQueue } from './lib/keyed-queue.js';
 import { createLogger } from './lib/logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
 import type { ServerContext } from './modules/context.js';
+import { roomEventListeners } from './modules/room-event-listeners.js';
 import { initializeWorkspace } from './modules/workspace/initialize-workspace.js';
+import { RealtimeHub } from './realtime/realtime-hub.js';
 
 /** The dependencies that an entry point may replace. */
 export type ContextOverrides = Partial<Pick<ServerContext, 'clock' | 'logger' | 'mailer'>>;
@@ -18,7 +21,16 @@ export function createServerContext(config: Config, overrides: ContextOverrides 
     mailer = config.smtp && createSmtpMailer(config.smtp),
   } = overrides;
   const database = createDatabase(config.databaseUrl, logger);
-  return { config, database, clock, logger, mailer };
+  return {
+    config,
+    database,
+    clock,
+    logger,
+    mailer,
+    realtime: new RealtimeHub({ config, database, clock, logger }),
+    roomWriteQueue: new KeyedQueue(),
+    roomEventListeners,
+  };
 }
 
 /** Brings the database up to date and opens the long-lived connections. */
@@ -28,5 +40,6 @@ export async function startServerContext(context: ServerContext): Promise<void> 
 }
 
 export async function stopServerContext(context: ServerContext): Promise<void> {
+  await context.realtime.close();
   await context.database.$client.end();
 }

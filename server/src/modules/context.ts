@@ -4,7 +4,11 @@ import type { Logger } from 'pino';
 import type { Config } from '../config.js';
 import type { Database } from '../db/connection.js';
 import type { Clock } from '../lib/clock.js';
+import type { KeyedQueue } from '../lib/keyed-queue.js';
 import type { Mailer } from '../mail/mailer.js';
+import type { RealtimeHub } from '../realtime/realtime-hub.js';
+import type { UnloggedEvent } from './events.js';
+import type { RoomEventListener } from './rooms/change-room.js';
 
 /** The dependencies of every service function, route and job. */
 export interface ServerContext {
@@ -14,6 +18,9 @@ export interface ServerContext {
   logger: Logger;
   /** Null when `SMTP_URL` is not set. */
   mailer: Mailer | null;
+  realtime: RealtimeHub<UnloggedEvent>;
+  roomWriteQueue: KeyedQueue;
+  roomEventListeners: readonly RoomEventListener[];
 }
 
 /** On whose behalf a service function runs: a route's `request.actor`, or any user that a job or command acts for. */

@@ -1,10 +1,12 @@
 import type { JobHandler } from '../jobs/handlers.js';
 import { createAuthJobHandlers } from './auth/jobs.js';
 import type { ServerContext } from './context.js';
+import { createRoomJobHandlers } from './rooms/jobs.js';
 
 export function createJobHandlers(context: ServerContext): JobHandler[] {
   return [
     // In module order.
     ...createAuthJobHandlers(context),
+    ...createRoomJobHandlers(context),
   ];
 }

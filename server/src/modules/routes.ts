@@ -4,6 +4,10 @@ import { invitationRoutes } from './auth/invitation-routes.js';
 import { sessionRoutes } from './auth/session-routes.js';
 import { signInRoutes } from './auth/sign-in-routes.js';
 import type { RoutePlugin } from './context.js';
+import { membershipRoutes } from './membership/routes.js';
+import { messageAnnotationRoutes } from './messages/annotation-routes.js';
+import { messageRoutes } from './messages/routes.js';
+import { roomRoutes } from './rooms/routes.js';
 import { teamRoutes } from './teams/routes.js';
 import { userRoutes } from './users/routes.js';
 import { linkRoutes } from './workspace/link-routes.js';
@@ -19,5 +23,9 @@ export const routePlugins: RoutePlugin[] = [
   sessionRoutes,
   invitationRoutes,
   teamRoutes,
+  roomRoutes,
+  messageRoutes,
+  messageAnnotationRoutes,
+  membershipRoutes,
   adminRoutes,
 ];

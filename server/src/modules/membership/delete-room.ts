@@ -1,0 +1,23 @@
+import { eq } from 'drizzle-orm';
+
+import { roomMembers, rooms } from '../../db/schema/rooms.js';
+import type { Actor, ServerContext } from '../context.js';
+import { changeRoomAs } from '../rooms/change-room.js';
+import { announceChannelChange } from '../rooms/write-room.js';
+
+/** Deletes the room and, through foreign keys, everything in it. */
+export function deleteRoom(context: ServerContext, actor: Actor, roomId: string): Promise<void> {
+  return changeRoomAs(context, actor, { roomId, permission: 'owner' }, async (transaction) => {
+    const { database, room } = transaction;
+    const members = await database
+      .select({ userId: roomMembers.userId })
+      .from(roomMembers)
+      .where(eq(roomMembers.roomId, roomId));
+    await database.delete(rooms).where(eq(rooms.id, roomId));
+
+    transaction.runAfterCommit(async () => {
+      await context.realtime.reconcileUsers(members.map((member) => member.userId));
+      announceChannelChange(context, room);
+    });
+  });
+}

@@ -1,0 +1,38 @@
+import { and, eq } from 'drizzle-orm';
+
+import { isUniqueViolation } from '../../db/errors.js';
+import { CLIENT_TEMP_ID_INDEX, messages } from '../../db/schema/messages.js';
+import { ConflictError } from '../../lib/errors.js';
+import type { Actor, ServerContext } from '../context.js';
+import { changeRoomAs } from '../rooms/change-room.js';
+import { messageColumns, serializeMessage } from './message-columns.js';
+import { parseContentWithMentions } from './message-content.js';
+import { postMessage } from './post-message.js';
+import type { Message, SendMessageInput } from './schemas.js';
+
+/** Posts `actor`'s message, or returns the one that an earlier request with the same `clientTempId` posted. */
+export async function sendMessage(
+  context: ServerContext,
+  actor: Actor,
+  { roomId, text, clientTempId, threadParentId }: SendMessageInput & { roomId: string },
+): Promise<{ message: Message; isCreated: boolean }> {
+  // Parsed before the lock is taken, so that a long text does not delay the room's other senders.
+  const content = await parseContentWithMentions(context.database, text);
+  try {
+    const message = await changeRoomAs(context, actor, { roomId, permission: 'write' }, (transaction) =>
+      postMessage(transaction, { sender: { kind: 'user', id: actor.id }, content, threadParentId, clientTempId }),
+    );
+    return { message, isCreated: true };
+  } catch (error) {
+    // A retry also succeeds if the room was archived after the original was posted.
+    if (!isUniqueViolation(error, CLIENT_TEMP_ID_INDEX) && !(error instanceof ConflictError)) throw error;
+    const [originalRow] = await context.database
+      .select(messageColumns)
+      .from(messages)
+      .where(
+        and(eq(messages.senderId, actor.id), eq(messages.clientTempId, clientTempId), eq(messages.roomId, roomId)),
+      );
+    if (!originalRow) throw error;
+    return { message: serializeMessage(originalRow), isCreated: false };
+  }
+}

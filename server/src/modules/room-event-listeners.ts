@@ -1,0 +1,4 @@
+import type { RoomEventListener } from './rooms/change-room.js';
+
+/** How a module reacts to the events of earlier modules, typically by enqueuing a job. */
+export const roomEventListeners: RoomEventListener[] = [];

@@ -1,0 +1,103 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Transaction } from '../../db/connection.js';
+import { definePreparedStatement, runPreparedTransaction } from '../../db/prepared-statement.js';
+import { rooms, type RoomRow } from '../../db/schema/rooms.js';
+import { NotFoundError } from '../../lib/errors.js';
+import { appendLogEntry, type LogEntry } from '../../realtime/event-log.js';
+import type { Actor, ServerContext } from '../context.js';
+import type { RoomEvent } from '../events.js';
+import { requireRoomAccess, type RoomAccess, type RoomPermission } from './access.js';
+
+type OmitPosition<Event> = Event extends RoomEvent ? Pick<Event, 'type' | 'data'> : never;
+
+/** Runs inside the transaction that appended `event`, while the room is locked, so it must be quick. */
+export type RoomEventListener = (transaction: RoomTransaction, event: RoomEvent) => Promise<void>;
+
+export interface RoomTransaction {
+  context: ServerContext;
+  /** Use it for every query. Taking a second connection from `context.database` can exhaust the pool. */
+  database: Transaction;
+  /** The row as it was when locked. */
+  room: RoomRow;
+  currentTime: Date;
+  /** Returns the sequence that the next `appendEvent` assigns, which an entity stores as its `updatedSequence`. */
+  getNextSequence(): number;
+  /** `event.data` reaches every member as it is, so it must be the API entity and not a database row. */
+  appendEvent(event: OmitPosition<RoomEvent>): Promise<void>;
+  /** Defers `callback` until the transaction has committed and its events are published. */
+  runAfterCommit(callback: () => void | Promise<void>): void;
+}
+
+const getLockStatement = definePreparedStatement((database) =>
+  database
+    .select()
+    .from(rooms)
+    .where(eq(rooms.id, sql.placeholder('roomId')))
+    .for('no key update')
+    .prepare('lock_room'),
+);
+
+function createLogEntry(event: RoomEvent): LogEntry {
+  return {
+    sequence: event.sequence,
+    entityId: 'id' in event.data ? event.data.id : null,
+    removedUserId: event.type === 'room.member.removed' ? event.data.userId : null,
+    frame: JSON.stringify(event),
+  };
+}
+
+/**
+ * Runs `change` in a transaction that holds the room's lock, and publishes its events after the commit. It checks no
+ * access; see `changeRoomAs`. Never call it from inside `change`: pass the `RoomTransaction` on instead.
+ */
+export async function changeRoom<Result>(
+  context: ServerContext,
+  roomId: string,
+  change: (transaction: RoomTransaction) => Promise<Result>,
+): Promise<Result> {
+  const logEntries: LogEntry[] = [];
+  const commitCallbacks: (() => void | Promise<void>)[] = [];
+
+  async function lockAndChangeRoom(database: Transaction): Promise<Result> {
+    const [room] = await getLockStatement(database).execute({ roomId });
+    if (!room) throw new NotFoundError('Room', roomId);
+
+    const transaction: RoomTransaction = {
+      context,
+      database,
+      room,
+      currentTime: context.clock.getCurrentTime(),
+      getNextSequence: () => room.lastSequence + logEntries.length + 1,
+      async appendEvent(newEvent) {
+        const event = { ...newEvent, roomId, sequence: transaction.getNextSequence() };
+        const logEntry = createLogEntry(event);
+        logEntries.push(logEntry);
+        await appendLogEntry(database, roomId, logEntry, transaction.currentTime);
+        for (const listener of context.roomEventListeners) await listener(transaction, event);
+      },
+      runAfterCommit: (callback) => commitCallbacks.push(callback),
+    };
+    return change(transaction);
+  }
+
+  // A busy room's writes wait here rather than on the row lock, where each would hold a pooled connection.
+  const result = await context.roomWriteQueue.run(roomId, () =>
+    runPreparedTransaction(context.database, lockAndChangeRoom),
+  );
+  context.realtime.publishLogEntries(roomId, logEntries);
+  for (const callback of commitCallbacks) await callback();
+  return result;
+}
+
+/** `changeRoom` on behalf of `actor`. Access is checked after the lock is held, so a removal cannot commit in between. */
+export function changeRoomAs<Result>(
+  context: ServerContext,
+  actor: Actor,
+  { roomId, permission }: { roomId: string; permission: RoomPermission },
+  change: (transaction: RoomTransaction, access: RoomAccess) => Promise<Result>,
+): Promise<Result> {
+  return changeRoom(context, roomId, async (transaction) =>
+    change(transaction, await requireRoomAccess(transaction.database, actor, roomId, permission)),
+  );
+}
