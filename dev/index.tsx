@@ -6,12 +6,16 @@ import { Platform } from 'react-native';
 
 import { deviceServices } from '../src/services/device-services';
 import { createApp } from '../src/shell/create-app';
+import { applyFontScale } from './preview/font-scale';
 import { installPolyfills } from './preview/polyfills';
 import { previewServices } from './preview/preview-services';
 import { getDevServerAddress } from './server-address';
 
 const isPreview = Platform.OS === 'web';
-if (isPreview) installPolyfills();
+if (isPreview) {
+  installPolyfills();
+  applyFontScale();
+}
 
 registerRootComponent(
   createApp({

@@ -1,6 +1,6 @@
 import type { TestProject } from 'vitest/node';
 
-import { createTemporaryDatabase } from '../../dev/database.js';
+import { createTestDatabase } from '../../dev/test-database.js';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -10,16 +10,11 @@ declare module 'vitest' {
 
 /** Creates one database per worker and drops them after the run. */
 export default async function setUpDatabases(project: TestProject) {
-  const databases = await Promise.all(
-    Array.from({ length: project.globalConfig.maxWorkers }, () => createTemporaryDatabase('roomstead_test')),
+  const databases = await Promise.all(Array.from({ length: project.globalConfig.maxWorkers }, createTestDatabase));
+  project.provide(
+    'databaseUrls',
+    databases.map((database) => database.url),
   );
-  // Test data need not survive a crash, so commits do not wait for the disk.
-  const databaseUrls = databases.map((database) => {
-    const url = new URL(database.url);
-    url.searchParams.set('options', '--synchronous_commit=off');
-    return url.href;
-  });
-  project.provide('databaseUrls', databaseUrls);
 
   return async () => {
     await Promise.all(databases.map((database) => database.drop()));

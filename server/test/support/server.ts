@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach } from 'vitest';
 
 import { createFakeClock } from '../../dev/fake-clock.js';
 import { createFakeMailer } from '../../dev/fake-mailer.js';
+import { deleteAllRows } from '../../dev/test-database.js';
 import { buildApp } from '../../src/app.js';
 import { loadConfig, type Environment } from '../../src/config.js';
 import {
@@ -12,7 +13,7 @@ import {
 } from '../../src/create-context.js';
 import { initializeWorkspace } from '../../src/modules/workspace/initialize-workspace.js';
 import { createClient } from './client.js';
-import { deleteAllRows, getWorkerDatabaseUrl } from './database.js';
+import { getWorkerDatabaseUrl } from './database.js';
 
 interface TestServerOptions {
   environment?: Environment;
@@ -61,7 +62,7 @@ export function useTestServer(options?: TestServerOptions): TestServer {
   beforeEach(async () => {
     server.clock.setTime(new Date());
     server.mailer.sentMails.length = 0;
-    await deleteAllRows(server.database);
+    await deleteAllRows(server.database.$client);
     await initializeWorkspace(server.context);
   });
   afterAll(() => server.stop());
