@@ -1,25 +1,29 @@
+import { showConfirmDialog } from '../ui/confirm-dialog';
+import type { DialogOptions } from '../ui/dialog';
 import { showToast, showUndoToast } from '../ui/toast';
 import { showErrorToast } from './show-error-toast';
 
-interface ActionFeedback {
-  successMessage: string;
-  /** Reverses the action; offered as Undo beside `successMessage`. */
+interface ActionOptions {
+  /** For an irreversible action: the question to ask first, with a red button. */
+  confirmation?: DialogOptions;
+  successMessage?: string;
+  /** For a reversible action: offered as Undo beside `successMessage`. */
   undo?: () => Promise<unknown>;
 }
 
 /** Runs a request that has no form, reports its outcome in a toast, and resolves with whether it succeeded. */
-export async function runAction(action: () => Promise<unknown>, feedback?: ActionFeedback): Promise<boolean> {
+export async function runAction(
+  action: () => Promise<unknown>,
+  { confirmation, successMessage, undo }: ActionOptions = {},
+): Promise<boolean> {
+  if (confirmation && !(await showConfirmDialog({ destructive: true, ...confirmation }))) return false;
   try {
     await action();
   } catch (error) {
     showErrorToast(error);
     return false;
   }
-  if (feedback) showSuccessToast(feedback);
+  if (successMessage && undo) showUndoToast(successMessage, () => runAction(undo));
+  else if (successMessage) showToast(successMessage);
   return true;
-}
-
-function showSuccessToast({ successMessage, undo }: ActionFeedback): void {
-  if (undo) showUndoToast(successMessage, () => runAction(undo));
-  else showToast(successMessage);
 }

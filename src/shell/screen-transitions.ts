@@ -10,6 +10,11 @@ const SLIDE_UP: NativeStackNavigationOptions = {
 
 /** The routes that do not open with the platform's push, by their path under `src/app/(workspace)/`. */
 const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
+  'admin/invite': SLIDE_UP,
+  'admin/teams/new': SLIDE_UP,
+  'admin/teams/[teamId]': SLIDE_UP,
+  'profile/edit': SLIDE_UP,
+  'profile/password': SLIDE_UP,
   'rooms/new': SLIDE_UP,
   'rooms/new-direct': SLIDE_UP,
   'rooms/[roomId]/edit': SLIDE_UP,

@@ -14,6 +14,7 @@ import { Logo } from '../../ui/logo';
 import { Text } from '../../ui/text';
 import { ADMIN_DRAWER_ITEMS, MEMBER_DRAWER_ITEMS, type DrawerItem } from './drawer-items';
 import { DrawerRow } from './drawer-row';
+import { ProfileButton } from './profile-button';
 
 export function DrawerContent({ onClose }: { onClose: () => void }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -50,6 +51,7 @@ export function DrawerContent({ onClose }: { onClose: () => void }): ReactNode {
           </>
         )}
       </ScrollView>
+      <ProfileButton onPress={() => openRoute('/profile')} />
     </View>
   );
 }

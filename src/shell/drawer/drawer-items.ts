@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Compass from 'lucide-react-native/icons/compass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ComponentType } from 'react';
 
 import { UnreadMessagesBadge } from './unread-messages-badge';
@@ -17,4 +18,4 @@ export const MEMBER_DRAWER_ITEMS: DrawerItem[] = [
   { label: 'Browse channels', icon: Compass, href: '/channels' },
 ];
 
-export const ADMIN_DRAWER_ITEMS: DrawerItem[] = [];
+export const ADMIN_DRAWER_ITEMS: DrawerItem[] = [{ label: 'Admin Console', icon: Settings2, href: '/admin' }];

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
+import { guardAdminScreens } from '../admin-guard';
 import { DrawerContent } from './drawer-content';
 
 const MAX_DRAWER_WIDTH = 320;
@@ -14,6 +15,7 @@ export function DrawerLayout(): ReactNode {
   return (
     <Drawer
       drawerContent={({ navigation }) => <DrawerContent onClose={() => navigation.closeDrawer()} />}
+      screenLayout={guardAdminScreens}
       screenOptions={{
         headerShown: false,
         drawerType: 'slide',

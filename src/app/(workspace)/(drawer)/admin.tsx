@@ -1,0 +1,1 @@
+export { AdminConsoleScreen as default } from '../../../features/admin/admin-console-screen';

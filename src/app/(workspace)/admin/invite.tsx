@@ -1,0 +1,1 @@
+export { InviteScreen as default } from '../../../features/admin/invitations/invite-screen';

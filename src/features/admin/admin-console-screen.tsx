@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { getWorkspaceQuery } from '../../api/workspace/workspace-queries';
+import { QueryState } from '../../components/query-state';
+import { SettingsHeader } from '../../components/settings-header';
+import { ScrollScreen } from '../../ui/screen';
+import { PeopleSection } from './people-section';
+import { PrivacySection } from './privacy-section';
+import { WorkspaceSection } from './workspace-section';
+
+export function AdminConsoleScreen(): ReactNode {
+  const workspaceQuery = useQuery(getWorkspaceQuery());
+  return (
+    <ScrollScreen header={<SettingsHeader leading="menu" title="Admin Console" subtitle={workspaceQuery.data?.name} />}>
+      <QueryState query={workspaceQuery}>
+        {(workspace) => (
+          <>
+            <PeopleSection />
+            <PrivacySection />
+            <WorkspaceSection workspace={workspace} />
+          </>
+        )}
+      </QueryState>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { getErrorMessage } from '../../../api/error-messages';
+import { SettingsHeader } from '../../../components/settings-header';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { Footnote } from '../../../ui/footnote';
+import { FormTextField } from '../../../ui/form-text-field';
+import { ListSection } from '../../../ui/list-section';
+import { navigateBack } from '../../../ui/navigate-back';
+import { FormScreen } from '../../../ui/screen';
+import { SelectableRow } from '../../../ui/selectable-row';
+import { IssuedInvitationRow } from './issued-invitation';
+import { useInviteForm } from './use-invite-form';
+
+const ROLE_OPTIONS = [
+  { role: 'member', title: 'Member', subtitle: 'Joins and creates rooms' },
+  { role: 'admin', title: 'Admin', subtitle: 'Also manages people and settings' },
+] as const;
+
+export function InviteScreen(): ReactNode {
+  const { control, submitForm, isSubmitting, isComplete, invitations, failures } = useInviteForm();
+  return (
+    <FormScreen
+      header={<SettingsHeader leading="close" title="Invite people" />}
+      footer={
+        <>
+          <Footnote text="Each invitation works once, for 7 days" />
+          {isComplete ? (
+            <Button label="Done" onPress={navigateBack} />
+          ) : (
+            <Button label="Invite" loading={isSubmitting} onPress={submitForm} />
+          )}
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="emails"
+        label="Email addresses"
+        hint="Type or paste several, separated by commas, spaces or lines"
+        placeholder="name@example.com"
+        multiline
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {failures.map(({ email, error }) => (
+        <Banner key={email} tone="danger" message={`${email}: ${getErrorMessage(error)}`} />
+      ))}
+      <Controller
+        control={control}
+        name="role"
+        render={({ field }) => (
+          <ListSection title="Role">
+            {ROLE_OPTIONS.map(({ role, ...rowProps }) => (
+              <SelectableRow
+                key={role}
+                selected={field.value === role}
+                onPress={() => field.onChange(role)}
+                {...rowProps}
+              />
+            ))}
+          </ListSection>
+        )}
+      />
+      {invitations.length > 0 && (
+        <ListSection title="Invited">
+          {invitations.map((invitation) => (
+            <IssuedInvitationRow key={invitation.email} invitation={invitation} />
+          ))}
+        </ListSection>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Link from 'lucide-react-native/icons/link';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import ShareIcon from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { Share } from 'react-native';
+
+import { runAction } from '../../../components/run-action';
+import type { IssuedInvitation } from '../../../types/accounts';
+import { showActionSheet } from '../../../ui/action-sheet';
+import { TextButton } from '../../../ui/button';
+import { copyToClipboard } from '../../../ui/copy-to-clipboard';
+import { IconTile } from '../../../ui/icon-tile';
+import { ListRow } from '../../../ui/list-row';
+
+export function showInvitationShareSheet({ email, url, code }: IssuedInvitation): void {
+  void showActionSheet({
+    title: `Invitation for ${email}`,
+    groups: [
+      [
+        { label: 'Share link', icon: ShareIcon, onPress: () => runAction(() => Share.share({ message: url })) },
+        { label: 'Copy link', icon: Link, onPress: () => copyToClipboard(url, 'Link copied') },
+        { label: 'Copy code', description: code, icon: Copy, onPress: () => copyToClipboard(code, 'Code copied') },
+      ],
+    ],
+  });
+}
+
+export function IssuedInvitationRow({ invitation }: { invitation: IssuedInvitation }): ReactNode {
+  const { email, isMailed } = invitation;
+  return (
+    <ListRow
+      leading={isMailed ? <IconTile icon={MailCheck} tone="success" /> : <IconTile icon={Link} tone="warning" />}
+      title={email}
+      subtitle={isMailed ? 'Email sent' : 'Not emailed. Share the link.'}
+      control={
+        <TextButton
+          label="Share"
+          aria-label={`Share invitation for ${email}`}
+          onPress={() => showInvitationShareSheet(invitation)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { createTeam, deleteTeam, updateTeam } from '../../../api/teams/team-requests';
+import { MemberPicker } from '../../../components/member-picker';
+import { runAction } from '../../../components/run-action';
+import { SettingsHeader } from '../../../components/settings-header';
+import { useFormSubmission } from '../../../components/use-form-submission';
+import { nameSchema } from '../../../lib/account-schemas';
+import { formatCount } from '../../../lib/format-count';
+import type { Team } from '../../../types/users';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { FormTextField } from '../../../ui/form-text-field';
+import { SectionHeader } from '../../../ui/list-section';
+import { FormScreen } from '../../../ui/screen';
+import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
+
+const teamSchema = z.object({ name: nameSchema, memberIds: z.array(z.string()) });
+
+/** Edits `team`, or creates a team when it is undefined. */
+export function TeamForm({ team }: { team?: Team }): ReactNode {
+  const queryClient = useQueryClient();
+  const form = useForm({
+    resolver: zodResolver(teamSchema),
+    defaultValues: { name: team?.name ?? '', memberIds: team?.memberIds ?? [] },
+  });
+  const { value: memberIds, onChange: setMemberIds } = useController({
+    control: form.control,
+    name: 'memberIds',
+  }).field;
+  const isRemovingMembers = team?.memberIds.some((userId) => !memberIds.includes(userId));
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+    onSubmit: async (values) => {
+      await (team ? updateTeam(queryClient, team.id, values) : createTeam(queryClient, values));
+      leaveScreen();
+    },
+    fieldsByErrorCode: { team_name_taken: 'name' },
+  });
+
+  async function confirmDeletion({ id, name }: Team): Promise<void> {
+    const isDeleted = await runAction(() => deleteTeam(queryClient, id), {
+      confirmation: {
+        title: `Delete “${name}”?`,
+        message: 'Its members keep their accounts and stay in their rooms.',
+        confirmLabel: 'Delete',
+      },
+      successMessage: 'Team deleted',
+    });
+    if (isDeleted) leaveScreen();
+  }
+
+  return (
+    <FormScreen
+      header={
+        <SettingsHeader
+          leading="close"
+          title={team ? 'Team' : 'New team'}
+          actions={team && [{ icon: Trash, label: 'Delete team', onPress: () => confirmDeletion(team) }]}
+        />
+      }
+      footer={
+        <>
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          {isRemovingMembers && <Banner message="People you remove also leave this team's rooms." />}
+          <Button label={team ? 'Save' : 'Create team'} loading={isSubmitting} onPress={submitForm} />
+        </>
+      }
+    >
+      <FormTextField control={form.control} name="name" label="Team name" autoCapitalize="words" returnKeyType="done" />
+      <SectionHeader title={memberIds.length > 0 ? formatCount(memberIds.length, 'member') : 'Members'} />
+      <MemberPicker selectedIds={memberIds} onChange={setMemberIds} />
+    </FormScreen>
+  );
+}
