@@ -5,12 +5,13 @@ import {
   setReactionHandler,
 } from './messages/message-outbox';
 import type { OutboxHandler } from './outbox/outbox-handler';
-import { setReadMarkerHandler } from './rooms/read-marker-outbox';
+import { advanceReadMarkerHandler, markUnreadHandler } from './rooms/read-marker-outbox';
 
 export const OUTBOX_HANDLERS: OutboxHandler[] = [
   sendMessageHandler,
   editMessageHandler,
   deleteMessageHandler,
   setReactionHandler,
-  setReadMarkerHandler,
+  advanceReadMarkerHandler,
+  markUnreadHandler,
 ];

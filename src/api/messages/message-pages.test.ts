@@ -3,7 +3,12 @@ import type { MessagePage } from '../../types/messages';
 import { upsertIntoPages } from './message-pages';
 
 function buildPage(sequences: number[], cursors: Partial<MessagePage> = {}): MessagePage {
-  return { items: sequences.map((sequence) => buildMessage({ sequence })), nextCursor: null, previousCursor: null, ...cursors };
+  return {
+    items: sequences.map((sequence) => buildMessage({ sequence })),
+    nextCursor: null,
+    previousCursor: null,
+    ...cursors,
+  };
 }
 
 function insertSequence(pages: MessagePage[], sequence: number) {

@@ -8,7 +8,10 @@ function overlayItem(kind: string, payload: object) {
 }
 
 it('shows the text of a queued edit', () => {
-  expect(overlayItem('message.edit', { text: 'edited' })).toMatchObject({ text: 'edited', pendingEdit: { attempts: 0 } });
+  expect(overlayItem('message.edit', { text: 'edited' })).toMatchObject({
+    text: 'edited',
+    pendingEdit: { attempts: 0 },
+  });
 });
 
 it('shows a queued delete as deleted', () => {
@@ -16,7 +19,10 @@ it('shows a queued delete as deleted', () => {
 });
 
 it('adds a queued reaction', () => {
-  expect(overlayItem('reaction.set', { emoji: '🎉', isSet: true }).reactions).toContainEqual({ emoji: '🎉', userIds: ['user'] });
+  expect(overlayItem('reaction.set', { emoji: '🎉', isSet: true }).reactions).toContainEqual({
+    emoji: '🎉',
+    userIds: ['user'],
+  });
 });
 
 it('counts a queued reaction once when its event has already arrived', () => {

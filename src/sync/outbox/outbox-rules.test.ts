@@ -33,7 +33,11 @@ describe('recordFailedAttempt', () => {
     ['a 500', new ApiError('internal_error', '', { status: 500 })],
     ["a proxy's 403 page", createResponseError(403, '<html>')],
   ])('counts %s and schedules a retry', (_name, error) => {
-    expect(recordFailedAttempt(buildOutboxItem(), error, 0)).toMatchObject({ attempts: 1, nextAttemptAt: 2_000, errorCode: null });
+    expect(recordFailedAttempt(buildOutboxItem(), error, 0)).toMatchObject({
+      attempts: 1,
+      nextAttemptAt: 2_000,
+      errorCode: null,
+    });
   });
 
   it.each([

@@ -56,5 +56,8 @@ it('keeps only the newest page', () => {
 it('marks a page that it truncated as stale', () => {
   const { restoredClient } = saveAndRestore(createFeedClient([{ items: Array(101).fill(1) }]), ['room']);
 
-  expect(restoredClient.getQueryState(FEED_KEY)).toMatchObject({ isInvalidated: true, data: { pages: [{ items: Array(100).fill(1) }] } });
+  expect(restoredClient.getQueryState(FEED_KEY)).toMatchObject({
+    isInvalidated: true,
+    data: { pages: [{ items: Array(100).fill(1) }] },
+  });
 });

@@ -12,7 +12,10 @@ describe('addMessageToEntry', () => {
     ['a mention in a reply', 0, 1, { threadParentId: 'parent', mentions: ['user'] }],
     ['a notice', 0, 0, { senderKind: 'system' }],
   ])('counts %s as %i unread and %i mentions', (_name, unreadCount, mentionCount, fields) => {
-    expect(addMessageToEntry(buildRoomEntry(), buildMessage(fields), 'user')).toMatchObject({ unreadCount, mentionCount });
+    expect(addMessageToEntry(buildRoomEntry(), buildMessage(fields), 'user')).toMatchObject({
+      unreadCount,
+      mentionCount,
+    });
   });
 
   it('stops counting at 100', () => {
@@ -25,7 +28,10 @@ describe('applyReadMarker', () => {
   const unreadEntry = buildRoomEntry({ lastMessage, unreadCount: 4, mentionCount: 3, threadMentionCount: 1 });
 
   it('leaves only thread mentions when the marker reaches the last message', () => {
-    expect(applyReadMarker(unreadEntry, { roomId: 'room', sequence: 9 })).toMatchObject({ unreadCount: 0, mentionCount: 1 });
+    expect(applyReadMarker(unreadEntry, { roomId: 'room', sequence: 9 })).toMatchObject({
+      unreadCount: 0,
+      mentionCount: 1,
+    });
   });
 
   it('shows a read room as unread when the marker moves before the last message', () => {

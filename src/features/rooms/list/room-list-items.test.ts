@@ -3,7 +3,9 @@ import type { RoomListEntry } from '../../../types/rooms';
 import { buildRoomListItems } from './room-list-items';
 
 function listLabels(rooms: Partial<RoomListEntry>[]) {
-  return buildRoomListItems(rooms.map(buildRoomEntry)).map((item) => (item.kind === 'header' ? item.title : item.room.id));
+  return buildRoomListItems(rooms.map(buildRoomEntry)).map((item) =>
+    item.kind === 'header' ? item.title : item.room.id,
+  );
 }
 
 it('groups rooms as Channels, Groups, Direct and Cross-team', () => {
