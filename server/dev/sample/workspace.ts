@@ -3,7 +3,9 @@ import type { ServerContext } from '../../src/modules/context.js';
 import { updateWorkspace } from '../../src/modules/workspace/update-workspace.js';
 import { createFakeClock } from '../fake-clock.js';
 import type { SampleContext } from './context.js';
+import { seedMessages } from './messages.js';
 import { seedInvitations, seedTeams, seedUsers } from './people.js';
+import { seedRooms } from './rooms.js';
 
 /** Fills an empty database with a week at Fernhill Studio. */
 export async function seedSampleWorkspace(serverContext: ServerContext): Promise<void> {
@@ -13,7 +15,9 @@ export async function seedSampleWorkspace(serverContext: ServerContext): Promise
   context.clock.setTime(addMilliseconds(currentTime, -30 * DAY_MS));
   const users = await seedUsers(context);
   await updateWorkspace(context, users.maya, { name: 'Fernhill Studio' });
-  await seedTeams(context, users);
+  const teams = await seedTeams(context, users);
+  const rooms = await seedRooms(context, users, teams);
+  await seedMessages(context, users, rooms, currentTime);
 
   context.clock.setTime(addMilliseconds(currentTime, -HOUR_MS));
   await seedInvitations(context, users);
