@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { SECOND_MS } from '../lib/clock.js';
 import { createConnectionError } from './errors.js';
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };

@@ -11,12 +11,10 @@ import {
 } from 'graphile-worker';
 import type { Logger } from 'pino';
 
-import type { Database } from '../db/connection.js';
+import { POOL_SIZE, type Database } from '../db/connection.js';
 import type { JobHandler } from './handlers.js';
 import { startHeartbeat } from './heartbeat.js';
 
-// Jobs mostly wait on other servers and hold no database connection meanwhile.
-const CONCURRENCY = 16;
 const CRON_MAX_ATTEMPTS = 3;
 
 export interface JobRunner {
@@ -67,7 +65,7 @@ export async function startJobRunner(database: Database, logger: Logger, handler
   const runner = await run({
     ...createRunnerOptions(logger, handlers),
     pgPool: database.$client,
-    concurrency: CONCURRENCY,
+    concurrency: POOL_SIZE,
     events,
   });
   const stopHeartbeat = startHeartbeat(database, logger, await runnerId);

@@ -5,6 +5,7 @@ import { NotFoundError } from '../../lib/errors.js';
 import { foldCase } from '../../lib/text.js';
 import { recordAuditEvent } from '../audit/record-audit-event.js';
 import type { Actor, ServerContext } from '../context.js';
+import { removeFormerTeamMembers, unlinkTeam } from '../membership/team-changes.js';
 import { rethrowTeamConflict } from '../teams/conflicts.js';
 import { getTeam } from '../teams/read-teams.js';
 import { replaceTeamMembers } from '../teams/replace-team-members.js';
@@ -37,6 +38,8 @@ export async function updateTeam(
     });
     return getTeam(transaction, teamId);
   });
+  context.realtime.publishToWorkspace({ type: 'team.changed', data: { teamId } });
+  await removeFormerTeamMembers(context, teamId);
   return team;
 }
 
@@ -52,4 +55,6 @@ export async function deleteTeam(context: ServerContext, actor: Actor, teamId: s
       targetName: team.name,
     });
   });
+  context.realtime.publishToWorkspace({ type: 'team.changed', data: { teamId } });
+  await unlinkTeam(context, teamId);
 }

@@ -8,6 +8,7 @@ import { recordAuditEvent } from '../audit/record-audit-event.js';
 import { expireInvitationsFrom } from '../auth/invitations.js';
 import { deleteCredentials } from '../auth/revoke-credentials.js';
 import type { Actor, ServerContext } from '../context.js';
+import { promoteSuccessors } from '../membership/promote-successors.js';
 import { activeAdminCondition, lockUser, serializeUser } from '../users/read-users.js';
 import type { User } from '../users/schemas.js';
 import type { UpdateUserInput } from './schemas.js';
@@ -47,5 +48,8 @@ export async function updateUser(
     return serializeUser({ ...current, role, active });
   });
 
+  await context.realtime.reconcileUsers([userId]);
+  context.realtime.publishToWorkspace({ type: 'user.changed', data: { userId } });
+  if (!user.active) await promoteSuccessors(context, userId);
   return user;
 }

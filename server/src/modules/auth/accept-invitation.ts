@@ -56,5 +56,6 @@ export async function acceptInvitation(
     await recordAuditEvent(context, transaction, { action: 'user.joined', actorId: user.id, details: { role } });
     return startSession(context, transaction, { user, signInMethod: 'invitation', client });
   });
+  context.realtime.publishToWorkspace({ type: 'user.changed', data: { userId: result.user.id } });
   return result;
 }

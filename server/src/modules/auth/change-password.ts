@@ -39,4 +39,5 @@ export async function changePassword(
     await resetAccountAttempts(transaction, 'password', session.user.email);
     await recordAuditEvent(context, transaction, { action: 'user.passwordChanged', actorId: actor.id });
   });
+  await context.realtime.reconcileUsers([actor.id]);
 }

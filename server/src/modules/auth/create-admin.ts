@@ -39,5 +39,7 @@ export async function createOrResetAdmin(
     });
     return { user, isNew: !existingRow };
   });
+  await context.realtime.reconcileUsers([result.user.id]);
+  context.realtime.publishToWorkspace({ type: 'user.changed', data: { userId: result.user.id } });
   return result;
 }

@@ -26,6 +26,7 @@ export async function revokeUserSessions(context: ServerContext, actor: Actor, u
       targetName: user.displayName,
     });
   });
+  await context.realtime.reconcileUsers([userId]);
 }
 
 /** Signs every user out and returns the number of sessions ended. */
@@ -35,5 +36,6 @@ export async function revokeAllSessions(context: ServerContext): Promise<number>
     await transaction.delete(magicCodes);
     return transaction.delete(sessions).returning({ userId: sessions.userId });
   });
+  await context.realtime.reconcileUsers([...new Set(deletedSessions.map((session) => session.userId))]);
   return deletedSessions.length;
 }

@@ -43,4 +43,5 @@ export async function revokeSession(context: ServerContext, actor: Actor, sessio
     .delete(sessions)
     .where(and(eq(sessions.id, sessionId), eq(sessions.userId, actor.id)));
   if (!rowCount) throw new NotFoundError('Session', sessionId);
+  await context.realtime.reconcileUsers([actor.id]);
 }

@@ -26,5 +26,6 @@ export async function createTeam(context: ServerContext, actor: Actor, input: Cr
     });
     return getTeam(transaction, id);
   });
+  context.realtime.publishToWorkspace({ type: 'team.changed', data: { teamId: team.id } });
   return team;
 }

@@ -18,5 +18,6 @@ export async function updateProfile(context: ServerContext, actor: Actor, input:
     .where(eq(users.id, actor.id))
     .returning()
     .catch(rethrowUserConflict);
+  context.realtime.publishToWorkspace({ type: 'user.changed', data: { userId: actor.id } });
   return serializeUser(getSingleRow(rows));
 }

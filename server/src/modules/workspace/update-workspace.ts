@@ -27,5 +27,6 @@ export async function updateWorkspace(
     await recordAuditEvent(context, transaction, { action: 'workspace.updated', actorId: actor.id, details });
     return getWorkspace(context, transaction);
   });
+  context.realtime.publishToWorkspace({ type: 'workspace.changed', data: {} });
   return workspace;
 }
