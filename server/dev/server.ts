@@ -27,8 +27,10 @@ async function printInstructions({ config, database }: ServerContext): Promise<v
   console.log(`  On a phone:        ${config.publicUrl}\n`);
 
   const { items: existingUsers } = await listUsers(database);
-  if (existingUsers.length === 0)
-    console.log('The workspace is empty. docs/configuration.md shows how to add an admin.\n');
+  if (existingUsers.length === 0) {
+    console.log('The workspace is empty. To add an admin, run this in server/:');
+    console.log('  npm run dev:cli -- create-admin --email <email> --name <name>\n');
+  }
 
   const logins = SAMPLE_LOGINS.filter(({ email }) => existingUsers.some((user) => user.email === email));
   if (logins.length === 0) return;

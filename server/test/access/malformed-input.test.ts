@@ -39,15 +39,18 @@ const inputs = routes.flatMap((route) => [
   ...listBodyFields(route).map((name) => ({ route, location: 'body', name })),
 ]);
 
-it.each(inputs)('$route.operationId never returns 500 for its $location field $name', async ({ route, location, name }) => {
-  const fixture = await createRouteFixture(server);
-  const request = await route.createRequest(fixture);
+it.each(inputs)(
+  '$route.operationId never returns 500 for its $location field $name',
+  async ({ route, location, name }) => {
+    const fixture = await createRouteFixture(server);
+    const request = await route.createRequest(fixture);
 
-  for (const value of MALFORMED_VALUES) {
-    const fields = { ...request[location], [name]: location === 'body' ? value : String(value).toWellFormed() };
+    for (const value of MALFORMED_VALUES) {
+      const fields = { ...request[location], [name]: location === 'body' ? value : String(value).toWellFormed() };
 
-    const response = await sendRequest(fixture.owner, route, { ...request, [location]: fields });
+      const response = await sendRequest(fixture.owner, route, { ...request, [location]: fields });
 
-    expect(response.statusCode, JSON.stringify(value).slice(0, 50)).toBeLessThan(500);
-  }
-});
+      expect(response.statusCode, JSON.stringify(value).slice(0, 50)).toBeLessThan(500);
+    }
+  },
+);

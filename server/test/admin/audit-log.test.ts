@@ -20,7 +20,12 @@ describe('the audit log', () => {
     await server.anonymous.post('/auth/login', { email: admin.email, password: PASSWORD, deviceName: 'Pixel 9' });
 
     expect(await listAuditEvents(admin)).toMatchObject([
-      { action: 'user.signedIn', actorId: admin.id, details: { signInMethod: 'password', deviceName: 'Pixel 9' }, ipAddress: '127.0.0.1' },
+      {
+        action: 'user.signedIn',
+        actorId: admin.id,
+        details: { signInMethod: 'password', deviceName: 'Pixel 9' },
+        ipAddress: '127.0.0.1',
+      },
     ]);
   });
 
@@ -29,7 +34,9 @@ describe('the audit log', () => {
 
     await logIn(server, admin.email, 'incorrect password');
 
-    expect(await listAuditEvents(admin)).toMatchObject([{ action: 'user.signInFailed', actorId: null, targetId: admin.id }]);
+    expect(await listAuditEvents(admin)).toMatchObject([
+      { action: 'user.signInFailed', actorId: null, targetId: admin.id },
+    ]);
   });
 
   it('records a role change and a deactivation separately', async () => {

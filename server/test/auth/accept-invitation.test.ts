@@ -13,7 +13,12 @@ describe('POST /auth/invitations/preview', () => {
 
     const response = await server.anonymous.post('/auth/invitations/preview', { code: invitation.code });
 
-    expect(response.json()).toEqual({ email: 'kit@work.test', username: 'kit', inviterName: 'Maya Lind', workspaceName: 'Roomstead' });
+    expect(response.json()).toEqual({
+      email: 'kit@work.test',
+      username: 'kit',
+      inviterName: 'Maya Lind',
+      workspaceName: 'Roomstead',
+    });
     expect((await acceptInvitation(server, invitation.code)).statusCode).toBe(200);
   });
 });
@@ -46,7 +51,10 @@ describe('POST /auth/invitations/accept', () => {
   it('accepts only one of two simultaneous uses', async () => {
     const { invitation } = await createInvitationFixture(server);
 
-    const responses = await Promise.all([acceptInvitation(server, invitation.code), acceptInvitation(server, invitation.code)]);
+    const responses = await Promise.all([
+      acceptInvitation(server, invitation.code),
+      acceptInvitation(server, invitation.code),
+    ]);
 
     expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 400]);
   });

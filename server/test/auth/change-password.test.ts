@@ -43,7 +43,10 @@ describe('PUT /me/password', () => {
 
     const response = await user.put('/me/password', { currentPassword, newPassword });
 
-    expect(response.json()).toMatchObject({ status: 400, errors: [{ field: 'currentPassword', code: 'incorrect_password' }] });
+    expect(response.json()).toMatchObject({
+      status: 400,
+      errors: [{ field: 'currentPassword', code: 'incorrect_password' }],
+    });
   });
 
   it('needs no current password in a session that began with a magic link', async () => {

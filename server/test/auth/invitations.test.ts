@@ -43,11 +43,14 @@ describe('POST /invitations', () => {
     expect(response.json()).toMatchObject({ status: 409, code: 'email_taken' });
   });
 
-  it.each(['kit', 'kit@work.test, ana@work.test', 'kit@work.test\r\nBcc: ana@work.test'])('refuses the email %j', async (email) => {
-    const { invitation: problem } = await createInvitationFixture(server, { email });
+  it.each(['kit', 'kit@work.test, ana@work.test', 'kit@work.test\r\nBcc: ana@work.test'])(
+    'refuses the email %j',
+    async (email) => {
+      const { invitation: problem } = await createInvitationFixture(server, { email });
 
-    expect(problem).toMatchObject({ status: 400, errors: [{ field: 'email' }] });
-  });
+      expect(problem).toMatchObject({ status: 400, errors: [{ field: 'email' }] });
+    },
+  );
 });
 
 describe('GET /invitations', () => {

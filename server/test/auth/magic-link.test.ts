@@ -73,7 +73,10 @@ describe('POST /auth/magic/verify', () => {
   it('accepts only one of two simultaneous redemptions', async () => {
     const { user, code } = await createMagicLinkFixture();
 
-    const responses = await Promise.all([verifyMagicCode(server, user.email, code), verifyMagicCode(server, user.email, code)]);
+    const responses = await Promise.all([
+      verifyMagicCode(server, user.email, code),
+      verifyMagicCode(server, user.email, code),
+    ]);
 
     expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 401]);
   });
@@ -91,7 +94,10 @@ describe('POST /auth/magic/verify', () => {
 
     server.clock.advanceTime(15 * MINUTE_MS);
 
-    expect((await verifyMagicCode(server, user.email, code)).json()).toMatchObject({ status: 401, code: 'invalid_code' });
+    expect((await verifyMagicCode(server, user.email, code)).json()).toMatchObject({
+      status: 401,
+      code: 'invalid_code',
+    });
   });
 
   it.each([

@@ -31,7 +31,10 @@ describe('create-admin', () => {
   it('refuses a short password', async () => {
     const result = await runCreateAdmin('maya@work.test', 'short');
 
-    expect(result).toMatchObject({ exitCode: 1, output: expect.stringMatching(/^error: password: .*10 characters\n$/) });
+    expect(result).toMatchObject({
+      exitCode: 1,
+      output: expect.stringMatching(/^error: password: .*10 characters\n$/),
+    });
   });
 });
 

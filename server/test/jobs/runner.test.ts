@@ -20,7 +20,9 @@ async function startRunner(handler: JobHandler) {
 
 /** Stores what another process leaves behind when it took a job 5 minutes ago. */
 async function createLockedJob(runnerId: string, heartbeatAge: string) {
-  await server.database.insert(jobRunners).values({ id: runnerId, heartbeatAt: sql`now() - ${heartbeatAge}::interval` });
+  await server.database
+    .insert(jobRunners)
+    .values({ id: runnerId, heartbeatAt: sql`now() - ${heartbeatAge}::interval` });
   await enqueueJob(server.database, job, { runnerId });
   await server.database.execute(sql`
     UPDATE graphile_worker._private_jobs SET locked_by = ${runnerId}, locked_at = now() - interval '5 minutes'

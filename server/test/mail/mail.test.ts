@@ -66,7 +66,9 @@ describe('the SMTP mailer', () => {
   });
 
   it('rejects when the server refuses the recipient', async () => {
-    const { mailer } = await startSmtpServer({ onRcptTo: (_address, _session, callback) => callback(new Error('No such user')) });
+    const { mailer } = await startSmtpServer({
+      onRcptTo: (_address, _session, callback) => callback(new Error('No such user')),
+    });
 
     await expect(mailer.sendMail(renderMail(content))).rejects.toThrow('No such user');
   });
@@ -76,7 +78,13 @@ describe('renderMail', () => {
   it('escapes markup in the HTML part and keeps it in the text part', () => {
     const markup = '<img src=x> & "Co"';
 
-    const mail = renderMail({ ...content, subject: markup, workspaceName: markup, heading: markup, paragraphs: [markup] });
+    const mail = renderMail({
+      ...content,
+      subject: markup,
+      workspaceName: markup,
+      heading: markup,
+      paragraphs: [markup],
+    });
 
     expect(mail.html).not.toContain('<img');
     expect(mail.html).toContain('&lt;img src=x&gt; &amp; &quot;Co&quot;');

@@ -10,11 +10,18 @@ const requiredVariables = {
 
 describe('loadConfig', () => {
   it('listens on loopback, trusts no proxy and sends no mail by default', () => {
-    expect(loadConfig(requiredVariables)).toMatchObject({ host: '127.0.0.1', port: 3000, trustedProxies: [], smtp: null });
+    expect(loadConfig(requiredVariables)).toMatchObject({
+      host: '127.0.0.1',
+      port: 3000,
+      trustedProxies: [],
+      smtp: null,
+    });
   });
 
   it('names every missing variable', () => {
-    expect(() => loadConfig({})).toThrow(/DATABASE_URL is required.+PUBLIC_URL is required.+ENCRYPTION_KEY is required/s);
+    expect(() => loadConfig({})).toThrow(
+      /DATABASE_URL is required.+PUBLIC_URL is required.+ENCRYPTION_KEY is required/s,
+    );
   });
 
   it.each([

@@ -14,7 +14,12 @@ beforeEach(() => {
 });
 
 function postLogInBody(body: string, contentType = 'application/json') {
-  return server.anonymous.request({ method: 'POST', url: '/auth/login', body, headers: { 'content-type': contentType } });
+  return server.anonymous.request({
+    method: 'POST',
+    url: '/auth/login',
+    body,
+    headers: { 'content-type': contentType },
+  });
 }
 
 describe('error responses', () => {
@@ -50,7 +55,10 @@ describe('error responses', () => {
   });
 
   it('are 400 for invalid percent-encoding in the path', async () => {
-    expect((await server.anonymous.get('/links/messages/%E0%A4')).json()).toMatchObject({ status: 400, code: 'invalid_request' });
+    expect((await server.anonymous.get('/links/messages/%E0%A4')).json()).toMatchObject({
+      status: 400,
+      code: 'invalid_request',
+    });
   });
 
   it('are 404 for an unknown route', async () => {

@@ -49,6 +49,8 @@ describe('migrateDatabase', () => {
     await once(listener, 'listening');
     const address = `127.0.0.1:${listener.address().port}`;
 
-    await expect(migrateDatabase(`postgres://user@${address}/roomstead`)).rejects.toThrow(`Cannot reach PostgreSQL at ${address}`);
+    await expect(migrateDatabase(`postgres://user@${address}/roomstead`)).rejects.toThrow(
+      `Cannot reach PostgreSQL at ${address}`,
+    );
   });
 });

@@ -30,22 +30,30 @@ describe('link pages', () => {
   });
 
   it('pass an invitation code to the app', async () => {
-    expect(await getAppUrl('/links/invitation', '#code=7K3M')).toBe(`roomstead://invitation?${serverParameter}&code=7K3M`);
+    expect(await getAppUrl('/links/invitation', '#code=7K3M')).toBe(
+      `roomstead://invitation?${serverParameter}&code=7K3M`,
+    );
   });
 
   it('pass a sign-in email and code to the app', async () => {
     const parameters = 'email=kit%2Bchat%40work.test&code=12345678';
 
-    expect(await getAppUrl('/links/sign-in', `#${parameters}`)).toBe(`roomstead://magic-link?${serverParameter}&${parameters}`);
+    expect(await getAppUrl('/links/sign-in', `#${parameters}`)).toBe(
+      `roomstead://magic-link?${serverParameter}&${parameters}`,
+    );
   });
 
   it('open a message by id without checking that it exists', async () => {
     const messageId = crypto.randomUUID();
 
-    expect(await getAppUrl(`/links/messages/${messageId}`)).toBe(`roomstead://messages/${messageId}?${serverParameter}`);
+    expect(await getAppUrl(`/links/messages/${messageId}`)).toBe(
+      `roomstead://messages/${messageId}?${serverParameter}`,
+    );
   });
 
   it('do not let the fragment name another server', async () => {
-    expect(await getAppUrl('/links/invitation', '#server=https://other.test')).toBe(`roomstead://invitation?${serverParameter}`);
+    expect(await getAppUrl('/links/invitation', '#server=https://other.test')).toBe(
+      `roomstead://invitation?${serverParameter}`,
+    );
   });
 });

@@ -28,7 +28,10 @@ export const cases: RouteCases = {
   logOut: { access: 'user' },
   listSessions: { access: 'user' },
   revokeSession: { access: 'user', createRequest: ({ owner }) => ({ path: { id: owner.sessionId } }) },
-  changePassword: { access: 'user', createRequest: () => ({ body: { currentPassword: PASSWORD, newPassword: PASSWORD } }) },
+  changePassword: {
+    access: 'user',
+    createRequest: () => ({ body: { currentPassword: PASSWORD, newPassword: PASSWORD } }),
+  },
 
   listInvitations: { access: 'admin' },
   createInvitation: { access: 'admin', createRequest: () => ({ body: { email: 'kit@work.test' } }) },

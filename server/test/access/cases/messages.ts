@@ -32,13 +32,13 @@ export const cases: RouteCases = {
   unsaveMessage: createMessageCase(),
 
   listSavedMessages: {
-  access: 'filtered',
-  async createRequest({ owner, room }) {
-    const message = await sendTestMessage(owner, room);
-    await owner.put(`/messages/${message.id}/saved`);
-    return {};
+    access: 'filtered',
+    async createRequest({ owner, room }) {
+      const message = await sendTestMessage(owner, room);
+      await owner.put(`/messages/${message.id}/saved`);
+      return {};
+    },
   },
-},
   // Returns only ids that the caller supplied.
   listSavedMessageIds: { access: 'user' },
 };

@@ -25,7 +25,10 @@ export const cases: RouteCases = {
       return { path: { id: room.id }, body: { userIds: [newMember.id] } };
     },
   },
-  setRoomMember: { access: 'room', createRequest: (fixture) => ({ path: getMemberPath(fixture), body: { role: 'owner' } }) },
+  setRoomMember: {
+    access: 'room',
+    createRequest: (fixture) => ({ path: getMemberPath(fixture), body: { role: 'owner' } }),
+  },
   removeRoomMember: { access: 'room', createRequest: (fixture) => ({ path: getMemberPath(fixture) }) },
   listMemberSuggestions: createRoomCase(),
   dismissMemberSuggestion: { access: 'room', createRequest: (fixture) => ({ path: getMemberPath(fixture) }) },

@@ -13,11 +13,17 @@ export const cases: RouteCases = {
   getCurrentUser: { access: 'user' },
   updateProfile: { access: 'user', createRequest: () => ({ body: { displayName: 'Kit' } }) },
   listUsers: { access: 'user' },
-  updateUser: { access: 'admin', createRequest: ({ member }) => ({ path: { id: member.id }, body: { role: 'admin' } }) },
+  updateUser: {
+    access: 'admin',
+    createRequest: ({ member }) => ({ path: { id: member.id }, body: { role: 'admin' } }),
+  },
   revokeUserSessions: { access: 'admin', createRequest: ({ member }) => ({ path: { id: member.id } }) },
 
   listTeams: { access: 'user' },
   createTeam: { access: 'admin', createRequest: () => ({ body: { name: 'Design' } }) },
-  updateTeam: { access: 'admin', createRequest: async (fixture) => ({ path: await createTeamPath(fixture), body: { name: 'Brand' } }) },
+  updateTeam: {
+    access: 'admin',
+    createRequest: async (fixture) => ({ path: await createTeamPath(fixture), body: { name: 'Brand' } }),
+  },
   deleteTeam: { access: 'admin', createRequest: async (fixture) => ({ path: await createTeamPath(fixture) }) },
 };
