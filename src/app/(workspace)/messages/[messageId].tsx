@@ -1,0 +1,1 @@
+export { MessageLinkScreen as default } from '../../../features/messages/message-link-screen';

@@ -1,0 +1,1 @@
+export { PinnedScreen as default } from '../../../../features/messages/collections/pinned-screen';

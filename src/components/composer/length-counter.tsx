@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatCount } from '../../lib/format-count';
+import { spacing } from '../../theme/metrics';
+import { Text } from '../../ui/text';
+
+const WARNING_THRESHOLD = 500;
+
+/** Appears when few characters remain. `remainingCount` is negative past the limit. */
+export function LengthCounter({ remainingCount }: { remainingCount: number }): ReactNode {
+  if (remainingCount > WARNING_THRESHOLD) return null;
+  const isOverLimit = remainingCount < 0;
+
+  return (
+    <Text aria-live="polite" variant="caption" color={isOverLimit ? 'danger' : 'textTertiary'} style={styles.counter}>
+      {`${formatCount(Math.abs(remainingCount), 'character')} ${isOverLimit ? 'too many' : 'left'}`}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { paddingTop: spacing.md, paddingHorizontal: spacing.xl },
+});

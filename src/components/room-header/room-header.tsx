@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { formatCount } from '../../lib/format-count';
+import type { Room } from '../../types/rooms';
+import { Header } from '../../ui/header';
+import { ROOM_TYPES } from '../room-types';
+import { useRoomTitle } from './use-room-title';
+
+function formatSubtitle({ type, memberCount, topic }: Room): string {
+  if (type === 'direct') return ROOM_TYPES.direct.label;
+  const members = formatCount(memberCount, 'member');
+  return topic ? `${members} · ${topic}` : members;
+}
+
+/** The header of a room's screens. While `room` is loading or refused, it has only the back button. */
+export function RoomHeader({ room }: { room: Room | undefined }): ReactNode {
+  const title = useRoomTitle(room);
+  if (!room) return <Header />;
+
+  return (
+    <Header
+      title={title}
+      subtitle={formatSubtitle(room)}
+      titleAction={{ label: 'Room settings', onPress: () => router.navigate(`/rooms/${room.id}/settings`) }}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkX from 'lucide-react-native/icons/bookmark-x';
+import Copy from 'lucide-react-native/icons/copy';
+import Link from 'lucide-react-native/icons/link';
+import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+
+import { useIsMessageSaved } from '../../../api/messages/collection-queries';
+import { runAction } from '../../../components/run-action';
+import { removeOutboxItem } from '../../../store/outbox-store';
+import { useCurrentUserId } from '../../../store/session-store';
+import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
+import { showActionSheet } from '../../../ui/action-sheet';
+import { copyToClipboard } from '../../../ui/copy-to-clipboard';
+import { useConversation } from '../conversation-context';
+import { QuickReactions } from '../reactions/quick-reactions';
+import { showReactionsSheet } from '../reactions/reactions-sheet';
+import { changePinned, changeSaved, confirmAndDeleteMessage, copyMessageLink, createEditTarget } from './message-commands';
+import { getMessagePermissions } from './message-permissions';
+
+/** Returns the function that opens the long-press sheet of a delivered message. */
+export function useMessageActions(message: OverlaidMessage): () => void {
+  const queryClient = useQueryClient();
+  const conversation = useConversation();
+  const currentUserId = useCurrentUserId();
+  const isSaved = useIsMessageSaved(message.id);
+
+  return () => {
+    const { id, pendingEdit } = message;
+    const { isThread, canWrite, startEditing, markUnread } = conversation;
+    const { canAnnotate, canMarkUnread, canEdit, canDelete } = getMessagePermissions(message, conversation, currentUserId);
+    const hasContent = message.deletedAt === null;
+    const isPinned = message.pinnedAt !== null;
+
+    const conversationActions = [
+      canWrite && !isThread && { label: 'Reply in thread', icon: Reply, onPress: () => router.navigate(`/threads/${id}`) },
+      message.reactions.length > 0 && { label: 'See who reacted', icon: Users, onPress: () => showReactionsSheet(message) },
+      hasContent && {
+        label: isSaved ? 'Remove from Saved' : 'Save',
+        icon: isSaved ? BookmarkX : Bookmark,
+        onPress: () => changeSaved(queryClient, id, !isSaved),
+      },
+      canAnnotate && {
+        label: isPinned ? 'Unpin from room' : 'Pin to room',
+        icon: isPinned ? PinOff : Pin,
+        onPress: () => changePinned(queryClient, id, !isPinned),
+      },
+      canMarkUnread && !isThread && {
+        label: 'Mark unread',
+        icon: MessageSquareDot,
+        onPress: () => runAction(() => markUnread(message)),
+      },
+    ];
+    const contentActions = [
+      message.plainText !== '' && { label: 'Copy text', icon: Copy, onPress: () => copyToClipboard(message.plainText) },
+      { label: 'Copy link', icon: Link, onPress: () => copyMessageLink(id) },
+      canEdit && { label: 'Edit', icon: Pencil, onPress: () => startEditing(createEditTarget(message)) },
+      pendingEdit !== undefined && { label: 'Discard edit', icon: Undo2, onPress: () => removeOutboxItem(pendingEdit.clientTempId) },
+      canDelete && { label: 'Delete', icon: Trash, destructive: true, onPress: () => confirmAndDeleteMessage(message) },
+    ];
+
+    void showActionSheet({
+      groups: [conversationActions, contentActions],
+      renderHeader: (selectAction) => canAnnotate && <QuickReactions message={message} selectAction={selectAction} />,
+    });
+  };
+}

@@ -1,0 +1,62 @@
+import { useRef } from 'react';
+
+import { runAction } from '../../../components/run-action';
+import { saveDraft, useDraft } from '../../../store/drafts-store';
+import { sendMessage } from '../../../sync/messages/message-writes';
+import type { Room } from '../../../types/rooms';
+import { playImpactHaptic } from '../../../ui/haptics';
+import type { EditTarget } from '../conversation-context';
+import { useTypingAnnouncer } from './use-typing-announcer';
+
+export interface MessageComposerOptions {
+  room: Room;
+  threadParentId?: string;
+  editTarget: EditTarget | undefined;
+  onChangeEditTarget: (target: EditTarget | undefined) => void;
+  /** Called once a new message is in the outbox. */
+  onSend: () => void;
+}
+
+interface MessageComposerState {
+  text: string;
+  canSubmit: boolean;
+  changeText: (text: string) => void;
+  submitText: () => Promise<void>;
+}
+
+/** Holds the composer's text: the conversation's draft, or `editTarget`, which leaves the draft untouched. */
+export function useMessageComposer({ room, threadParentId, editTarget, onChangeEditTarget, onSend }: MessageComposerOptions): MessageComposerState {
+  const draftTarget = { roomId: room.id, threadParentId };
+  const draft = useDraft(draftTarget);
+  const reportTyping = useTypingAnnouncer(draftTarget);
+  // The text stays until the outbox has stored it, and a second tap meanwhile must not send it again.
+  const isSubmittingRef = useRef(false);
+  const text = editTarget?.text ?? draft;
+
+  function changeText(nextText: string): void {
+    if (editTarget) return onChangeEditTarget({ ...editTarget, text: nextText });
+    saveDraft(draftTarget, nextText);
+    if (nextText !== '') reportTyping();
+  }
+
+  async function sendDraft(): Promise<void> {
+    await sendMessage({ ...draftTarget, text: draft.trim() });
+    saveDraft(draftTarget, '');
+    onSend();
+  }
+
+  async function saveEdit(target: EditTarget): Promise<void> {
+    await target.saveText(target.text.trim());
+    onChangeEditTarget(undefined);
+  }
+
+  async function submitText(): Promise<void> {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    playImpactHaptic();
+    await runAction(() => (editTarget ? saveEdit(editTarget) : sendDraft()));
+    isSubmittingRef.current = false;
+  }
+
+  return { text, canSubmit: text.trim() !== '', changeText, submitText };
+}

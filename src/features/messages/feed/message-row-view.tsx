@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatDateWithWeekday } from '../../../lib/format-date';
+import { createStyles } from '../../../theme/create-styles';
+import { spacing } from '../../../theme/metrics';
+import { Divider } from '../../../ui/divider';
+import { MessageItem } from '../message/message-item';
+import { PendingMessageItem } from '../message/pending-message-item';
+import type { MessageRow } from './feed-rows';
+
+interface MessageRowViewProps {
+  row: MessageRow;
+  highlightedMessageId: string | undefined;
+}
+
+/** A message with the separators that precede it. */
+export function MessageRowView({ row, highlightedMessageId }: MessageRowViewProps): ReactNode {
+  const styles = useStyles();
+  const { isGroupStart, isGroupEnd } = row;
+  const isHighlighted = row.type === 'message' && row.message.id === highlightedMessageId;
+
+  return (
+    <View style={[styles.row, isGroupStart && styles.groupStart]}>
+      {row.isDayStart && <Divider label={formatDateWithWeekday(row.createdAt)} />}
+      {row.isFirstUnread && <Divider label="New" color="danger" />}
+      <View testID={isHighlighted ? 'highlighted-message' : undefined} style={isHighlighted && styles.highlight}>
+        {row.type === 'message' ? (
+          <MessageItem message={row.message} isGroupStart={isGroupStart} isGroupEnd={isGroupEnd} />
+        ) : (
+          <PendingMessageItem item={row.item} isGroupStart={isGroupStart} isGroupEnd={isGroupEnd} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { paddingHorizontal: spacing.page, paddingTop: 3 },
+  groupStart: { paddingTop: spacing.md },
+  highlight: {
+    marginHorizontal: -spacing.page,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.warningContainer,
+  },
+}));

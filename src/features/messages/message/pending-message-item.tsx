@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { retryOutboxItem } from '../../../store/outbox-store';
+import type { PendingMessage } from '../../../sync/messages/message-overlay';
+import { usePendingMessageActions } from '../actions/use-pending-message-actions';
+import { Bubble, BubbleColumn, type GroupPosition } from './bubble';
+import { QueuedStatus } from './delivery-status';
+import { MessageText } from './message-text';
+
+/** A message that is still in the outbox. */
+export function PendingMessageItem({ item, ...position }: GroupPosition & { item: PendingMessage }): ReactNode {
+  const showActions = usePendingMessageActions(item);
+  const retrySend = item.errorCode ? () => retryOutboxItem(item.clientTempId) : undefined;
+
+  return (
+    <BubbleColumn isOwn>
+      <Bubble isOwn onPress={retrySend} onLongPress={showActions} {...position}>
+        <MessageText text={item.payload.text} onLongPress={showActions} />
+      </Bubble>
+      <QueuedStatus item={item} />
+    </BubbleColumn>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmojiKeyboardModal from 'rn-emoji-keyboard';
+
+import { radii, sizes } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
+import { typography } from '../../../theme/typography';
+import { showOverlay } from '../../../ui/overlay';
+
+/** Resolves with the selected emoji, or undefined if the user dismissed the picker. */
+export function showEmojiPicker(): Promise<string | undefined> {
+  return showOverlay((close) => <EmojiPicker onClose={close} />);
+}
+
+function EmojiPicker({ onClose }: { onClose: (emoji: string | undefined) => void }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { fontFamily, fontSize } = typography.body;
+
+  return (
+    <EmojiKeyboardModal
+      open
+      enableSearchBar
+      disableSafeArea
+      categoryPosition="top"
+      defaultHeight="60%"
+      onEmojiSelected={({ emoji }) => onClose(emoji)}
+      onClose={() => onClose(undefined)}
+      onRequestClose={() => onClose(undefined)}
+      theme={{
+        backdrop: colors.scrim,
+        knob: colors.control,
+        container: colors.background,
+        header: colors.textTertiary,
+        skinTonesContainer: colors.surfaceMuted,
+        category: { icon: colors.textTertiary, iconActive: colors.primary, container: colors.surface, containerActive: colors.primaryContainer },
+        search: { background: colors.surface, text: colors.textPrimary, placeholder: colors.textTertiary, icon: colors.textTertiary },
+      }}
+      styles={{
+        container: { borderRadius: 0, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, paddingBottom: insets.bottom },
+        header: typography.label,
+        searchBar: { container: { borderWidth: 0, marginRight: 0 }, text: { fontFamily, fontSize, minHeight: sizes.touchTarget } },
+      }}
+    />
+  );
+}
