@@ -4,4 +4,9 @@ import { TextInput } from 'react-native';
 export function installPolyfills(): void {
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // On a phone, a multiline input grows with its text.
+  const style = document.createElement('style');
+  style.textContent = 'textarea { field-sizing: content; }';
+  document.head.append(style);
 }

@@ -12,6 +12,10 @@ export function parseMessageUrl(serverUrl: string, url: string): string | undefi
 }
 
 /** Returns the route that shows `message` highlighted in its room or, for a reply, in its thread. */
-export function getMessageRoute({ id, roomId, threadParentId }: Pick<Message, 'id' | 'roomId' | 'threadParentId'>): string {
+export function getMessageRoute({
+  id,
+  roomId,
+  threadParentId,
+}: Pick<Message, 'id' | 'roomId' | 'threadParentId'>): string {
   return threadParentId ? `/threads/${threadParentId}?messageId=${id}` : `/rooms/${roomId}?messageId=${id}`;
 }

@@ -1,7 +1,15 @@
+import { collectionEventHandlers } from './messages/collection-events';
 import { messageEventHandlers } from './messages/message-events';
+import { typingEventHandlers } from './messages/typing-events';
 import type { EventHandlers } from './realtime/event-handler';
 import { roomEventHandlers } from './rooms/room-events';
 import { workspaceEventHandlers } from './workspace/workspace-events';
 
 /** Several domains may handle the same event type; they run in this order. */
-export const EVENT_HANDLERS: EventHandlers[] = [workspaceEventHandlers, roomEventHandlers, messageEventHandlers];
+export const EVENT_HANDLERS: EventHandlers[] = [
+  workspaceEventHandlers,
+  roomEventHandlers,
+  messageEventHandlers,
+  collectionEventHandlers,
+  typingEventHandlers,
+];

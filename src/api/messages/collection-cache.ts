@@ -5,7 +5,12 @@ import type { Message } from '../../types/messages';
 import { refreshQueries, selectNewer, updateQueries } from '../query-cache';
 import { getPinnedMessagesQuery, getSavedMessageIdsQuery, getSavedMessagesQuery } from './collection-queries';
 
-function updateCollection(queryClient: QueryClient, queryKey: QueryKey, message: Message, isIncluded: (item: Message) => boolean): void {
+function updateCollection(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  message: Message,
+  isIncluded: (item: Message) => boolean,
+): void {
   const updateItems = (items: Message[]) =>
     items.map((item) => (item.id === message.id ? selectNewer(item, message) : item)).filter(isIncluded);
 

@@ -11,6 +11,8 @@ export interface MessageSource {
   threadParentId?: string;
   /** Opens a window around this message instead of at the newest page. */
   aroundMessageId?: string;
+  /** Opens a window around a position, such as the read marker. */
+  aroundSequence?: number;
   /** False for a channel that the user has not joined, which gets no events. */
   isMember: boolean;
 }
@@ -21,17 +23,20 @@ export function createConversationKey(roomId: string, threadParentId?: string | 
 }
 
 function fetchMessagePage(source: MessageSource, cursor: string | null): Promise<MessagePage> {
-  const query = cursor ? { cursor } : { aroundMessageId: source.aroundMessageId };
+  const query = cursor
+    ? { cursor }
+    : { aroundMessageId: source.aroundMessageId, aroundSequence: source.aroundSequence };
   return source.threadParentId
     ? api.get('/messages/{id}/replies', { path: { id: source.threadParentId }, query })
     : api.get('/rooms/{id}/messages', { path: { id: source.roomId }, query });
 }
 
-function getCacheOptions({ roomId, threadParentId, aroundMessageId, isMember }: MessageSource) {
-  const queryKey: QueryKey = [...createConversationKey(roomId, threadParentId), aroundMessageId ?? 'newest'];
+function getCacheOptions({ roomId, threadParentId, aroundMessageId, aroundSequence, isMember }: MessageSource) {
+  const windowCenter = aroundMessageId ?? aroundSequence;
+  const queryKey: QueryKey = [...createConversationKey(roomId, threadParentId), windowCenter ?? 'newest'];
   if (!isMember) return { queryKey: createCrossRoomKey('preview', ...queryKey), gcTime: 0 };
   // Events and resync keep a joined room current, so its messages do not go stale with time.
-  if (aroundMessageId) return { queryKey, staleTime: Infinity, gcTime: 0 };
+  if (windowCenter !== undefined) return { queryKey, staleTime: Infinity, gcTime: 0 };
   return { queryKey, staleTime: Infinity, meta: PERSISTED };
 }
 

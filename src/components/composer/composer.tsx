@@ -65,7 +65,10 @@ export function Composer({
 
   const remainingCount = maxLength - [...value.trim()].length;
   const isSubmitEnabled = canSubmit && remainingCount >= 0;
-  const maxTextHeight = Math.min(MAX_LINE_COUNT * typography.body.lineHeight * fontScale, windowHeight * MAX_WINDOW_FRACTION);
+  const maxTextHeight = Math.min(
+    MAX_LINE_COUNT * typography.body.lineHeight * fontScale,
+    windowHeight * MAX_WINDOW_FRACTION,
+  );
 
   function applyEdit(state: EditorState): void {
     editor.applyEdit(state);
@@ -98,7 +101,12 @@ export function Composer({
             color={isToolbarVisible ? 'primary' : 'textTertiary'}
             onPress={() => setIsToolbarVisible(!isToolbarVisible)}
           />
-          <Pressable aria-label={isEditing ? 'Save changes' : 'Send'} disabled={!isSubmitEnabled} onPress={onSubmit} style={styles.submitButton}>
+          <Pressable
+            aria-label={isEditing ? 'Save changes' : 'Send'}
+            disabled={!isSubmitEnabled}
+            onPress={onSubmit}
+            style={styles.submitButton}
+          >
             <View style={[styles.submitCircle, isSubmitEnabled && styles.enabledSubmitCircle]}>
               <Icon icon={isEditing ? Check : ArrowUp} color={isSubmitEnabled ? 'onPrimary' : 'textPrimary'} />
             </View>

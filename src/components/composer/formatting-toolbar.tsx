@@ -42,7 +42,14 @@ export function FormattingToolbar({ state, onEdit }: FormattingToolbarProps): Re
       contentContainerStyle={styles.content}
     >
       {TOOLS.map(({ icon, label, edit }) => (
-        <IconButton key={label} icon={icon} label={label} iconSize={20} color="textSecondary" onPress={() => onEdit(edit(state))} />
+        <IconButton
+          key={label}
+          icon={icon}
+          label={label}
+          iconSize={20}
+          color="textSecondary"
+          onPress={() => onEdit(edit(state))}
+        />
       ))}
     </ScrollView>
   );

@@ -50,7 +50,9 @@ export function toggleList(state: EditorState, style: keyof typeof LIST_STYLES):
   const lines = state.text.slice(range.start, range.end).split('\n');
   const hasStyle = lines.every((line) => pattern.test(line));
 
-  const toggledLines = lines.map((line, index) => (hasStyle ? '' : getMarker(index)) + line.replace(LIST_MARKER_PATTERN, ''));
+  const toggledLines = lines.map(
+    (line, index) => (hasStyle ? '' : getMarker(index)) + line.replace(LIST_MARKER_PATTERN, ''),
+  );
   return replaceRange(state.text, range, toggledLines.join('\n'));
 }
 

@@ -33,7 +33,12 @@ export function InlineText({ inline, onLongPress }: InlineTextProps): ReactNode 
 
   if (inline.type === 'link') {
     return (
-      <Text role="link" onPress={() => openLink(inline.href, text)} onLongPress={onLongPress} style={[styles.link, markStyle]}>
+      <Text
+        role="link"
+        onPress={() => openLink(inline.href, text)}
+        onLongPress={onLongPress}
+        style={[styles.link, markStyle]}
+      >
         {text}
       </Text>
     );

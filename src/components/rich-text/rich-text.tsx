@@ -31,7 +31,15 @@ export function RichText({ body: { blocks }, ...contentProps }: ContentProps & {
         const indent = (Math.min(indentLevel, MAX_INDENT_LEVEL) - (listMarker ? 1 : 0)) * spacing.lg;
 
         return (
-          <View key={index} style={[styles.block, gapStyle, isQuoted && styles.quote, { paddingLeft: indent + (isQuoted ? spacing.sm : 0) }]}>
+          <View
+            key={index}
+            style={[
+              styles.block,
+              gapStyle,
+              isQuoted && styles.quote,
+              { paddingLeft: indent + (isQuoted ? spacing.sm : 0) },
+            ]}
+          >
             {listMarker ? <Text style={styles.listMarker}>{listMarker}</Text> : null}
             <BlockContent block={block} {...contentProps} />
           </View>

@@ -43,9 +43,16 @@ export function KeyboardLayout({ footer, children }: { footer: ReactNode; childr
   const paddingBottom = useKeyboardOffset() + FOOTER_MARGIN;
 
   return (
-    <KeyboardGestureArea interpolator="ios" offset={COMPOSER_MIN_HEIGHT + FOOTER_MARGIN} textInputNativeID={COMPOSER_NATIVE_ID} style={styles.container}>
+    <KeyboardGestureArea
+      interpolator="ios"
+      offset={COMPOSER_MIN_HEIGHT + FOOTER_MARGIN}
+      textInputNativeID={COMPOSER_NATIVE_ID}
+      style={styles.container}
+    >
       {children}
-      <AboveKeyboardView style={[styles.footer, { paddingBottom, backgroundColor: colors.background }]}>{footer}</AboveKeyboardView>
+      <AboveKeyboardView style={[styles.footer, { paddingBottom, backgroundColor: colors.background }]}>
+        {footer}
+      </AboveKeyboardView>
     </KeyboardGestureArea>
   );
 }

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Compass from 'lucide-react-native/icons/compass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -15,6 +16,7 @@ export interface DrawerItem {
 
 export const MEMBER_DRAWER_ITEMS: DrawerItem[] = [
   { label: 'Rooms', icon: MessagesSquare, href: '/', Badge: UnreadMessagesBadge },
+  { label: 'Saved', icon: Bookmark, href: '/saved' },
   { label: 'Browse channels', icon: Compass, href: '/channels' },
 ];
 

@@ -13,7 +13,12 @@ interface MessagePermissions {
 
 /** Returns which actions to offer `userId`. The server enforces the same rules. */
 export function getMessagePermissions(
-  { senderId, threadParentId, createdAt, deletedAt }: Pick<Message, 'senderId' | 'threadParentId' | 'createdAt' | 'deletedAt'>,
+  {
+    senderId,
+    threadParentId,
+    createdAt,
+    deletedAt,
+  }: Pick<Message, 'senderId' | 'threadParentId' | 'createdAt' | 'deletedAt'>,
   { isMember, canWrite, canModerate }: ConversationAccess,
   userId: string,
   now = Date.now(),

@@ -23,7 +23,13 @@ import { copyToClipboard } from '../../../ui/copy-to-clipboard';
 import { useConversation } from '../conversation-context';
 import { QuickReactions } from '../reactions/quick-reactions';
 import { showReactionsSheet } from '../reactions/reactions-sheet';
-import { changePinned, changeSaved, confirmAndDeleteMessage, copyMessageLink, createEditTarget } from './message-commands';
+import {
+  changePinned,
+  changeSaved,
+  confirmAndDeleteMessage,
+  copyMessageLink,
+  createEditTarget,
+} from './message-commands';
 import { getMessagePermissions } from './message-permissions';
 
 /** Returns the function that opens the long-press sheet of a delivered message. */
@@ -36,13 +42,22 @@ export function useMessageActions(message: OverlaidMessage): () => void {
   return () => {
     const { id, pendingEdit } = message;
     const { isThread, canWrite, startEditing, markUnread } = conversation;
-    const { canAnnotate, canMarkUnread, canEdit, canDelete } = getMessagePermissions(message, conversation, currentUserId);
+    const { canAnnotate, canMarkUnread, canEdit, canDelete } = getMessagePermissions(
+      message,
+      conversation,
+      currentUserId,
+    );
     const hasContent = message.deletedAt === null;
     const isPinned = message.pinnedAt !== null;
 
     const conversationActions = [
-      canWrite && !isThread && { label: 'Reply in thread', icon: Reply, onPress: () => router.navigate(`/threads/${id}`) },
-      message.reactions.length > 0 && { label: 'See who reacted', icon: Users, onPress: () => showReactionsSheet(message) },
+      canWrite &&
+        !isThread && { label: 'Reply in thread', icon: Reply, onPress: () => router.navigate(`/threads/${id}`) },
+      message.reactions.length > 0 && {
+        label: 'See who reacted',
+        icon: Users,
+        onPress: () => showReactionsSheet(message),
+      },
       hasContent && {
         label: isSaved ? 'Remove from Saved' : 'Save',
         icon: isSaved ? BookmarkX : Bookmark,
@@ -53,17 +68,22 @@ export function useMessageActions(message: OverlaidMessage): () => void {
         icon: isPinned ? PinOff : Pin,
         onPress: () => changePinned(queryClient, id, !isPinned),
       },
-      canMarkUnread && !isThread && {
-        label: 'Mark unread',
-        icon: MessageSquareDot,
-        onPress: () => runAction(() => markUnread(message)),
-      },
+      canMarkUnread &&
+        !isThread && {
+          label: 'Mark unread',
+          icon: MessageSquareDot,
+          onPress: () => runAction(() => markUnread(message)),
+        },
     ];
     const contentActions = [
       message.plainText !== '' && { label: 'Copy text', icon: Copy, onPress: () => copyToClipboard(message.plainText) },
       { label: 'Copy link', icon: Link, onPress: () => copyMessageLink(id) },
       canEdit && { label: 'Edit', icon: Pencil, onPress: () => startEditing(createEditTarget(message)) },
-      pendingEdit !== undefined && { label: 'Discard edit', icon: Undo2, onPress: () => removeOutboxItem(pendingEdit.clientTempId) },
+      pendingEdit !== undefined && {
+        label: 'Discard edit',
+        icon: Undo2,
+        onPress: () => removeOutboxItem(pendingEdit.clientTempId),
+      },
       canDelete && { label: 'Delete', icon: Trash, destructive: true, onPress: () => confirmAndDeleteMessage(message) },
     ];
 

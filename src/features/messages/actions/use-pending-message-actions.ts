@@ -28,7 +28,9 @@ export function usePendingMessageActions({ clientTempId, roomId, payload, errorC
   }
 
   function deleteItem(): void {
-    void runAction(async () => removeOutboxItem(clientTempId), { confirmation: createDeleteConfirmation(payload.text) });
+    void runAction(async () => removeOutboxItem(clientTempId), {
+      confirmation: createDeleteConfirmation(payload.text),
+    });
   }
 
   return () =>
@@ -36,7 +38,8 @@ export function usePendingMessageActions({ clientTempId, roomId, payload, errorC
       groups: [
         [
           hasFailed && { label: 'Retry', icon: RotateCw, onPress: () => retryOutboxItem(clientTempId) },
-          canWithdraw && canWrite && { label: 'Edit', icon: Pencil, onPress: () => startEditing({ text: payload.text, saveText }) },
+          canWithdraw &&
+            canWrite && { label: 'Edit', icon: Pencil, onPress: () => startEditing({ text: payload.text, saveText }) },
           { label: 'Copy text', icon: Copy, onPress: () => copyToClipboard(payload.text) },
           canWithdraw && { label: 'Delete', icon: Trash, destructive: true, onPress: deleteItem },
         ],

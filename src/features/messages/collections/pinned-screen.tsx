@@ -19,7 +19,11 @@ export function PinnedScreen(): ReactNode {
   const { data: room } = useRoom(roomId);
   const roomTitle = useRoomTitle(room);
   const canUnpin = room && isJoinedRoom(room) && !room.archived;
-  const getUnpinAction = ({ id }: Message) => ({ icon: PinOff, label: 'Unpin from room', onPress: () => changePinned(queryClient, id, false) });
+  const getUnpinAction = ({ id }: Message) => ({
+    icon: PinOff,
+    label: 'Unpin from room',
+    onPress: () => changePinned(queryClient, id, false),
+  });
 
   return (
     <Screen header={<SettingsHeader title="Pinned messages" subtitle={roomTitle} />}>

@@ -21,7 +21,11 @@ export function SavedScreen(): ReactNode {
           title: 'Nothing saved yet',
           description: 'Press and hold a message, then choose Save. Only you see this list.',
         }}
-        getRemoveAction={({ id }) => ({ icon: BookmarkX, label: 'Remove from Saved', onPress: () => changeSaved(queryClient, id, false) })}
+        getRemoveAction={({ id }) => ({
+          icon: BookmarkX,
+          label: 'Remove from Saved',
+          onPress: () => changeSaved(queryClient, id, false),
+        })}
       />
     </Screen>
   );

@@ -27,7 +27,12 @@ export function InviteOffer({ room, messages }: { room: RoomListEntry; messages:
   const queryClient = useQueryClient();
   const { invitees, dismissOffer } = useInviteOffer(room, messages);
   const inviteMutation = useMutation({
-    mutationFn: () => addRoomMembers(queryClient, room.id, invitees.map((user) => user.id)),
+    mutationFn: () =>
+      addRoomMembers(
+        queryClient,
+        room.id,
+        invitees.map((user) => user.id),
+      ),
     onError: showErrorToast,
   });
   if (invitees.length === 0) return null;
@@ -37,12 +42,23 @@ export function InviteOffer({ room, messages }: { room: RoomListEntry; messages:
   return (
     <Card style={styles.card}>
       <View aria-live="polite" style={styles.labels}>
-        <Text variant="label" numberOfLines={3}>{`${names} ${invitees.length === 1 ? "isn't" : "aren't"} in this room`}</Text>
+        <Text
+          variant="label"
+          numberOfLines={3}
+        >{`${names} ${invitees.length === 1 ? "isn't" : "aren't"} in this room`}</Text>
         <Text variant="caption" color="textTertiary">
           {describeOffer(room, canAddMembers)}
         </Text>
       </View>
-      {canAddMembers && <Button label="Invite" variant="tonal" size="small" loading={inviteMutation.isPending} onPress={inviteMutation.mutate} />}
+      {canAddMembers && (
+        <Button
+          label="Invite"
+          variant="tonal"
+          size="small"
+          loading={inviteMutation.isPending}
+          onPress={inviteMutation.mutate}
+        />
+      )}
       <IconButton icon={X} iconSize={18} color="textTertiary" label="Don't invite" onPress={dismissOffer} />
     </Card>
   );

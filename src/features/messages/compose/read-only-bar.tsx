@@ -23,11 +23,21 @@ export function ReadOnlyBar({ room }: { room: Room }): ReactNode {
   return (
     <Card style={styles.bar}>
       <Text variant="subhead" color="textSecondary" align="center">
-        {room.archived ? 'This room is archived. You can still read it.' : "You're previewing this channel. Join to write."}
+        {room.archived
+          ? 'This room is archived. You can still read it.'
+          : "You're previewing this channel. Join to write."}
       </Text>
-      {!room.archived && <Button label="Join channel" size="small" loading={joinMutation.isPending} onPress={joinMutation.mutate} />}
+      {!room.archived && (
+        <Button label="Join channel" size="small" loading={joinMutation.isPending} onPress={joinMutation.mutate} />
+      )}
       {room.archived && getRoomPermissions(room).canManage && (
-        <Button label="Restore room" variant="tonal" size="small" loading={restoreMutation.isPending} onPress={restoreMutation.mutate} />
+        <Button
+          label="Restore room"
+          variant="tonal"
+          size="small"
+          loading={restoreMutation.isPending}
+          onPress={restoreMutation.mutate}
+        />
       )}
     </Card>
   );

@@ -9,7 +9,10 @@ import type { RoomListEntry } from '../../../types/rooms';
 import type { User } from '../../../types/users';
 
 /** Returns the non-members whom the user has mentioned since opening the conversation or dismissing the offer. */
-export function useInviteOffer(room: RoomListEntry, messages: Message[]): { invitees: User[]; dismissOffer: () => void } {
+export function useInviteOffer(
+  room: RoomListEntry,
+  messages: Message[],
+): { invitees: User[]; dismissOffer: () => void } {
   const currentUserId = useCurrentUserId();
   const { data: users = [] } = useQuery(getUsersQuery());
   const { data: members } = useQuery(getRoomMembersQuery(room.id));

@@ -35,7 +35,10 @@ export function useMentionSuggestions(room: Room): (word: string) => Suggestion[
     const getRank = (user: User) => (isMember(user) ? 0 : 2) + (startsWithWord(user.username) ? 0 : 1);
 
     const suggestions = users
-      .filter((user) => user.active && user.id !== currentUserId && matchesSearchText(word, [user.displayName, user.username]))
+      .filter(
+        (user) =>
+          user.active && user.id !== currentUserId && matchesSearchText(word, [user.displayName, user.username]),
+      )
       .sort((first, second) => getRank(first) - getRank(second))
       .slice(0, MAX_USER_COUNT)
       .map((user) => ({

@@ -25,7 +25,13 @@ interface MessageComposerState {
 }
 
 /** Holds the composer's text: the conversation's draft, or `editTarget`, which leaves the draft untouched. */
-export function useMessageComposer({ room, threadParentId, editTarget, onChangeEditTarget, onSend }: MessageComposerOptions): MessageComposerState {
+export function useMessageComposer({
+  room,
+  threadParentId,
+  editTarget,
+  onChangeEditTarget,
+  onSend,
+}: MessageComposerOptions): MessageComposerState {
   const draftTarget = { roomId: room.id, threadParentId };
   const draft = useDraft(draftTarget);
   const reportTyping = useTypingAnnouncer(draftTarget);

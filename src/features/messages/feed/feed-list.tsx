@@ -47,7 +47,11 @@ export function FeedList({ feed, startContent }: { feed: Feed; startContent: Rea
         keyExtractor={(row) => row.key}
         getItemType={getRowType}
         renderItem={({ item: row }) =>
-          row.type === 'start' ? <>{startContent}</> : <MessageRowView row={row} highlightedMessageId={highlightedMessageId} />
+          row.type === 'start' ? (
+            <>{startContent}</>
+          ) : (
+            <MessageRowView row={row} highlightedMessageId={highlightedMessageId} />
+          )
         }
         renderScrollComponent={FeedScrollView}
         contentContainerStyle={styles.content}

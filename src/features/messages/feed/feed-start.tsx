@@ -20,7 +20,11 @@ export function RoomIntroduction({ room }: { room: Room }): ReactNode {
 
   return (
     <View style={styles.introduction}>
-      <EntityHeading image={<RoomIcon room={room} size={64} />} title={room.type === 'direct' ? `You and ${name}` : `Welcome to ${name}`} subtitle="This is where the conversation starts." />
+      <EntityHeading
+        image={<RoomIcon room={room} size={64} />}
+        title={room.type === 'direct' ? `You and ${name}` : `Welcome to ${name}`}
+        subtitle="This is where the conversation starts."
+      />
     </View>
   );
 }

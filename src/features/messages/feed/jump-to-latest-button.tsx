@@ -27,6 +27,11 @@ export function JumpToLatestButton({ unreadCount, onPress }: { unreadCount: numb
 const useStyles = createStyles(({ colors }) => ({
   container: { position: 'absolute', right: spacing.page, bottom: spacing.md },
   // The border separates the button from a bubble of the same color beneath it.
-  button: { borderWidth: sizes.divider, borderColor: colors.border, backgroundColor: colors.surface, boxShadow: floatingShadow },
+  button: {
+    borderWidth: sizes.divider,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
   badge: { position: 'absolute', top: -spacing.lg, alignSelf: 'center', pointerEvents: 'none' },
 }));

@@ -24,7 +24,11 @@ export function MessageFeed({ feed, room, threadParent }: MessageFeedProps): Rea
   // What the device holds stays on screen when the history cannot be loaded.
   const hasLocalContent = threadParent !== undefined || pendingMessages.length > 0;
   const isListVisible = data !== undefined || (hasLocalContent && (isPaused || error !== null));
-  const startContent = threadParent ? <ThreadParent message={threadParent} /> : data && <RoomIntroduction room={room} />;
+  const startContent = threadParent ? (
+    <ThreadParent message={threadParent} />
+  ) : (
+    data && <RoomIntroduction room={room} />
+  );
 
   return (
     <View style={styles.feed}>

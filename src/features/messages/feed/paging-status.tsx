@@ -8,7 +8,11 @@ import { Banner } from '../../../ui/banner';
 import { Spinner } from '../../../ui/spinner';
 
 /** The progress or failure of loading more messages. It is outside the list, whose rows it would otherwise move. */
-export function PagingStatus({ messageList: { query, loadOlder, loadNewer } }: { messageList: MessageList }): ReactNode {
+export function PagingStatus({
+  messageList: { query, loadOlder, loadNewer },
+}: {
+  messageList: MessageList;
+}): ReactNode {
   const styles = useStyles();
 
   function renderFailure(message: string, onRetry: () => void): ReactNode {
@@ -21,7 +25,14 @@ export function PagingStatus({ messageList: { query, loadOlder, loadNewer } }: {
   if (query.isFetchPreviousPageError) return renderFailure("Couldn't load newer messages", loadNewer);
   if (query.data) return null;
   if (query.error) return renderFailure("Couldn't load this conversation", () => query.refetch());
-  return <Banner tone="neutral" icon={CloudOff} message="Other messages will load when you're online." style={styles.banner} />;
+  return (
+    <Banner
+      tone="neutral"
+      icon={CloudOff}
+      message="Other messages will load when you're online."
+      style={styles.banner}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -15,7 +15,11 @@ interface FeedTarget {
 }
 
 /** Returns the window that holds the target, or undefined if the newest page holds it: that also opens offline. */
-export function selectFeedWindow(queryClient: QueryClient, source: MessageSource, { targetMessageId, unreadRoom }: FeedTarget): FeedWindow | undefined {
+export function selectFeedWindow(
+  queryClient: QueryClient,
+  source: MessageSource,
+  { targetMessageId, unreadRoom }: FeedTarget,
+): FeedWindow | undefined {
   if (targetMessageId) {
     const [newestPage] = queryClient.getQueryData(getMessagesQuery(source).queryKey)?.pages ?? [];
     // The feed does not show its oldest loaded message while older ones exist.

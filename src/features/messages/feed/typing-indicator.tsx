@@ -11,7 +11,13 @@ import { formatNames } from '../format-names';
 import { AboveKeyboardView } from '../keyboard-layout';
 
 /** Floats over the end of the feed, so that no message moves when someone starts or stops typing. */
-export function TypingIndicator({ roomId, threadParentId }: { roomId: string; threadParentId: string | null }): ReactNode {
+export function TypingIndicator({
+  roomId,
+  threadParentId,
+}: {
+  roomId: string;
+  threadParentId: string | null;
+}): ReactNode {
   const styles = useStyles();
   const userIds = useTypingUserIds(roomId, threadParentId);
   const { data: users = [] } = useQuery(getUsersQuery());

@@ -41,7 +41,10 @@ export function useFeed({ room, threadParent, targetMessageId }: FeedOptions): F
   const source = { roomId: room.id, threadParentId: threadParent?.id, isMember: joinedRoom !== undefined };
 
   const [feedWindow, setFeedWindow] = useState(() =>
-    selectFeedWindow(queryClient, source, { targetMessageId, unreadRoom: threadParent || isOffline ? undefined : joinedRoom }),
+    selectFeedWindow(queryClient, source, {
+      targetMessageId,
+      unreadRoom: threadParent || isOffline ? undefined : joinedRoom,
+    }),
   );
   const [hasJumpedToLatest, setHasJumpedToLatest] = useState(false);
   const messageList = useMessages({ ...source, ...feedWindow });

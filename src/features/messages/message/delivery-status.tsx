@@ -39,7 +39,12 @@ export function QueuedStatus({ item: { clientTempId, errorCode } }: { item: Outb
 
   const reason = getMessageForErrorCode(errorCode);
   return (
-    <Pressable aria-label={FAILURE_LABEL} accessibilityHint={reason} onPress={() => retryOutboxItem(clientTempId)} style={styles.failure}>
+    <Pressable
+      aria-label={FAILURE_LABEL}
+      accessibilityHint={reason}
+      onPress={() => retryOutboxItem(clientTempId)}
+      style={styles.failure}
+    >
       <View style={styles.line}>
         <Icon icon={CircleAlert} size={14} color="danger" />
         <Text variant="caption" color="danger" style={styles.failureLabel}>

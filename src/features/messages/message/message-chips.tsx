@@ -63,7 +63,11 @@ function ThreadChip({ message: { id, replyCount, replierIds } }: { message: Mess
   const styles = useStyles();
 
   return (
-    <Pressable accessibilityHint="Opens the thread" onPress={() => router.navigate(`/threads/${id}`)} style={styles.touchTarget}>
+    <Pressable
+      accessibilityHint="Opens the thread"
+      onPress={() => router.navigate(`/threads/${id}`)}
+      style={styles.touchTarget}
+    >
       <View style={[styles.chip, styles.threadChip]}>
         {replierIds.length > 0 ? (
           <AvatarStack>

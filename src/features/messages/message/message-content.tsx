@@ -29,7 +29,11 @@ export function MessageContent({ message, onLongPress }: MessageContentProps): R
 
   return (
     <>
-      <MessageText text={message.text} body={message.pendingEdit ? undefined : message.body} onLongPress={onLongPress} />
+      <MessageText
+        text={message.text}
+        body={message.pendingEdit ? undefined : message.body}
+        onLongPress={onLongPress}
+      />
       <MessageAnnotations message={message} />
     </>
   );

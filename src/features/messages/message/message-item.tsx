@@ -84,7 +84,11 @@ function AvatarButton({ message }: { message: OverlaidMessage }): ReactNode {
   const senderName = useSenderName(message);
 
   return (
-    <Pressable aria-label={`About ${senderName}`} onPress={() => showPersonCard(message.senderId)} style={styles.avatarButton}>
+    <Pressable
+      aria-label={`About ${senderName}`}
+      onPress={() => showPersonCard(message.senderId)}
+      style={styles.avatarButton}
+    >
       <SenderAvatar sender={message} size={AVATAR_SIZE} />
     </Pressable>
   );
@@ -109,7 +113,13 @@ function SenderLabels({ message }: { message: OverlaidMessage }): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   cardColumn: { gap: spacing.xxs },
-  card: { gap: spacing.sm, padding: 14, borderRadius: radii.bubble, borderCurve: 'continuous', backgroundColor: colors.surface },
+  card: {
+    gap: spacing.sm,
+    padding: 14,
+    borderRadius: radii.bubble,
+    borderCurve: 'continuous',
+    backgroundColor: colors.surface,
+  },
   avatarButton: { position: 'absolute', width: sizes.touchTarget, height: sizes.touchTarget },
   senderLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   bubbleSenderLine: { paddingLeft: spacing.xs },

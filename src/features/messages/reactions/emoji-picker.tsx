@@ -33,13 +33,31 @@ function EmojiPicker({ onClose }: { onClose: (emoji: string | undefined) => void
         container: colors.background,
         header: colors.textTertiary,
         skinTonesContainer: colors.surfaceMuted,
-        category: { icon: colors.textTertiary, iconActive: colors.primary, container: colors.surface, containerActive: colors.primaryContainer },
-        search: { background: colors.surface, text: colors.textPrimary, placeholder: colors.textTertiary, icon: colors.textTertiary },
+        category: {
+          icon: colors.textTertiary,
+          iconActive: colors.primary,
+          container: colors.surface,
+          containerActive: colors.primaryContainer,
+        },
+        search: {
+          background: colors.surface,
+          text: colors.textPrimary,
+          placeholder: colors.textTertiary,
+          icon: colors.textTertiary,
+        },
       }}
       styles={{
-        container: { borderRadius: 0, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, paddingBottom: insets.bottom },
+        container: {
+          borderRadius: 0,
+          borderTopLeftRadius: radii.sheet,
+          borderTopRightRadius: radii.sheet,
+          paddingBottom: insets.bottom,
+        },
         header: typography.label,
-        searchBar: { container: { borderWidth: 0, marginRight: 0 }, text: { fontFamily, fontSize, minHeight: sizes.touchTarget } },
+        searchBar: {
+          container: { borderWidth: 0, marginRight: 0 },
+          text: { fontFamily, fontSize, minHeight: sizes.touchTarget },
+        },
       }}
     />
   );

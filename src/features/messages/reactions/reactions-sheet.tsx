@@ -32,7 +32,11 @@ function UserReactionsRow({ userId, reactions }: { userId: string; reactions: Me
     <ListRow
       title={user?.displayName ?? 'Someone'}
       leading={<UserAvatar userId={userId} size={32} />}
-      trailing={<Text variant="title" style={{ flexShrink: 1 }}>{emojis.join(' ')}</Text>}
+      trailing={
+        <Text variant="title" style={{ flexShrink: 1 }}>
+          {emojis.join(' ')}
+        </Text>
+      }
     />
   );
 }

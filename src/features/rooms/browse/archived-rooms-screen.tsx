@@ -17,7 +17,7 @@ import { ListRow } from '../../../ui/list-row';
 import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { RoomListSkeleton } from '../room-list-skeleton';
-import { getRoomPermissions } from '../room-permissions';
+import { getRoomPermissions } from '../../../components/room-permissions';
 import { setRoomArchived } from '../set-room-archived';
 import { RoomCardList } from './room-card-list';
 

@@ -14,7 +14,7 @@ import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { showPromptDialog } from '../../../ui/prompt-dialog';
 import { showToast } from '../../../ui/toast';
-import { getRoomPermissions } from '../room-permissions';
+import { getRoomPermissions } from '../../../components/room-permissions';
 import { setRoomArchived } from '../set-room-archived';
 import { useLeaveRoom } from './use-leave-room';
 

@@ -12,7 +12,7 @@ import type { Room } from '../../../types/rooms';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { ListSkeleton } from '../../../ui/skeleton';
-import { getRoomPermissions } from '../room-permissions';
+import { getRoomPermissions } from '../../../components/room-permissions';
 import { MemberRow } from './member-row';
 
 // Few enough that the sections below stay within reach in a large room.

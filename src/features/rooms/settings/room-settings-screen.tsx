@@ -7,7 +7,7 @@ import { QueryState } from '../../../components/query-state';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import { Header } from '../../../ui/header';
 import { ScrollScreen } from '../../../ui/screen';
-import { getRoomPermissions } from '../room-permissions';
+import { getRoomPermissions } from '../../../components/room-permissions';
 import { LifecycleSection } from './lifecycle-section';
 import { MembersSection } from './members-section';
 import { PreferencesSection } from './preferences-section';

@@ -13,7 +13,7 @@ import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
-import { getRoomPermissions } from '../room-permissions';
+import { getRoomPermissions } from '../../../components/room-permissions';
 
 /** Offers the owners of a cross-team room the people who have since joined its teams. */
 export function TeamSuggestionsSection({ room }: { room: Room }): ReactNode {

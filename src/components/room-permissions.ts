@@ -1,5 +1,5 @@
-import { isJoinedRoom } from '../../sync/rooms/use-rooms';
-import type { Room } from '../../types/rooms';
+import { isJoinedRoom } from '../sync/rooms/use-rooms';
+import type { Room } from '../types/rooms';
 
 interface RoomPermissions {
   canLeave: boolean;
