@@ -94,11 +94,8 @@ export class SubscriptionReconciler {
     for (const { roomId, joinedSequence, lastSequence } of memberships.values()) {
       if (!this.#registry.hasSubscription(connection, roomId)) {
         // A new socket's client fetches the current state; an established socket is due every event since the join.
-        this.#registry.addSubscription(
-          connection,
-          { roomId, joinedSequence },
-          isNewConnection ? lastSequence : joinedSequence,
-        );
+        const afterSequence = isNewConnection ? lastSequence : Math.max(joinedSequence - 1, 0);
+this.#registry.addSubscription(connection, { roomId, joinedSequence }, afterSequence);
         if (!isNewConnection) connection.sendFrame(encodeFrame({ type: 'room.joined', roomId, data: {} }));
       }
       this.#registry

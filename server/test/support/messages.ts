@@ -2,6 +2,8 @@ import { expect } from 'vitest';
 
 import type { Message, MessagePage, SendMessageInput } from '../../src/modules/messages/schemas.js';
 import type { TestClient } from './client.js';
+import { createRoomFixture } from './rooms.js';
+import type { TestServer } from './server.js';
 
 export async function sendTestMessage(
   sender: TestClient,
@@ -54,4 +56,10 @@ export async function fetchNoticeTexts(client: TestClient, room: { id: string })
     .filter((message) => message.senderKind === 'system')
     .map((message) => message.plainText)
     .reverse();
+}
+
+/** Creates a room with one message from its ordinary member. */
+export async function createMessageFixture(server: TestServer, text?: string) {
+  const roomFixture = await createRoomFixture(server);
+  return { ...roomFixture, message: await sendTestMessage(roomFixture.member, roomFixture.room, text) };
 }

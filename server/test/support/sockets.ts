@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { onTestFinished } from 'vitest';
+import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import type { RealtimeEvent } from '../../src/modules/events.js';
@@ -9,6 +9,16 @@ import type { TestServer } from './server.js';
 type EventOfType<Type> = Extract<RealtimeEvent, { type: Type }>;
 
 export type TestSocket = Awaited<ReturnType<typeof connectSocket>>;
+
+/** Call before `useTestServer`. Heartbeats and the periodic reconciliation then run only when a test advances time. */
+export function useFakeIntervals() {
+  beforeAll(() => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  });
+  afterAll(() => {
+    vi.useRealTimers();
+  });
+}
 
 /** Opens a real WebSocket that records its events, and waits for `connection.ready`. It closes with the test. */
 export async function connectSocket(server: TestServer, { token }: { token: string }) {

@@ -61,7 +61,7 @@ export const roomMembers = pgTable(
     muted: boolean().notNull().default(false),
     /** The user was in one of the room's teams when added, and leaves the room with the last of them. */
     joinedThroughTeam: boolean().notNull().default(false),
-    /** The room's `lastSequence` before the user joined. The user's sockets receive the events after it. */
+    /** The first event of the transaction that added the user, or 0 if the room was created with them. */
     joinedSequence: bigint({ mode: 'number' }).notNull().default(0),
     joinedAt: timestampColumn().notNull(),
     lastReadSequence: bigint({ mode: 'number' }).notNull().default(0),

@@ -31,7 +31,7 @@ export async function listActiveTeamMemberIds(database: Queryable, teamIds: stri
 interface NewMembers {
   userIds: string[];
   ownerId?: string;
-  /** The room's last sequence. Newcomers have read everything up to it. */
+  /** Also the newcomers' read marker, so that they start with nothing unread. */
   joinedSequence: number;
   joinedAt: Date;
 }

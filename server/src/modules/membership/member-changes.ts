@@ -36,7 +36,7 @@ export async function isLastOwner(
 /** Returns the users who were not members before. */
 export async function addMembers(transaction: RoomTransaction, userIds: string[]): Promise<RoomMemberRow[]> {
   const { context, database, room, currentTime } = transaction;
-  const joinedSequence = transaction.getNextSequence() - 1;
+  const joinedSequence = transaction.getNextSequence();
   const members = await insertMembers(database, room, { userIds, joinedSequence, joinedAt: currentTime });
   if (members.length === 0) return [];
 
