@@ -1,4 +1,5 @@
 import type { Message } from '../../src/modules/messages/schemas.js';
+import type { User } from '../../src/modules/users/schemas.js';
 import type { SampleConversation } from './conversation.js';
 import type { SampleUsers } from './people.js';
 

@@ -95,7 +95,7 @@ export class SubscriptionReconciler {
       if (!this.#registry.hasSubscription(connection, roomId)) {
         // A new socket's client fetches the current state; an established socket is due every event since the join.
         const afterSequence = isNewConnection ? lastSequence : Math.max(joinedSequence - 1, 0);
-this.#registry.addSubscription(connection, { roomId, joinedSequence }, afterSequence);
+        this.#registry.addSubscription(connection, { roomId, joinedSequence }, afterSequence);
         if (!isNewConnection) connection.sendFrame(encodeFrame({ type: 'room.joined', roomId, data: {} }));
       }
       this.#registry

@@ -11,10 +11,17 @@ describe('creating a room', () => {
   it('makes the creator its owner and adds each listed user once', async () => {
     const [creator, colleague] = [await createUser(server), await createUser(server)];
 
-    const response = await creator.post('/rooms', { type: 'group', name: 'Hiring', memberIds: [colleague.id, colleague.id, creator.id] });
+    const response = await creator.post('/rooms', {
+      type: 'group',
+      name: 'Hiring',
+      memberIds: [colleague.id, colleague.id, creator.id],
+    });
 
     expect(response.statusCode).toBe(201);
-    expect(await fetchRolesByUserId(creator, response.json())).toEqual({ [creator.id]: 'owner', [colleague.id]: 'member' });
+    expect(await fetchRolesByUserId(creator, response.json())).toEqual({
+      [creator.id]: 'owner',
+      [colleague.id]: 'member',
+    });
   });
 
   it("drops a # typed before a channel's name", async () => {

@@ -12,8 +12,12 @@ async function createCrossTeamFixture() {
   const [admin, designer, engineer] = [await createAdmin(server), await createUser(server), await createUser(server)];
   const designTeam = await createTeam(server.context, admin, { name: 'Design', memberIds: [designer.id] });
   const engineeringTeam = await createTeam(server.context, admin, { name: 'Engineering', memberIds: [engineer.id] });
-  const room = await createTestRoom(server, designer, { type: 'crossTeam', teamIds: [designTeam.id, engineeringTeam.id] });
-  const setTeamMembers = (team: { id: string }, users: { id: string }[]) => admin.patch(`/teams/${team.id}`, { memberIds: users.map((user) => user.id) });
+  const room = await createTestRoom(server, designer, {
+    type: 'crossTeam',
+    teamIds: [designTeam.id, engineeringTeam.id],
+  });
+  const setTeamMembers = (team: { id: string }, users: { id: string }[]) =>
+    admin.patch(`/teams/${team.id}`, { memberIds: users.map((user) => user.id) });
   const fetchSuggestedIds = async () => (await designer.get(`/rooms/${room.id}/member-suggestions`)).json().items;
   return { room, admin, designer, engineer, designTeam, engineeringTeam, setTeamMembers, fetchSuggestedIds };
 }
@@ -61,7 +65,8 @@ describe('a cross-team room', () => {
   });
 
   it("keeps a deleted team's members", async () => {
-    const { room, admin, designer, engineer, designTeam, engineeringTeam, setTeamMembers } = await createCrossTeamFixture();
+    const { room, admin, designer, engineer, designTeam, engineeringTeam, setTeamMembers } =
+      await createCrossTeamFixture();
 
     await admin.delete(`/teams/${engineeringTeam.id}`);
     await setTeamMembers(designTeam, [designer]);
@@ -88,7 +93,8 @@ describe("a user who joins a cross-team room's team later", () => {
   });
 
   it('is no longer suggested once dismissed', async () => {
-    const { room, admin, designer, engineer, engineeringTeam, setTeamMembers, fetchSuggestedIds } = await createCrossTeamFixture();
+    const { room, admin, designer, engineer, engineeringTeam, setTeamMembers, fetchSuggestedIds } =
+      await createCrossTeamFixture();
     await setTeamMembers(engineeringTeam, [engineer, admin]);
 
     await designer.delete(`/rooms/${room.id}/member-suggestions/${admin.id}`);

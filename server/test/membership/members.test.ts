@@ -169,7 +169,9 @@ describe('the last owner', () => {
     const { room, owner, member } = await createRoomFixture(server);
     await owner.put(`/rooms/${room.id}/members/${member.id}`, { role: 'owner' });
 
-    const responses = await Promise.all([owner, member].map((user) => user.delete(`/rooms/${room.id}/members/${user.id}`)));
+    const responses = await Promise.all(
+      [owner, member].map((user) => user.delete(`/rooms/${room.id}/members/${user.id}`)),
+    );
 
     expect(responses.map((response) => response.statusCode).sort()).toEqual([204, 409]);
   });

@@ -16,7 +16,10 @@ describe('the room list', () => {
 
     await sendTestMessage(owner, olderRoom);
 
-    expect((await owner.get('/rooms')).json().items).toMatchObject([{ id: olderRoom.id }, { id: newerRoom.id, lastMessage: null }]);
+    expect((await owner.get('/rooms')).json().items).toMatchObject([
+      { id: olderRoom.id },
+      { id: newerRoom.id, lastMessage: null },
+    ]);
   });
 
   it('previews the newest message that is not a reply, a notice or deleted', async () => {

@@ -18,7 +18,10 @@ describe('editing a message', () => {
 
     await member.patch(`/messages/${message.id}`, { text: '*Edited*' });
 
-    expect((await socket.waitForEvent('message.updated')).data).toMatchObject({ plainText: 'Edited', editedAt: expect.any(String) });
+    expect((await socket.waitForEvent('message.updated')).data).toMatchObject({
+      plainText: 'Edited',
+      editedAt: expect.any(String),
+    });
   });
 
   it.each([
@@ -69,7 +72,13 @@ describe('deleting a message', () => {
     await member.delete(`/messages/${message.id}`);
 
     expect((await socket.waitForEvent('message.deleted')).data).toMatchObject({
-      text: '', plainText: '', body: { blocks: [] }, mentionsAll: false, reactions: [], pinnedAt: null, deletedAt: expect.any(String),
+      text: '',
+      plainText: '',
+      body: { blocks: [] },
+      mentionsAll: false,
+      reactions: [],
+      pinnedAt: null,
+      deletedAt: expect.any(String),
     });
   });
 
@@ -89,7 +98,10 @@ describe('deleting a message', () => {
     await member.delete(`/messages/${message.id}`);
 
     const [{ frame }] = await server.database.select().from(roomEvents).orderBy(roomEvents.sequence);
-    expect(realtimeEventSchema.parse(JSON.parse(frame))).toMatchObject({ type: 'message.created', data: { id: message.id, text: '' } });
+    expect(realtimeEventSchema.parse(JSON.parse(frame))).toMatchObject({
+      type: 'message.created',
+      data: { id: message.id, text: '' },
+    });
   });
 
   it('changes nothing when repeated', async () => {
@@ -123,7 +135,10 @@ describe('a notice', () => {
     await outsider.put(`/rooms/${room.id}/members/${outsider.id}`);
     const [notice] = (await fetchMessagePage(outsider, room)).items;
 
-    const responses = [await outsider.patch(`/messages/${notice.id}`, { text: 'Forged' }), await outsider.delete(`/messages/${notice.id}`)];
+    const responses = [
+      await outsider.patch(`/messages/${notice.id}`, { text: 'Forged' }),
+      await outsider.delete(`/messages/${notice.id}`),
+    ];
 
     expect(responses.map((response) => response.statusCode)).toEqual([403, 403]);
   });

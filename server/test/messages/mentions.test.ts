@@ -66,7 +66,8 @@ describe('a mention in a thread', () => {
   async function createThreadMentionFixture() {
     const { room, owner, member } = await createRoomFixture(server);
     const reply = await sendTestReply(owner, await sendTestMessage(member, room), `@${member.username}`);
-    const readThread = () => member.put(`/rooms/${room.id}/read-marker`, { sequence: reply.sequence, threadParentId: reply.threadParentId });
+    const readThread = () =>
+      member.put(`/rooms/${room.id}/read-marker`, { sequence: reply.sequence, threadParentId: reply.threadParentId });
     return { room, owner, member, reply, readThread };
   }
 

@@ -13,7 +13,9 @@ describe('a pinned message', () => {
 
     await member.put(`/messages/${message.id}/pin`);
 
-    expect((await owner.get(`/rooms/${room.id}/pinned-messages`)).json().items).toMatchObject([{ id: message.id, pinnedBy: member.id }]);
+    expect((await owner.get(`/rooms/${room.id}/pinned-messages`)).json().items).toMatchObject([
+      { id: message.id, pinnedBy: member.id },
+    ]);
   });
 
   it('leaves the list when unpinned', async () => {

@@ -18,7 +18,11 @@ describe('reactions', () => {
 
     await owner.put(getReactionPath(message, '👍'));
 
-    expect((await socket.waitForEvent('reaction.changed')).data).toEqual({ ...message, updatedSequence: 2, reactions: [{ emoji: '👍', userIds: [owner.id] }] });
+    expect((await socket.waitForEvent('reaction.changed')).data).toEqual({
+      ...message,
+      updatedSequence: 2,
+      reactions: [{ emoji: '👍', userIds: [owner.id] }],
+    });
   });
 
   it('are grouped by emoji in order of first use', async () => {
@@ -28,7 +32,10 @@ describe('reactions', () => {
 
     const response = await member.put(getReactionPath(message, '👍'));
 
-    expect(response.json().reactions).toEqual([{ emoji: '👍', userIds: [owner.id, member.id] }, { emoji: '🎉', userIds: [owner.id] }]);
+    expect(response.json().reactions).toEqual([
+      { emoji: '👍', userIds: [owner.id, member.id] },
+      { emoji: '🎉', userIds: [owner.id] },
+    ]);
   });
 
   it('count U+2B50 with and without U+FE0F as one star', async () => {
@@ -83,7 +90,8 @@ describe('reactions', () => {
 
   it('are limited to 50 different emoji on one message', async () => {
     const { owner, message } = await createMessageFixture(server);
-    for (let index = 0; index < MAX_EMOJI_COUNT; index++) await owner.put(getReactionPath(message, String.fromCodePoint(0x1f600 + index)));
+    for (let index = 0; index < MAX_EMOJI_COUNT; index++)
+      await owner.put(getReactionPath(message, String.fromCodePoint(0x1f600 + index)));
 
     const response = await owner.put(getReactionPath(message, '👍'));
 
@@ -94,6 +102,9 @@ describe('reactions', () => {
     const { owner, message } = await createMessageFixture(server);
     await owner.delete(`/messages/${message.id}`);
 
-    expect((await owner.put(getReactionPath(message, '👍'))).json()).toMatchObject({ status: 409, code: 'message_deleted' });
+    expect((await owner.put(getReactionPath(message, '👍'))).json()).toMatchObject({
+      status: 409,
+      code: 'message_deleted',
+    });
   });
 });

@@ -25,7 +25,11 @@ describe('a reply', () => {
 
     const lastReply = await sendTestReply(owner, message);
 
-    expect(await fetchMessage(owner, message)).toMatchObject({ replyCount: 3, replierIds: [owner.id, member.id], lastReplyAt: lastReply.createdAt });
+    expect(await fetchMessage(owner, message)).toMatchObject({
+      replyCount: 3,
+      replierIds: [owner.id, member.id],
+      lastReplyAt: lastReply.createdAt,
+    });
   });
 
   it('publishes its parent with a higher updatedSequence', async () => {
@@ -34,7 +38,10 @@ describe('a reply', () => {
 
     const reply = await sendTestReply(owner, message);
 
-    expect((await socket.waitForEvent('message.updated')).data).toMatchObject({ id: message.id, updatedSequence: reply.sequence + 1 });
+    expect((await socket.waitForEvent('message.updated')).data).toMatchObject({
+      id: message.id,
+      updatedSequence: reply.sequence + 1,
+    });
   });
 
   it("leaves its parent's summary when deleted", async () => {
@@ -59,7 +66,11 @@ describe('a reply', () => {
     const { room, owner, message } = await createMessageFixture(server);
     const reply = await sendTestReply(owner, message);
 
-    const response = await owner.post(`/rooms/${room.id}/messages`, { clientTempId: 'a', text: 'Hello', threadParentId: reply.id });
+    const response = await owner.post(`/rooms/${room.id}/messages`, {
+      clientTempId: 'a',
+      text: 'Hello',
+      threadParentId: reply.id,
+    });
 
     expect(response.json()).toMatchObject({ status: 400, code: 'invalid_thread_parent' });
   });
@@ -68,7 +79,11 @@ describe('a reply', () => {
     const { outsider, message } = await createMessageFixture(server);
     const otherRoom = await createTestRoom(server, outsider);
 
-    const response = await outsider.post(`/rooms/${otherRoom.id}/messages`, { clientTempId: 'a', text: 'Hello', threadParentId: message.id });
+    const response = await outsider.post(`/rooms/${otherRoom.id}/messages`, {
+      clientTempId: 'a',
+      text: 'Hello',
+      threadParentId: message.id,
+    });
 
     expect(response.json()).toMatchObject({ status: 400, code: 'invalid_thread_parent' });
   });

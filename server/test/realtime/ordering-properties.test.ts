@@ -20,7 +20,11 @@ const actionArbitrary = fc.record({
 
 /** Returns the sequences that were committed while the room's only non-owner was not a member. */
 async function listHiddenSequences(roomId: string) {
-  const rows = await servers[0].database.select().from(roomEvents).where(eq(roomEvents.roomId, roomId)).orderBy(roomEvents.sequence);
+  const rows = await servers[0].database
+    .select()
+    .from(roomEvents)
+    .where(eq(roomEvents.roomId, roomId))
+    .orderBy(roomEvents.sequence);
   const hiddenSequences: number[] = [];
   let isMember = true;
   for (const { type, sequence } of rows.map((row): RoomEvent => JSON.parse(row.frame))) {
@@ -41,32 +45,35 @@ function listMisorderedEvents(events: RealtimeEvent[]) {
 }
 
 it("delivers exactly a member's events, in order, under concurrent writes and connects on two processes", async () => {
-  const property = fc.asyncProperty(fc.array(fc.array(actionArbitrary, { minLength: 6 }), { minLength: 3, maxLength: 3 }), async (actionLists) => {
-    const { room, owner, member } = await createRoomFixture(servers[0]);
-    const ownerClients = [owner, await createSession(servers[1], owner)];
-    const memberPath = `/rooms/${room.id}/members/${member.id}`;
-    const sockets = await Promise.all(servers.map((server) => connectSocket(server, member)));
+  const property = fc.asyncProperty(
+    fc.array(fc.array(actionArbitrary, { minLength: 6 }), { minLength: 3, maxLength: 3 }),
+    async (actionLists) => {
+      const { room, owner, member } = await createRoomFixture(servers[0]);
+      const ownerClients = [owner, await createSession(servers[1], owner)];
+      const memberPath = `/rooms/${room.id}/members/${member.id}`;
+      const sockets = await Promise.all(servers.map((server) => connectSocket(server, member)));
 
-    await Promise.all(
-      actionLists.map(async (actions) => {
-        for (const { kind, serverIndex } of actions) {
-          if (kind === 'send') await sendTestMessage(ownerClients[serverIndex], room);
-          if (kind === 'addMember') await ownerClients[serverIndex].put(memberPath);
-          if (kind === 'removeMember') await ownerClients[serverIndex].delete(memberPath);
-          if (kind === 'connect') sockets.push(await connectSocket(servers[serverIndex], member));
-        }
-      }),
-    );
-    await owner.put(memberPath);
-    await sendTestMessage(owner, room, 'last');
+      await Promise.all(
+        actionLists.map(async (actions) => {
+          for (const { kind, serverIndex } of actions) {
+            if (kind === 'send') await sendTestMessage(ownerClients[serverIndex], room);
+            if (kind === 'addMember') await ownerClients[serverIndex].put(memberPath);
+            if (kind === 'removeMember') await ownerClients[serverIndex].delete(memberPath);
+            if (kind === 'connect') sockets.push(await connectSocket(servers[serverIndex], member));
+          }
+        }),
+      );
+      await owner.put(memberPath);
+      await sendTestMessage(owner, room, 'last');
 
-    const hiddenSequences = await listHiddenSequences(room.id);
-    for (const socket of sockets) {
-      await socket.waitForMessage('last');
-      expect(listMisorderedEvents(socket.events)).toEqual([]);
-      expect(socket.listSequences().filter((sequence) => hiddenSequences.includes(sequence))).toEqual([]);
-    }
-  });
+      const hiddenSequences = await listHiddenSequences(room.id);
+      for (const socket of sockets) {
+        await socket.waitForMessage('last');
+        expect(listMisorderedEvents(socket.events)).toEqual([]);
+        expect(socket.listSequences().filter((sequence) => hiddenSequences.includes(sequence))).toEqual([]);
+      }
+    },
+  );
 
   await fc.assert(property, { seed: 1, numRuns: 10, endOnFailure: true });
 });
