@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+
 import { messageBodySchema } from '../../src/modules/messages/markdown/body-schema.js';
 import { escapeMarkdown } from '../../src/modules/messages/markdown/escape-markdown.js';
 import { parseMarkdown } from '../../src/modules/messages/markdown/parse-markdown.js';

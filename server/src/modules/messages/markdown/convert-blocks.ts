@@ -1,4 +1,5 @@
 import type { MarkedToken, Token, Tokens } from 'marked';
+
 import type { RichTextBlock } from './body-schema.js';
 import { convertInlines } from './convert-inlines.js';
 import type { MentionIndex } from './mentions.js';

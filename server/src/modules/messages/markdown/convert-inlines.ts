@@ -1,4 +1,5 @@
 import type { MarkedToken, Token, Tokens } from 'marked';
+
 import type { RichTextInline, RichTextMark } from './body-schema.js';
 import { splitMentions, type MentionIndex } from './mentions.js';
 import { narrowTokens } from './tokenize-markdown.js';

@@ -1,4 +1,5 @@
 import { foldCase } from '../../../lib/text.js';
+import { MAX_USERNAME_LENGTH } from '../../users/username.js';
 import type { RichTextInline } from './body-schema.js';
 
 export interface MentionableUser {
@@ -13,13 +14,13 @@ export type MentionIndex = ReadonlyMap<string, RichTextInline>;
 // These scripts put no space around a name, so a mention can start after any of their letters and end before one.
 const UNSPACED_LETTER = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]`;
 const MENTION_PATTERN = new RegExp(
-  String.raw`(?:(?<![\p{L}\p{N}@])|(?<=${UNSPACED_LETTER}))@[\p{L}\p{M}\p{N}._-]{1,80}`,
+  String.raw`(?:(?<![\p{L}\p{N}@])|(?<=${UNSPACED_LETTER}))@[\p{L}\p{M}\p{N}._-]{1,${MAX_USERNAME_LENGTH}}(?<![._-])`,
   'gu',
 );
-// A username ends with the match, before trailing punctuation or an ellipsis, or before an unspaced letter.
-const USERNAME_END_PATTERN = new RegExp(String.raw`(?=[._-]*$|\.\.|--|${UNSPACED_LETTER})`, 'gu');
+// A username ends with the match, or before an ellipsis, a dash or an unspaced letter.
+const USERNAME_END_PATTERN = new RegExp(String.raw`(?=$|\.\.|--|${UNSPACED_LETTER})`, 'gu');
 
-/** Returns the usernames that `mentionText` can mean, longest first: `@kit.v.` gives `kit.v.` and `kit.v`. */
+/** Returns the usernames that `mentionText` can mean, longest first: `@kit...ok` gives `kit...ok` and `kit`. */
 function listUsernameCandidates(mentionText: string): string[] {
   return [...mentionText.matchAll(USERNAME_END_PATTERN)]
     .map((match) => mentionText.slice(1, match.index))

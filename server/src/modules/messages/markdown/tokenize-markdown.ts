@@ -47,8 +47,8 @@ class MessageTokenizer extends Tokenizer {
     maskedSource: string,
     previousCharacter = '',
   ): Tokens.Em | Tokens.Strong | undefined {
-    const isInsideName = previousCharacter === '@' || ALPHANUMERIC_PATTERN.test(previousCharacter);
-    if (source.startsWith('_') && isInsideName) return undefined;
+    // Delimiters that cannot open a span, as in snake_case or `2 * 3`, must not count as unclosed.
+    if (source.startsWith('_') && ALPHANUMERIC_PATTERN.test(previousCharacter)) return undefined;
     if (!EMPHASIS_OPENER_PATTERN.test(source)) return undefined;
     return this.#tokenizeDelimited(() => super.emStrong(source, maskedSource, previousCharacter));
   }
