@@ -25,8 +25,8 @@ function startListening(app: FastifyInstance, { host, port }: Config): Promise<s
 export async function startServer(context: ServerContext, entryPlugins?: FastifyPluginAsync[]): Promise<RunningServer> {
   await startServerContext(context);
   const app = await buildApp(context, entryPlugins);
-  const jobRunner = await startJobRunner(context.database, context.logger, createJobHandlers(context));
   const url = await startListening(app, context.config);
+  const jobRunner = startJobRunner(context, createJobHandlers(context));
 
   return {
     url,

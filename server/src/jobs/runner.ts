@@ -1,4 +1,5 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 
 import {
   parseCronItems,
@@ -12,10 +13,17 @@ import {
 import type { Logger } from 'pino';
 
 import { POOL_SIZE, type Database } from '../db/connection.js';
+import { SECOND_MS } from '../lib/clock.js';
 import type { JobHandler } from './handlers.js';
 import { startHeartbeat } from './heartbeat.js';
 
 const CRON_MAX_ATTEMPTS = 3;
+const RESTART_DELAY_MS = 2 * SECOND_MS;
+
+interface RunnerDependencies {
+  database: Database;
+  logger: Logger;
+}
 
 export interface JobRunner {
   /** Stops taking jobs and waits for the running ones. */
@@ -57,7 +65,12 @@ export function createRunnerOptions(logger: Logger, handlers: JobHandler[]): Run
   };
 }
 
-export async function startJobRunner(database: Database, logger: Logger, handlers: JobHandler[]): Promise<JobRunner> {
+/** Resolves once the pool has stopped, either because `stopRequest` resolved or by itself. */
+async function runWorkerPool(
+  { database, logger }: RunnerDependencies,
+  handlers: JobHandler[],
+  stopRequest: Promise<unknown>,
+): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
   const runnerId = new Promise<string>((resolve) => {
     events.once('pool:create', ({ workerPool }) => resolve(workerPool.id));
@@ -67,13 +80,33 @@ export async function startJobRunner(database: Database, logger: Logger, handler
     pgPool: database.$client,
     concurrency: POOL_SIZE,
     events,
+    // With batching, a failure to store a job's result stops the pool. Without it, that is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
-  const stopHeartbeat = startHeartbeat(database, logger, await runnerId);
 
+  const stopHeartbeat = startHeartbeat(database, logger, await runnerId);
+  await Promise.race([runner.promise, stopRequest.then(() => runner.stop())]).finally(stopHeartbeat);
+}
+
+/** Runs jobs in the background, and replaces the worker pool when a database outage has stopped it. */
+export function startJobRunner(dependencies: RunnerDependencies, handlers: JobHandler[]): JobRunner {
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, 'abort');
+
+  async function runUntilStopped(): Promise<void> {
+    while (!stopController.signal.aborted) {
+      await runWorkerPool(dependencies, handlers, stopRequest).catch((error) => {
+        dependencies.logger.error({ err: error }, 'Job worker pool failed');
+      });
+      await Promise.race([stopRequest, setTimeout(RESTART_DELAY_MS, undefined, { ref: false })]);
+    }
+  }
+
+  const completion = runUntilStopped();
   return {
-    async stop() {
-      await runner.stop();
-      await stopHeartbeat();
+    stop() {
+      stopController.abort();
+      return completion;
     },
   };
 }

@@ -32,7 +32,7 @@ function renderManualEntry({ instruction, fields }: NonNullable<MailContent['man
     ({ label, value }) => `
 <div style="margin-top:8px;padding:12px 16px;border-radius:16px;background:#F1F5F3">
   <div style="font-size:13px;line-height:18px;color:#5A6661">${escapeHtml(label)}</div>
-  <div style="font:700 17px/26px Menlo,Consolas,monospace;color:#16201D">${escapeHtml(value)}</div>
+  <div style="font-size:17px;line-height:26px;font-weight:700;color:#16201D">${escapeHtml(value)}</div>
 </div>`,
   );
   return `<p style="margin:28px 0 12px;font-size:14px;line-height:20px;color:#44504B">${escapeHtml(instruction)}</p>

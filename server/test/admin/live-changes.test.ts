@@ -5,7 +5,7 @@ import { sendTestMessage } from '../support/messages.js';
 import { createRoomFixture } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
 import { connectSocket, type TestSocket } from '../support/sockets.js';
-import { createAdmin, createSession, createUser } from '../support/users.js';
+import { createAdmin, createSession } from '../support/users.js';
 
 const server = useTestServer();
 

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 
 import { jobRunners } from '../../src/db/schema/job-runners.js';
@@ -9,12 +9,12 @@ import { startJobRunner } from '../../src/jobs/runner.js';
 import { DAY_MS } from '../../src/lib/clock.js';
 import { useTestServer } from '../support/server.js';
 
-const server = useTestServer();
+const server = useTestServer({ environment: { LOG_LEVEL: 'silent' } });
 
 const job = defineJob({ name: 'example', payloadSchema: z.object({ runnerId: z.string() }), maxAttempts: 2 });
 
-async function startRunner(handler: JobHandler) {
-  const runner = await startJobRunner(server.database, server.context.logger, [handler]);
+function startRunner(handler: JobHandler) {
+  const runner = startJobRunner(server.context, [handler]);
   onTestFinished(runner.stop);
 }
 
@@ -28,15 +28,20 @@ async function createLockedJob(runnerId: string, heartbeatAge: string) {
     UPDATE graphile_worker._private_jobs SET locked_by = ${runnerId}, locked_at = now() - interval '5 minutes'
     WHERE locked_by IS NULL
   `);
-  onTestFinished(() => server.database.execute(sql`SELECT graphile_worker.force_unlock_workers(ARRAY[${runnerId}])`));
 }
+
+afterEach(async () => {
+  await server.database.execute(
+    sql`SELECT graphile_worker.force_unlock_workers(array_agg(locked_by)) FROM graphile_worker.jobs`,
+  );
+});
 
 describe('the job runner', () => {
   it('locks a job under the id of its heartbeat', async () => {
     const run = vi.fn(() => expect.poll(countJobsWithHeartbeat).toBe(1));
     const countJobsWithHeartbeat = () =>
       server.database.$count(jobRunners, sql`${jobRunners.id} IN (SELECT locked_by FROM graphile_worker.jobs)`);
-    await startRunner(createJobHandler(job, run));
+    startRunner(createJobHandler(job, run));
 
     await enqueueJob(server.database, job, { runnerId: 'any' });
 
@@ -48,11 +53,27 @@ describe('the job runner', () => {
     await createLockedJob('dead', '61 seconds');
     const run = vi.fn();
 
-    await startRunner(createJobHandler(job, run));
+    startRunner(createJobHandler(job, run));
 
     await expect.poll(() => run.mock.calls.map(([payload]) => payload.runnerId)).toEqual(['dead']);
     const { rows } = await server.database.execute(sql`SELECT FROM graphile_worker.jobs WHERE locked_by = 'live'`);
     expect(rows).toHaveLength(1);
+  });
+
+  it('keeps running jobs after one finished during a database outage', async () => {
+    const connect = vi.spyOn(server.database.$client, 'connect');
+    const logError = vi.spyOn(server.context.logger, 'error');
+    const run = vi.fn().mockImplementationOnce(() => connect.mockThrow(new Error('connect ECONNREFUSED')));
+    await enqueueJob(server.database, job, { runnerId: 'any' });
+    startRunner(createJobHandler(job, run));
+    await expect
+      .poll(() => logError)
+      .toHaveBeenCalledWith(expect.anything(), expect.stringContaining('Failed to complete'));
+
+    connect.mockRestore();
+    await enqueueJob(server.database, job, { runnerId: 'any' });
+
+    await expect.poll(() => run).toHaveBeenCalledTimes(2);
   });
 
   it('makes up a cron run that was missed during downtime', async () => {
@@ -62,7 +83,7 @@ describe('the job runner', () => {
     `);
     const run = vi.fn();
 
-    await startRunner(createCronHandler('nightly', { cron: '0 3 * * *', backfillPeriodMs: 2 * DAY_MS }, run));
+    startRunner(createCronHandler('nightly', { cron: '0 3 * * *', backfillPeriodMs: 2 * DAY_MS }, run));
 
     await expect.poll(() => run).toHaveBeenCalled();
   });
