@@ -1,0 +1,21 @@
+import type { SecureStorage } from '../../src/services/secure-storage';
+import type { Services } from '../../src/services/services';
+import type { FakeNetwork } from './fake-network';
+
+function createFakeSecureStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createFakeServices(network: FakeNetwork): Services {
+  return {
+    connectOptions: { defaultServerAddress: '', allowsPlainHttp: true },
+    connectivity: network.connectivity,
+    createSocket: network.createSocket,
+    secureStorage: createFakeSecureStorage(),
+  };
+}

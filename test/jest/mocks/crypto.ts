@@ -1,0 +1,1 @@
+export { getRandomValues, randomUUID } from 'node:crypto';

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { resetSystemEvents } from './system-events';
+
+// Covers the first reconnection and retry delays on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
+
+// expo-router's drawer reads InteractionManager on import, which would log a warning in every test file.
+const logWarning = console.warn;
+console.warn = (...values) => {
+  if (!String(values[0]).startsWith('InteractionManager has been deprecated')) logWarning(...values);
+};
+
+beforeEach(async () => {
+  // Responses and socket events of the real server arrive outside act(), which React would report on each one.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  resetSystemEvents();
+  await AsyncStorage.clear();
+});
