@@ -84,5 +84,7 @@ module.exports = defineConfig(
       ],
     },
   },
+  // Playwright reads a fixture's dependencies from its destructured parameter, which is empty when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 );

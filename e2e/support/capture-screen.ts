@@ -1,0 +1,29 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+// A screen with a spinner never has two equal frames.
+const MAX_FRAME_COUNT = 6;
+
+async function captureStableFrame(page: Page): Promise<Buffer> {
+  let frame = await page.screenshot();
+  for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
+    const previousFrame = frame;
+    frame = await page.screenshot();
+    if (frame.equals(previousFrame)) break;
+  }
+  return frame;
+}
+
+/** Saves screenshots/<name>-dark.png and -light.png once animations end. Wait for the screen's content first. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    // The media query's listeners run in the next frame, and React renders after it.
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`), await captureStableFrame(page));
+  }
+}

@@ -1,0 +1,67 @@
+import type { Locator, Page } from '@playwright/test';
+
+// Longer than the delay of every long press and drag in the app.
+const HOLD_DURATION_MS = 700;
+const DRAG_STEP_COUNT = 12;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** A finger on the screen. */
+export interface Touch {
+  moveTo(target: Locator | Point): Promise<void>;
+  release(): Promise<void>;
+}
+
+async function getCenter(target: Locator | Point): Promise<Point> {
+  if ('x' in target) return target;
+  const box = await target.boundingBox();
+  if (!box) throw new Error(`${target} is not visible`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Touches the center of `locator` and holds still for `holdDurationMs`. */
+export async function startTouch(locator: Locator, holdDurationMs = HOLD_DURATION_MS): Promise<Touch> {
+  const page = locator.page();
+  const devTools = await page.context().newCDPSession(page);
+  // Also waits until the element has stopped moving.
+  await locator.scrollIntoViewIfNeeded();
+  let position = await getCenter(locator);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [position] });
+  // A timer in the page fires after the app's own, however busy the machine is.
+  await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), holdDurationMs);
+
+  return {
+    async moveTo(target) {
+      const start = position;
+      const end = await getCenter(target);
+      for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+        const progress = step / DRAG_STEP_COUNT;
+        position = { x: start.x + (end.x - start.x) * progress, y: start.y + (end.y - start.y) * progress };
+        await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [position] });
+      }
+    },
+    async release() {
+      await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+  };
+}
+
+export async function longPress(locator: Locator): Promise<void> {
+  const touch = await startTouch(locator);
+  await touch.release();
+}
+
+/** Holds `source`, then drags it to `target`. A `holdDurationMs` of 0 makes it a swipe. */
+export async function dragTo(source: Locator, target: Locator | Point, holdDurationMs?: number): Promise<void> {
+  const touch = await startTouch(source, holdDurationMs);
+  await touch.moveTo(target);
+  await touch.release();
+}
+
+/** `false` is airplane mode. */
+export function setOnline(page: Page, isOnline: boolean): Promise<void> {
+  return page.context().setOffline(!isOnline);
+}
