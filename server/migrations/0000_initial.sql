@@ -1,4 +1,6 @@
 CREATE TYPE "public"."sender_kind" AS ENUM('user', 'agent', 'bot', 'system');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply');--> statement-breakpoint
+CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'none');--> statement-breakpoint
 CREATE TYPE "public"."room_role" AS ENUM('owner', 'member');--> statement-breakpoint
 CREATE TYPE "public"."room_type" AS ENUM('channel', 'group', 'direct', 'crossTeam');--> statement-breakpoint
 CREATE TYPE "public"."sign_in_method" AS ENUM('password', 'magicLink', 'invitation');--> statement-breakpoint
@@ -54,6 +56,7 @@ CREATE TABLE "messages" (
 	"text" text NOT NULL,
 	"body" jsonb NOT NULL,
 	"plain_text" text NOT NULL,
+	"search_vector" "tsvector",
 	"mentions" uuid[] DEFAULT '{}' NOT NULL,
 	"mentions_all" boolean DEFAULT false NOT NULL,
 	"attachment_ids" uuid[] DEFAULT '{}' NOT NULL,
@@ -87,6 +90,30 @@ CREATE TABLE "thread_read_markers" (
 	"user_id" uuid NOT NULL,
 	"last_read_sequence" bigint NOT NULL,
 	CONSTRAINT "thread_read_markers_thread_parent_id_user_id_pk" PRIMARY KEY("thread_parent_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"level" "notification_level" NOT NULL,
+	"quiet_hours" jsonb,
+	"mail_enabled" boolean NOT NULL,
+	"mailed_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"message_id" uuid,
+	"thread_parent_id" uuid,
+	"sequence" bigint NOT NULL,
+	"subject_id" uuid,
+	"title" text,
+	"body" text,
+	"needs_action" boolean DEFAULT false NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "dismissed_member_suggestions" (
@@ -213,6 +240,9 @@ ALTER TABLE "saved_messages" ADD CONSTRAINT "saved_messages_message_id_messages_
 ALTER TABLE "saved_messages" ADD CONSTRAINT "saved_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_read_markers" ADD CONSTRAINT "thread_read_markers_thread_parent_id_messages_id_fk" FOREIGN KEY ("thread_parent_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_read_markers" ADD CONSTRAINT "thread_read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_room_member_fk" FOREIGN KEY ("room_id","user_id") REFERENCES "public"."room_members"("room_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dismissed_member_suggestions" ADD CONSTRAINT "dismissed_member_suggestions_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dismissed_member_suggestions" ADD CONSTRAINT "dismissed_member_suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_events" ADD CONSTRAINT "room_events_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -229,7 +259,13 @@ CREATE UNIQUE INDEX "messages_client_temp_id_unique" ON "messages" USING btree (
 CREATE INDEX "messages_thread_index" ON "messages" USING btree ("thread_parent_id","sequence") WHERE "messages"."thread_parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","sequence") WHERE "messages"."pinned_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("room_id","sequence","sender_id") WHERE thread_parent_id is null and deleted_at is null and sender_kind <> 'system';--> statement-breakpoint
+CREATE INDEX "messages_created_at_index" ON "messages" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "messages_search_index" ON "messages" USING gin ("search_vector",(array[room_id, sender_id])) WITH (fastupdate=off) WHERE "messages"."search_vector" is not null;--> statement-breakpoint
 CREATE INDEX "saved_messages_user_index" ON "saved_messages" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_message_unique" ON "notifications" USING btree ("message_id","user_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","needs_action","created_at","sequence","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","room_id") WHERE not "notifications"."is_read";--> statement-breakpoint
+CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id") WHERE "notifications"."subject_id" is not null;--> statement-breakpoint
 CREATE INDEX "room_members_user_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_normalized_channel_name_unique" ON "rooms" USING btree ("normalized_channel_name");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_direct_member_ids_unique" ON "rooms" USING btree ("direct_member_ids");--> statement-breakpoint

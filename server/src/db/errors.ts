@@ -3,11 +3,20 @@ import pg from 'pg';
 import { ConfigError } from '../config.js';
 
 const UNIQUE_VIOLATION = '23505';
+const QUERY_CANCELED = '57014';
 
 /** Drizzle wraps the driver's error, so the SQLSTATE is on `cause`. */
+function findDatabaseError(error: unknown): pg.DatabaseError | undefined {
+  return error instanceof Error && error.cause instanceof pg.DatabaseError ? error.cause : undefined;
+}
+
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
-  const cause = error instanceof Error ? error.cause : undefined;
-  return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION && cause.constraint === constraintName;
+  const cause = findDatabaseError(error);
+  return cause?.code === UNIQUE_VIOLATION && cause.constraint === constraintName;
+}
+
+export function isStatementTimeout(error: unknown): boolean {
+  return findDatabaseError(error)?.code === QUERY_CANCELED;
 }
 
 /** Tells a PostgreSQL server that is down from one that refuses the connection. The message omits the password. */

@@ -7,7 +7,10 @@ type TimeOrderColumns = Record<'createdAt' | 'sequence' | 'id', AnyColumn>;
 
 export const timeCursorSchema = z
   .string()
-  .regex(/^\d{1,13}_\d{1,15}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, 'Invalid cursor: expected a cursor from a previous page')
+  .regex(
+    /^\d{1,13}_\d{1,15}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
+    'Invalid cursor: expected a cursor from a previous page',
+  )
   .transform((cursor) => {
     const [epochMs, sequence, id = ''] = cursor.split('_');
     return { createdAt: new Date(Number(epochMs)), sequence: Number(sequence), id };
@@ -23,6 +26,9 @@ export function orderNewestFirst({ createdAt, sequence, id }: TimeOrderColumns):
   return [desc(createdAt), desc(sequence), desc(id)];
 }
 
-export function matchRowsAfterCursor({ createdAt, sequence, id }: TimeOrderColumns, cursor?: TimeCursor): SQL | undefined {
+export function matchRowsAfterCursor(
+  { createdAt, sequence, id }: TimeOrderColumns,
+  cursor?: TimeCursor,
+): SQL | undefined {
   return cursor && sql`(${createdAt}, ${sequence}, ${id}) < (${cursor.createdAt}, ${cursor.sequence}, ${cursor.id})`;
 }

@@ -8,6 +8,13 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** An ISO 8601 string in UTC. */
 export const timestampSchema = z.iso.datetime();
 
+/** A time in a request: ISO 8601 with an offset, or a date, which means its start in UTC. */
+export const timeInputSchema = z
+  .union([z.iso.datetime({ offset: true }), z.iso.date()], 'Invalid time: expected an ISO 8601 timestamp or date')
+  .transform((text) => new Date(text))
+  // PostgreSQL rejects the ISO form of year 0 and of five-digit years.
+  .pipe(z.date().min(new Date('0001-01-01')).max(new Date('9999-12-31T23:59:59.999Z')));
+
 /** The response schema of a status without a body. */
 export const noContentSchema = z.undefined().describe('No content');
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { connectionEventSchemas } from '../realtime/event-schemas.js';
 import { membershipEventSchemas } from './membership/events.js';
 import { messageEventSchemas } from './messages/events.js';
+import { notificationEventSchemas } from './notifications/events.js';
 import { roomEventSchemas } from './rooms/events.js';
 import { teamEventSchemas } from './teams/events.js';
 import { userEventSchemas } from './users/events.js';
@@ -16,6 +17,7 @@ export const realtimeEventSchema = z
     ...userEventSchemas,
     ...teamEventSchemas,
     ...roomEventSchemas,
+    ...notificationEventSchemas,
     ...messageEventSchemas,
     ...membershipEventSchemas,
   ])

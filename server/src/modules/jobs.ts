@@ -1,6 +1,7 @@
 import type { JobHandler } from '../jobs/handlers.js';
 import { createAuthJobHandlers } from './auth/jobs.js';
 import type { ServerContext } from './context.js';
+import { createNotificationJobHandlers } from './notifications/jobs.js';
 import { createRoomJobHandlers } from './rooms/jobs.js';
 
 export function createJobHandlers(context: ServerContext): JobHandler[] {
@@ -8,5 +9,6 @@ export function createJobHandlers(context: ServerContext): JobHandler[] {
     // In module order.
     ...createAuthJobHandlers(context),
     ...createRoomJobHandlers(context),
+    ...createNotificationJobHandlers(context),
   ];
 }

@@ -7,7 +7,9 @@ import type { RoutePlugin } from './context.js';
 import { membershipRoutes } from './membership/routes.js';
 import { messageAnnotationRoutes } from './messages/annotation-routes.js';
 import { messageRoutes } from './messages/routes.js';
+import { notificationRoutes } from './notifications/routes.js';
 import { roomRoutes } from './rooms/routes.js';
+import { searchRoutes } from './search/routes.js';
 import { teamRoutes } from './teams/routes.js';
 import { userRoutes } from './users/routes.js';
 import { linkRoutes } from './workspace/link-routes.js';
@@ -24,8 +26,10 @@ export const routePlugins: RoutePlugin[] = [
   invitationRoutes,
   teamRoutes,
   roomRoutes,
+  notificationRoutes,
   messageRoutes,
   messageAnnotationRoutes,
   membershipRoutes,
+  searchRoutes,
   adminRoutes,
 ];

@@ -15,7 +15,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
-import { idColumn, timestampColumn } from './columns.js';
+import { idColumn, searchVectorColumn, timestampColumn } from './columns.js';
 import { roomMembers, rooms } from './rooms.js';
 import { users } from './users.js';
 
@@ -25,6 +25,9 @@ export const CLIENT_TEMP_ID_INDEX = 'messages_client_temp_id_unique';
 
 /** The messages that count as unread and can be a room's preview. Has no parameter, so that it matches its index. */
 export const isConversationMessage = sql`thread_parent_id is null and deleted_at is null and sender_kind <> 'system'`;
+
+/** The search index's second column. It is an array because GIN indexes a plain `uuid` only with an extension. */
+export const messageSearchScope = sql`(array[room_id, sender_id])`;
 
 export const messages = pgTable(
   'messages',
@@ -44,6 +47,8 @@ export const messages = pgTable(
     text: text().notNull(),
     body: jsonb().notNull(),
     plainText: text().notNull(),
+    /** From `createMessageSearchVector`. Null for a notice and a deleted message. */
+    searchVector: searchVectorColumn(),
     mentions: uuid().array().notNull().default([]),
     mentionsAll: boolean().notNull().default(false),
     attachmentIds: uuid().array().notNull().default([]),
@@ -69,6 +74,12 @@ export const messages = pgTable(
       .where(sql`${table.pinnedAt} is not null`),
     // Covers the unread count, which therefore reads no table rows.
     index('messages_unread_index').on(table.roomId, table.sequence, table.senderId).where(isConversationMessage),
+    index('messages_created_at_index').on(table.createdAt),
+    // A search probes the index once per week of history, and each probe would scan the `fastupdate` pending list.
+    index('messages_search_index')
+      .using('gin', table.searchVector, messageSearchScope)
+      .with({ fastupdate: 'off' })
+      .where(sql`${table.searchVector} is not null`),
   ],
 );
 

@@ -26,7 +26,7 @@ const TOKEN_PATTERN = new RegExp(
 
 const ASCII_WORD_PATTERN = /^[A-Za-z0-9]+$/;
 // Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel signs, and separators that decomposition produced.
-const IGNORED_CHARACTER_PATTERN = /[\p{M}&&[\u0300-\u036F\u0591-\u0670]]|[\p{Z}\p{P}]/gv;
+const IGNORED_CHARACTER_PATTERN = /(?=\p{M})[\u0300-\u036F\u0591-\u0670]|[\p{Z}\p{P}]/gu;
 const UNDECOMPOSABLE_LETTERS: Record<string, string> = { æ: 'ae', đ: 'd', ł: 'l', ø: 'o', œ: 'oe', ς: 'σ' };
 
 function foldWord(word: string): string {
@@ -49,7 +49,8 @@ export function tokenizeText(text: string): SearchToken[] {
     if (value === '') continue;
     const isUnspacedScript = unspacedCharacter !== undefined;
     const previousToken = tokens.at(-1);
-    if (isUnspacedScript && previousToken?.isUnspacedScript && previousToken.end === start) previousToken.value += value;
+    if (isUnspacedScript && previousToken?.isUnspacedScript && previousToken.end === start)
+      previousToken.value += value;
     tokens.push({ value, start, end: start + source.length, isUnspacedScript });
   }
   return tokens;

@@ -4,11 +4,13 @@ import { mentions } from '../../db/schema/messages.js';
 import { HOUR_MS } from '../../lib/clock.js';
 import { ConflictError, ForbiddenError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
+import { notifyAboutEditedMessage } from '../notifications/message-notifications.js';
 import { changeMessageAs, isSentBy, updateMessage } from './change-message.js';
 import { insertMentions } from './insert-mentions.js';
 import { parseContentWithMentions } from './message-content.js';
 import { requireUndeletedMessage } from './read-message.js';
 import type { Message } from './schemas.js';
+import { createMessageSearchVector } from './search-vector.js';
 
 const EDIT_WINDOW_HOURS = 24;
 
@@ -31,10 +33,12 @@ export async function editMessage(
 
     const editedMessage = await updateMessage(transaction, messageId, 'message.updated', {
       ...content,
+      searchVector: createMessageSearchVector(content.plainText, new Date(message.createdAt)),
       editedAt: currentTime,
     });
     await database.delete(mentions).where(eq(mentions.messageId, messageId));
     await insertMentions(database, editedMessage);
+    await notifyAboutEditedMessage(transaction, editedMessage);
     return editedMessage;
   });
 }

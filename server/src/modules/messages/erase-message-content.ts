@@ -1,7 +1,9 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { mentions, messages, reactions, savedMessages } from '../../db/schema/messages.js';
+import { notifications } from '../../db/schema/notifications.js';
 import { overwriteLoggedEntities } from '../../realtime/event-log.js';
+import { deleteNotifications } from '../notifications/write-notifications.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
 import type { Message } from './schemas.js';
 
@@ -24,7 +26,7 @@ export async function eraseMessageContent(transaction: RoomTransaction, messageI
   const { database, room, currentTime } = transaction;
   const erasedRows = await database
     .update(messages)
-    .set({ ...ERASED_FIELDS, deletedAt: currentTime })
+    .set({ ...ERASED_FIELDS, searchVector: null, deletedAt: currentTime })
     .where(and(eq(messages.roomId, room.id), inArray(messages.id, messageIds), isNull(messages.deletedAt)))
     .returning({ id: messages.id, sequence: messages.sequence });
   if (erasedRows.length === 0) return;
@@ -33,6 +35,7 @@ export async function eraseMessageContent(transaction: RoomTransaction, messageI
   for (const table of [mentions, reactions, savedMessages]) {
     await database.delete(table).where(inArray(table.messageId, erasedIds));
   }
+  await deleteNotifications(transaction, inArray(notifications.messageId, erasedIds));
   await overwriteLoggedEntities(
     database,
     { roomId: room.id, entityIds: erasedIds, fromSequence: Math.min(...erasedRows.map((row) => row.sequence)) },

@@ -4,17 +4,19 @@ import { threadReadMarkers } from '../../db/schema/messages.js';
 import { roomMembers } from '../../db/schema/rooms.js';
 import { ForbiddenError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
+import { applyReadMarkerToNotifications } from '../notifications/read-state.js';
 import { matchRoomMember, requireRoomAccess } from '../rooms/access.js';
 import { requireMessage, requireThreadParent } from './read-message.js';
 import type { AdvanceReadMarkerInput, ReadMarker } from './schemas.js';
 
 /** Writes the marker and tells the user's devices. `resolveSequence` combines it with the stored sequence. */
 async function storeReadMarker(
-  { database, clock, realtime }: ServerContext,
+  context: ServerContext,
   actor: Actor,
   { roomId, threadParentId, sequence }: ReadMarker,
   resolveSequence: (storedSequence: Column) => SQL | number,
 ): Promise<ReadMarker> {
+  const { database, clock, realtime } = context;
   const [row] = threadParentId
     ? await database
         .insert(threadReadMarkers)
@@ -34,6 +36,7 @@ async function storeReadMarker(
 
   const marker = { roomId, threadParentId, sequence: row.sequence };
   realtime.publishToUser(actor.id, { type: 'read.marker.updated', roomId, data: marker });
+  await applyReadMarkerToNotifications(context, actor, marker);
   return marker;
 }
 

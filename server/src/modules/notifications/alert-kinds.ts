@@ -16,5 +16,7 @@ export const ALERT_KINDS: Record<Alert['kind'], AlertKindRules> = {
 
 /** Returns `alert` as it may appear outside the app. */
 export function applyPreviewSetting(alert: Alert, workspace: Workspace): Alert {
-  return workspace.pushPreviews ? alert : { ...alert, title: workspace.name, body: ALERT_KINDS[alert.kind].privateBody };
+  return workspace.pushPreviews
+    ? alert
+    : { ...alert, title: workspace.name, body: ALERT_KINDS[alert.kind].privateBody };
 }

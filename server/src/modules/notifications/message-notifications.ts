@@ -46,7 +46,10 @@ export async function notifyAboutEditedMessage(transaction: RoomTransaction, mes
   const isAboutMessage = eq(notifications.messageId, message.id);
   const isMention = and(isAboutMessage, eq(notifications.kind, 'mention'));
   // Existing notifications show the message's text, which has changed.
-  const existingRows = await transaction.database.select({ userId: notifications.userId }).from(notifications).where(isAboutMessage);
+  const existingRows = await transaction.database
+    .select({ userId: notifications.userId })
+    .from(notifications)
+    .where(isAboutMessage);
   announceNotificationChanges(transaction, existingRows);
 
   await deleteNotifications(transaction, and(isMention, not(matchMentionedUsers(notifications.userId, message.id))));

@@ -9,10 +9,21 @@ import type { NotificationPreferences, QuietHours } from './schemas.js';
 
 type StoredPreferences = NotificationPreferences & { mailedUntil: Date | null };
 
-const DEFAULT_PREFERENCES: StoredPreferences = { level: 'mentions', quietHours: null, mailEnabled: true, mailedUntil: null };
+const DEFAULT_PREFERENCES: StoredPreferences = {
+  level: 'mentions',
+  quietHours: null,
+  mailEnabled: true,
+  mailedUntil: null,
+};
 
-export async function getNotificationPreferences({ database }: ServerContext, actor: Actor): Promise<StoredPreferences> {
-  const [row] = await database.select().from(notificationPreferences).where(eq(notificationPreferences.userId, actor.id));
+export async function getNotificationPreferences(
+  { database }: ServerContext,
+  actor: Actor,
+): Promise<StoredPreferences> {
+  const [row] = await database
+    .select()
+    .from(notificationPreferences)
+    .where(eq(notificationPreferences.userId, actor.id));
   return row ?? DEFAULT_PREFERENCES;
 }
 

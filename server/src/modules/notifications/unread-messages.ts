@@ -32,7 +32,13 @@ export async function findMessageAlerts(
     .as('latest_unread_message');
 
   const rows = await database
-    .select({ userId: roomMembers.userId, id: messages.id, roomId: rooms.id, createdAt: messages.createdAt, ...messageSummaryColumns })
+    .select({
+      userId: roomMembers.userId,
+      id: messages.id,
+      roomId: rooms.id,
+      createdAt: messages.createdAt,
+      ...messageSummaryColumns,
+    })
     .from(roomMembers)
     .innerJoin(rooms, and(eq(rooms.id, roomMembers.roomId), gt(rooms.lastSequence, roomMembers.lastReadSequence)))
     .crossJoinLateral(latestUnreadMessage)

@@ -60,16 +60,30 @@ export async function notifyMembers(
 }
 
 /** Skips the users who are not members of the locked room. */
-export function notifyUsers(transaction: RoomTransaction, userIds: string[], notification: NewNotification): Promise<void> {
+export function notifyUsers(
+  transaction: RoomTransaction,
+  userIds: string[],
+  notification: NewNotification,
+): Promise<void> {
   return notifyMembers(transaction, inArray(roomMembers.userId, userIds), notification);
 }
 
 /** Marks the locked room's notifications about `subjectId` as read and needing no action. `body` states the outcome. */
-export async function resolveNotifications(transaction: RoomTransaction, subjectId: string, body?: string): Promise<void> {
+export async function resolveNotifications(
+  transaction: RoomTransaction,
+  subjectId: string,
+  body?: string,
+): Promise<void> {
   const rows = await transaction.database
     .update(notifications)
     .set({ needsAction: false, isRead: true, body })
-    .where(and(eq(notifications.roomId, transaction.room.id), eq(notifications.subjectId, subjectId), notifications.needsAction))
+    .where(
+      and(
+        eq(notifications.roomId, transaction.room.id),
+        eq(notifications.subjectId, subjectId),
+        notifications.needsAction,
+      ),
+    )
     .returning({ userId: notifications.userId });
   announceNotificationChanges(transaction, rows);
 }

@@ -8,7 +8,15 @@ const tags = ['Search'];
 export const searchRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/search/messages',
-    { schema: { tags, operationId: 'searchMessages', summary: 'Search the messages of every room that the caller may read, newest first', querystring: messageSearchQuerySchema, response: { 200: createListSchema(messageSearchResultSchema) } } },
+    {
+      schema: {
+        tags,
+        operationId: 'searchMessages',
+        summary: 'Search the messages of every room that the caller may read, newest first',
+        querystring: messageSearchQuerySchema,
+        response: { 200: createListSchema(messageSearchResultSchema) },
+      },
+    },
     ({ actor, query }) => searchMessages(context, actor, query),
   );
 };

@@ -29,6 +29,10 @@ export async function runSearch<Result>(
     });
   } catch (error) {
     if (!isStatementTimeout(error)) throw error;
-    throw new ValidationError('query', 'search_too_broad', `The search did not finish within ${STATEMENT_TIMEOUT_MS} ms`);
+    throw new ValidationError(
+      'query',
+      'search_too_broad',
+      `The search did not finish within ${STATEMENT_TIMEOUT_MS} ms`,
+    );
   }
 }

@@ -28,7 +28,8 @@ async function listBuckets(
   );
   if (!oldestTime || !newestTime) return [];
 
-  const getBuckets = (...times: (Date | undefined)[]) => times.filter((time) => time !== undefined).map(getSearchBucket);
+  const getBuckets = (...times: (Date | undefined)[]) =>
+    times.filter((time) => time !== undefined).map(getSearchBucket);
   const oldestBucket = Math.max(...getBuckets(oldestTime, createdAfter));
   const newestBucket = Math.min(...getBuckets(newestTime, createdBefore, cursor?.createdAt));
   return Array.from({ length: newestBucket - oldestBucket + 1 }, (_, index) => newestBucket - index);
@@ -61,7 +62,10 @@ export function searchMessages(
   return runSearch(context, input.query, async (database, terms) => {
     const buckets = await listBuckets(database, input);
     const bucketQueries = buckets.map((bucket) => formatSearchQuery(terms, formatLexemePrefix(bucket)));
-    const indexCondition = and(sql`${messages.searchVector} @@ bucket_query`, await matchSearchScope(database, actor, input));
+    const indexCondition = and(
+      sql`${messages.searchVector} @@ bucket_query`,
+      await matchSearchScope(database, actor, input),
+    );
     const rowCondition = and(
       matchVisibleRooms(messages.roomId, actor),
       input.createdAfter && gte(messages.createdAt, input.createdAfter),
@@ -90,6 +94,9 @@ export function searchMessages(
       .orderBy(...orderNewestFirst(messages));
 
     const { items, nextCursor } = createPage(rows, SEARCH_PAGE_SIZE, formatTimeCursor);
-    return { items: items.map((row) => ({ ...serializeMessage(row), ...createSnippet(row.plainText, terms) })), nextCursor };
+    return {
+      items: items.map((row) => ({ ...serializeMessage(row), ...createSnippet(row.plainText, terms) })),
+      nextCursor,
+    };
   });
 }

@@ -7,3 +7,7 @@ export function createInvitationUrl(config: Config, code: string): string {
 export function createMagicLinkUrl(config: Config, email: string, code: string): string {
   return `${config.publicUrl}/links/sign-in#${new URLSearchParams({ email, code })}`;
 }
+
+export function createMessageUrl(config: Config, messageId: string): string {
+  return `${config.publicUrl}/links/messages/${messageId}`;
+}

@@ -20,7 +20,10 @@ export const cases: RouteCases = {
     },
   },
   countUnreadNotifications: { access: 'user' },
-  markAllNotificationsRead: { access: 'user', createRequest: () => ({ body: { createdUntil: new Date().toISOString() } }) },
+  markAllNotificationsRead: {
+    access: 'user',
+    createRequest: () => ({ body: { createdUntil: new Date().toISOString() } }),
+  },
   getNotificationPreferences: { access: 'user' },
   updateNotificationPreferences: { access: 'user', createRequest: () => ({ body: { level: 'all' } }) },
 };
