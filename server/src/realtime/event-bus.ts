@@ -100,6 +100,7 @@ export class EventBus {
       connectionTimeoutMillis: QUERY_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: QUERY_TIMEOUT_MS,
     });
     client.on('error', (error) => logger.warn({ err: error }, 'The event bus connection failed'));
     client.on('notification', ({ payload }) => {

@@ -9,7 +9,7 @@ import { EVENT_BUS_APPLICATION_NAME } from '../../src/realtime/event-bus.js';
 import { HEARTBEAT_INTERVAL_MS, RECONCILE_INTERVAL_MS } from '../../src/realtime/realtime-hub.js';
 import { sendTestMessage } from '../support/messages.js';
 import { createRoomFixture } from '../support/rooms.js';
-import { useTestServer } from '../support/server.js';
+import { startTestServer, useTestServer } from '../support/server.js';
 import { connectSocket, useFakeIntervals } from '../support/sockets.js';
 import { createUser } from '../support/users.js';
 
@@ -61,6 +61,16 @@ describe('a socket', () => {
 
     socket.webSocket.resume();
     expect(await socket.closeCode).toBe(1006);
+  });
+
+  it('does not block shutdown when its client ignores the close frame', async () => {
+    const stoppingServer = await startTestServer();
+    const socket = await connectSocket(stoppingServer, await createUser(server));
+    socket.webSocket.pause();
+
+    await stoppingServer.stop();
+
+    expect(stoppingServer.app.server.listening).toBe(false);
   });
 });
 
