@@ -40,6 +40,8 @@ export async function startServerContext(context: ServerContext): Promise<void> 
 }
 
 export async function stopServerContext(context: ServerContext): Promise<void> {
+  // A write whose client has disconnected can still be queued after the HTTP server has closed.
+  await context.roomWriteQueue.drain();
   await context.realtime.close();
   await context.database.$client.end();
 }

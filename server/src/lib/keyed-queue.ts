@@ -11,4 +11,9 @@ export class KeyedQueue {
       if (this.#tailsByKey.get(key) === result) this.#tailsByKey.delete(key);
     }
   }
+
+  /** Resolves once every operation queued so far has settled. */
+  async drain(): Promise<void> {
+    await Promise.allSettled(this.#tailsByKey.values());
+  }
 }
