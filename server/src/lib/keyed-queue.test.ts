@@ -36,7 +36,10 @@ describe('KeyedQueue', () => {
   it('continues after an operation fails', async () => {
     const { queue, runOperation } = createRecordingQueue();
 
-    const results = await Promise.allSettled([queue.run('a', () => Promise.reject(new Error('failed'))), runOperation('a', '2')]);
+    const results = await Promise.allSettled([
+      queue.run('a', () => Promise.reject(new Error('failed'))),
+      runOperation('a', '2'),
+    ]);
 
     expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
   });

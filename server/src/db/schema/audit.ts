@@ -20,6 +20,9 @@ export const AUDIT_ACTIONS = [
   'team.created',
   'team.updated',
   'team.deleted',
+  'room.memberRoleChanged',
+  'room.retentionChanged',
+  'room.deleted',
   'workspace.updated',
   'workspace.sessionsRevoked',
 ] as const;

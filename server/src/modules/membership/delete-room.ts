@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { roomMembers, rooms } from '../../db/schema/rooms.js';
 import type { Actor, ServerContext } from '../context.js';
 import { changeRoomAs } from '../rooms/change-room.js';
+import { recordRoomAuditEvent } from '../rooms/record-room-audit-event.js';
 import { announceChannelChange } from '../rooms/write-room.js';
 
 /** Deletes the room and, through foreign keys, everything in it. */
@@ -14,6 +15,7 @@ export function deleteRoom(context: ServerContext, actor: Actor, roomId: string)
       .from(roomMembers)
       .where(eq(roomMembers.roomId, roomId));
     await database.delete(rooms).where(eq(rooms.id, roomId));
+    await recordRoomAuditEvent(transaction, actor, 'room.deleted');
 
     transaction.runAfterCommit(async () => {
       await context.realtime.reconcileUsers(members.map((member) => member.userId));

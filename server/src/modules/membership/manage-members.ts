@@ -7,6 +7,7 @@ import { postNotice } from '../messages/post-notice.js';
 import { requireRoomAccess, requireUnarchivedRoom } from '../rooms/access.js';
 import { changeRoomAs, type RoomTransaction } from '../rooms/change-room.js';
 import { serializeRoomMember } from '../rooms/read-rooms.js';
+import { recordRoomAuditEvent } from '../rooms/record-room-audit-event.js';
 import type { RoomMember } from '../rooms/schemas.js';
 import { formatUserNames } from './format-user-names.js';
 import { requireActiveUsers } from './insert-members.js';
@@ -59,6 +60,7 @@ async function assignRole(
   await requireAnotherOwner(transaction, member);
 
   await changeMemberRole(transaction, member, role);
+  await recordRoomAuditEvent(transaction, actor, 'room.memberRoleChanged', { role });
   const memberName = member.userId === actor.id ? 'themselves' : await formatUserNames(database, [member.userId]);
   await postNotice(transaction, actor.id, `made ${memberName} ${role === 'owner' ? 'an owner' : 'a member'}`);
 }

@@ -3,6 +3,7 @@ import type { Actor, ServerContext } from '../context.js';
 import { postNotice } from '../messages/post-notice.js';
 import { requireUnarchivedRoom } from '../rooms/access.js';
 import { changeRoomAs } from '../rooms/change-room.js';
+import { recordRoomAuditEvent } from '../rooms/record-room-audit-event.js';
 import type { Room } from '../rooms/schemas.js';
 import { announceChannelChange, writeRoom } from '../rooms/write-room.js';
 import { createNameColumns, rethrowChannelNameConflict } from './room-name.js';
@@ -17,6 +18,10 @@ function resolveRetention(room: Retention, input: UpdateRoomInput): Retention {
   return { inheritsRetention, retentionDays: inheritsRetention ? null : retentionDays };
 }
 
+function hasRetentionChanged(previousRoom: Retention, room: Retention): boolean {
+  return room.inheritsRetention !== previousRoom.inheritsRetention || room.retentionDays !== previousRoom.retentionDays;
+}
+
 function describeRetention({ inheritsRetention, retentionDays }: Retention): string {
   if (inheritsRetention) return 'as long as the workspace default';
   if (retentionDays === null) return 'forever';
@@ -26,7 +31,7 @@ function describeRetention({ inheritsRetention, retentionDays }: Retention): str
 function describeChanges(previousRoom: RoomRow, room: Room): string[] {
   const descriptions: string[] = [];
   if (room.name !== previousRoom.name) descriptions.push(`renamed the room to “${room.name}”`);
-  if (describeRetention(room) !== describeRetention(previousRoom)) {
+  if (hasRetentionChanged(previousRoom, room)) {
     descriptions.push(`set messages to be kept ${describeRetention(room)}`);
   }
   if (room.archived !== previousRoom.archived)
@@ -52,6 +57,10 @@ export async function updateRoom(
     }).catch(rethrowChannelNameConflict);
 
     for (const description of describeChanges(previousRoom, room)) await postNotice(transaction, actor.id, description);
+    if (hasRetentionChanged(previousRoom, room)) {
+      const { inheritsRetention, retentionDays } = room;
+      await recordRoomAuditEvent(transaction, actor, 'room.retentionChanged', { inheritsRetention, retentionDays });
+    }
     return room;
   });
   announceChannelChange(context, updatedRoom);

@@ -83,10 +83,10 @@ export async function changeRoom<Result>(
 
   // A busy room's writes wait here rather than on the row lock, where each would hold a pooled connection.
   const result = await context.roomWriteQueue.run(roomId, async () => {
-const committedResult = await runPreparedTransaction(context.database, lockAndChangeRoom);
-context.realtime.publishLogEntries(roomId, logEntries);
-return committedResult;
-});
+    const committedResult = await runPreparedTransaction(context.database, lockAndChangeRoom);
+    context.realtime.publishLogEntries(roomId, logEntries);
+    return committedResult;
+  });
   for (const callback of commitCallbacks) await callback();
   return result;
 }

@@ -46,6 +46,12 @@ const DESCRIPTIONS: Record<AuditEvent['action'], Description> = {
   'team.created': [TEAM, ({ actor, target }) => `${actor} created the team ${target}`],
   'team.updated': [TEAM, ({ actor, target }) => `${actor} changed the team ${target}`],
   'team.deleted': [TEAM, ({ actor, target }) => `${actor} deleted the team ${target}`],
+  'room.memberRoleChanged': [ACCESS, ({ actor, target }) => `${actor} changed the owners of ${formatRoomName(target)}`],
+  'room.retentionChanged': [
+    SETTINGS,
+    ({ actor, target }) => `${actor} changed how long ${formatRoomName(target)} keeps messages`,
+  ],
+  'room.deleted': [ALERT, ({ actor, target }) => `${actor} deleted ${formatRoomName(target)}`],
   'workspace.updated': [SETTINGS, ({ actor, details }) => `${actor} changed ${formatSettingNames(details)}`],
   'workspace.sessionsRevoked': [ALERT, ({ actor }) => `${actor} signed everyone out`],
 };
@@ -59,6 +65,11 @@ const SETTING_NAMES: Record<string, string> = {
   pushPreviews: 'previews in notifications',
   maxUploadBytes: 'the largest file size',
 };
+
+/** The log names only channels. */
+function formatRoomName(channelName: string): string {
+  return channelName ? `#${channelName}` : 'a private room';
+}
 
 /** The keys of `details` are setting paths, such as `retentionDefaults.channel`. */
 function formatSettingNames(details: AuditEvent['details']): string {
