@@ -31,6 +31,11 @@ export function Sheet({ visible, onClose, title, children }: SheetProps): ReactN
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  // BottomSheetModal calls the onDismiss of the render before dismiss(), which would see stale state.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
 
   useEffect(() => {
     if (!visible) {
@@ -50,7 +55,7 @@ export function Sheet({ visible, onClose, title, children }: SheetProps): ReactN
 
   function handleDismiss(): void {
     isPresentedRef.current = false;
-    onClose();
+    onCloseRef.current();
   }
 
   return (

@@ -1,0 +1,24 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+// Each of these first waits for its element to appear.
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Presses the button `name` in the dialog titled `title`. */
+export async function pressDialogButton(title: string | RegExp, name: string): Promise<void> {
+  fireEvent.press(within(await screen.findByLabelText(title)).getByRole('button', { name }));
+}
+
+export async function waitUntilTextIsGone(text: string | RegExp): Promise<void> {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export function findHeading(name: string | RegExp): ReturnType<typeof screen.findByRole> {
+  return screen.findByRole('heading', { name });
+}
