@@ -1,10 +1,11 @@
 CREATE TYPE "public"."sender_kind" AS ENUM('user', 'agent', 'bot', 'system');--> statement-breakpoint
-CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply', 'taskAssigned');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'none');--> statement-breakpoint
 CREATE TYPE "public"."room_role" AS ENUM('owner', 'member');--> statement-breakpoint
 CREATE TYPE "public"."room_type" AS ENUM('channel', 'group', 'direct', 'crossTeam');--> statement-breakpoint
 CREATE TYPE "public"."sign_in_method" AS ENUM('password', 'magicLink', 'invitation');--> statement-breakpoint
 CREATE TYPE "public"."account_attempt_kind" AS ENUM('password', 'magicLink');--> statement-breakpoint
+CREATE TYPE "public"."task_priority" AS ENUM('low', 'medium', 'high', 'urgent');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'admin');--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -189,6 +190,42 @@ CREATE TABLE "magic_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"list_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "task_lists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"name" text DEFAULT 'Tasks' NOT NULL,
+	"stages" text[] DEFAULT '{"To do","In progress","Done"}' NOT NULL,
+	"sequence" bigint DEFAULT 0 NOT NULL,
+	"updated_sequence" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"list_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"assignee_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"priority" "task_priority" DEFAULT 'medium' NOT NULL,
+	"stage" text NOT NULL,
+	"position" double precision NOT NULL,
+	"due_at" date,
+	"source_message_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"field_timestamps" jsonb NOT NULL,
+	"search_vector" "tsvector" NOT NULL,
+	"sequence" bigint NOT NULL,
+	"updated_sequence" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "team_members" (
 	"team_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -251,6 +288,9 @@ ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOR
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "magic_codes" ADD CONSTRAINT "magic_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_tasks" ADD CONSTRAINT "deleted_tasks_list_id_task_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."task_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_lists" ADD CONSTRAINT "task_lists_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_list_id_task_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."task_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "mentions_room_member_index" ON "mentions" USING btree ("user_id","room_id","thread_parent_id","sequence");--> statement-breakpoint
@@ -270,5 +310,10 @@ CREATE INDEX "room_members_user_index" ON "room_members" USING btree ("user_id")
 CREATE UNIQUE INDEX "rooms_normalized_channel_name_unique" ON "rooms" USING btree ("normalized_channel_name");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_direct_member_ids_unique" ON "rooms" USING btree ("direct_member_ids");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "deleted_tasks_list_index" ON "deleted_tasks" USING btree ("list_id");--> statement-breakpoint
+CREATE INDEX "task_lists_room_index" ON "task_lists" USING btree ("room_id","sequence");--> statement-breakpoint
+CREATE INDEX "tasks_position_index" ON "tasks" USING btree ("list_id","stage","position");--> statement-breakpoint
+CREATE INDEX "tasks_assignee_index" ON "tasks" USING gin ("assignee_ids");--> statement-breakpoint
+CREATE INDEX "tasks_search_index" ON "tasks" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "workspaces_singleton_index" ON "workspaces" USING btree ((true));

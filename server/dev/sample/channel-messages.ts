@@ -3,13 +3,17 @@ import type { User } from '../../src/modules/users/schemas.js';
 import type { SampleConversation } from './conversation.js';
 import type { SampleUsers } from './people.js';
 
-export type DesignMessages = Record<'reviewSchedule' | 'onboardingReview' | 'iconRequest', Message>;
+export type DesignMessages = Record<
+  'reviewSchedule' | 'onboardingReview' | 'welcomeTextReply' | 'iconRequest',
+  Message
+>;
 
+/** Returns the last reply. */
 async function seedOnboardingThread(
   conversation: SampleConversation,
   users: SampleUsers,
   parent: Message,
-): Promise<void> {
+): Promise<Message> {
   const { maya, jonas, priya, tom, amara } = users;
   const sendReply = (sender: User, text: string) => conversation.sendText(sender, text, parent);
 
@@ -24,6 +28,7 @@ async function seedOnboardingThread(
   await sendReply(priya, 'The welcome text still mentions the tour, by the way.');
   const lastReply = await sendReply(tom, "Agreed. I'll rewrite the welcome text by Thursday.");
   await conversation.addReactions(lastReply, '👍', [priya, jonas]);
+  return lastReply;
 }
 
 export async function seedDesignMessages(
@@ -62,13 +67,13 @@ export async function seedDesignMessages(
   const onboardingReview = await conversation.sendText(jonas, 'The **onboarding flow** is ready for review.');
   await conversation.addReactions(onboardingReview, '👍', [maya, priya, tom]);
   await conversation.addReactions(onboardingReview, '🎉', [lena]);
-  await seedOnboardingThread(conversation, users, onboardingReview);
+  const welcomeTextReply = await seedOnboardingThread(conversation, users, onboardingReview);
   await conversation.markReadForAllMembers();
   await conversation.sendText(maya, 'Looks great. Merging `tokens-v2` now.');
   conversation.setMinutesAgo(3);
   const iconRequest = await conversation.sendText(priya, '@maya can you check the icons before noon?');
 
-  return { reviewSchedule, onboardingReview, iconRequest };
+  return { reviewSchedule, onboardingReview, welcomeTextReply, iconRequest };
 }
 
 export async function seedEngineeringMessages(conversation: SampleConversation, users: SampleUsers): Promise<void> {

@@ -18,7 +18,10 @@ interface SampleTask extends CreateTaskInput {
   dueInDays?: number;
 }
 
-function listLaunchTasks({ maya, jonas, priya, tom, amara, lena }: SampleUsers, messages: DesignMessages): SampleTask[] {
+function listLaunchTasks(
+  { maya, jonas, priya, tom, amara, lena }: SampleUsers,
+  messages: DesignMessages,
+): SampleTask[] {
   return [
     {
       title: 'Rewrite the welcome text',

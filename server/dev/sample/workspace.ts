@@ -6,6 +6,7 @@ import type { SampleContext } from './context.js';
 import { seedMessages } from './messages.js';
 import { seedInvitations, seedTeams, seedUsers } from './people.js';
 import { seedRooms } from './rooms.js';
+import { seedTasks } from './tasks.js';
 
 /** Fills an empty database with a week at Fernhill Studio. */
 export async function seedSampleWorkspace(serverContext: ServerContext): Promise<void> {
@@ -17,7 +18,8 @@ export async function seedSampleWorkspace(serverContext: ServerContext): Promise
   await updateWorkspace(context, users.maya, { name: 'Fernhill Studio' });
   const teams = await seedTeams(context, users);
   const rooms = await seedRooms(context, users, teams);
-  await seedMessages(context, users, rooms, currentTime);
+  const messages = await seedMessages(context, users, rooms, currentTime);
+  await seedTasks(context, users, rooms, messages, currentTime);
 
   context.clock.setTime(addMilliseconds(currentTime, -HOUR_MS));
   await seedInvitations(context, users);

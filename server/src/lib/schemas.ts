@@ -3,6 +3,12 @@ import { z } from 'zod';
 /** Lower-cased, so that an id from a request compares equal to the same id from the database. */
 export const idSchema = z.uuid().toLowerCase();
 
+/** Duplicates are removed. */
+export const idListSchema = z
+  .array(idSchema)
+  .max(1000)
+  .overwrite((ids) => [...new Set(ids)]);
+
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** An ISO 8601 string in UTC. */

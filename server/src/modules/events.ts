@@ -5,6 +5,7 @@ import { membershipEventSchemas } from './membership/events.js';
 import { messageEventSchemas } from './messages/events.js';
 import { notificationEventSchemas } from './notifications/events.js';
 import { roomEventSchemas } from './rooms/events.js';
+import { taskEventSchemas } from './tasks/events.js';
 import { teamEventSchemas } from './teams/events.js';
 import { userEventSchemas } from './users/events.js';
 import { workspaceEventSchemas } from './workspace/events.js';
@@ -19,6 +20,7 @@ export const realtimeEventSchema = z
     ...roomEventSchemas,
     ...notificationEventSchemas,
     ...messageEventSchemas,
+    ...taskEventSchemas,
     ...membershipEventSchemas,
   ])
   .meta({ id: 'RealtimeEvent', description: 'One frame of the WebSocket at `GET /realtime`' });

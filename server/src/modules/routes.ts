@@ -10,6 +10,8 @@ import { messageRoutes } from './messages/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { roomRoutes } from './rooms/routes.js';
 import { searchRoutes } from './search/routes.js';
+import { taskListRoutes } from './tasks/list-routes.js';
+import { taskRoutes } from './tasks/routes.js';
 import { teamRoutes } from './teams/routes.js';
 import { userRoutes } from './users/routes.js';
 import { linkRoutes } from './workspace/link-routes.js';
@@ -29,6 +31,8 @@ export const routePlugins: RoutePlugin[] = [
   notificationRoutes,
   messageRoutes,
   messageAnnotationRoutes,
+  taskListRoutes,
+  taskRoutes,
   membershipRoutes,
   searchRoutes,
   adminRoutes,

@@ -29,7 +29,7 @@ export function defineTransientRoomEvent<Type extends string, Data extends z.Zod
 }
 
 export const connectionEventSchemas = [
-  defineTransientEvent('connection.ready', z.object({})),
+  defineTransientEvent('connection.ready', z.object({ serverTime: z.iso.datetime() })),
   defineTransientEvent('heartbeat', z.object({})),
   // The socket's own user gained or lost a room. Deleting a room also causes `room.left`.
   defineTransientRoomEvent('room.joined', z.object({})),

@@ -69,7 +69,7 @@ export class SubscriptionReconciler {
           continue;
         }
         await this.#removeEndedSubscriptions(connection, memberships);
-        if (connection.isOpen) this.#addMissingSubscriptions(connection, memberships);
+        if (connection.isOpen) this.#addMissingSubscriptions(connection, memberships, currentTime);
       }
     } finally {
       this.#concurrentCommits = undefined;
@@ -86,9 +86,11 @@ export class SubscriptionReconciler {
     }
   }
 
-  #addMissingSubscriptions(connection: Connection, memberships: MembershipsByRoomId): void {
+  #addMissingSubscriptions(connection: Connection, memberships: MembershipsByRoomId, currentTime: Date): void {
     const isNewConnection = !connection.isReady;
-    if (isNewConnection) connection.sendFrame(encodeFrame({ type: 'connection.ready', data: {} }));
+    if (isNewConnection) {
+      connection.sendFrame(encodeFrame({ type: 'connection.ready', data: { serverTime: currentTime.toISOString() } }));
+    }
     connection.isReady = true;
 
     for (const { roomId, joinedSequence, lastSequence } of memberships.values()) {

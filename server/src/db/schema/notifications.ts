@@ -21,6 +21,7 @@ export const notificationKind = pgEnum('notification_kind', [
   // In module order.
   'mention',
   'threadReply',
+  'taskAssigned',
 ]);
 
 export const notificationLevel = pgEnum('notification_level', ['all', 'mentions', 'none']);

@@ -1,6 +1,6 @@
 import { bigint, date, doublePrecision, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { idColumn, timestampColumn } from './columns.js';
+import { idColumn, searchVectorColumn, timestampColumn } from './columns.js';
 import { rooms } from './rooms.js';
 
 export const taskPriority = pgEnum('task_priority', ['low', 'medium', 'high', 'urgent']);
@@ -51,11 +51,15 @@ export const tasks = pgTable(
     updatedAt: timestampColumn().notNull(),
     /** The `updatedAt` of the change that last set each field, in epoch milliseconds. */
     fieldTimestamps: jsonb().$type<Partial<Record<TaskField, number>>>().notNull(),
+    searchVector: searchVectorColumn().notNull(),
+    /** The room event that created the task. */
+    sequence: bigint({ mode: 'number' }).notNull(),
     updatedSequence: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [
     index('tasks_position_index').on(table.listId, table.stage, table.position),
     index('tasks_assignee_index').using('gin', table.assigneeIds),
+    index('tasks_search_index').using('gin', table.searchVector),
   ],
 );
 
@@ -71,4 +75,4 @@ export const deletedTasks = pgTable(
   (table) => [index('deleted_tasks_list_index').on(table.listId)],
 );
 
-export type TaskRow = typeof tasks.$inferSelect;
+export type TaskRow = Omit<typeof tasks.$inferSelect, 'searchVector'>;

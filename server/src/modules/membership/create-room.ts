@@ -3,6 +3,7 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../db/connection.js';
 import { getSingleRow } from '../../db/rows.js';
 import { rooms } from '../../db/schema/rooms.js';
+import { taskLists } from '../../db/schema/tasks.js';
 import { teams } from '../../db/schema/teams.js';
 import { ValidationError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
@@ -60,6 +61,7 @@ export async function insertRoom(
     if (!row) return undefined;
 
     await insertMembers(transaction, row, { userIds, ownerId, joinedSequence: 0, joinedAt: row.createdAt });
+    await transaction.insert(taskLists).values({ roomId: row.id });
     return row;
   });
   if (!room) return { roomId: getSingleRow(await selectDirectRoom(database, userIds)).id, isCreated: false };

@@ -6,6 +6,7 @@ import { matchRoomMember } from '../rooms/access.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
 import { serializeRoomMember } from '../rooms/read-rooms.js';
 import { writeRoom } from '../rooms/write-room.js';
+import { unassignUser } from '../tasks/unassign-user.js';
 import { insertMembers } from './insert-members.js';
 
 // These functions change the locked room's members and append the events. Their callers check access and post notices.
@@ -51,6 +52,7 @@ export async function removeMember(transaction: RoomTransaction, member: RoomMem
   await transaction.database.delete(roomMembers).where(matchRoomMember(member.roomId, member.userId));
   await transaction.appendEvent({ type: 'room.member.removed', data: serializeRoomMember(member) });
   await writeRoom(transaction, { memberCount: sql`${rooms.memberCount} - 1` });
+  await unassignUser(transaction, member.userId);
   transaction.runAfterCommit(() => transaction.context.realtime.reconcileUsers([member.userId]));
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idParamsSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
+import { idListSchema, idParamsSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
 import { createNameSchema, createTextSchema } from '../../lib/text.js';
 import { messageSchema } from '../messages/schemas.js';
 import { roomRoleSchema, roomSchema, roomTypeSchema } from '../rooms/schemas.js';
@@ -11,10 +11,6 @@ const MAX_RETENTION_DAYS = 36_500;
 
 const roomNameSchema = createNameSchema(80);
 const topicSchema = createTextSchema({ min: 0, max: 250 }).nullish();
-const idListSchema = z
-  .array(idSchema)
-  .max(1000)
-  .overwrite((ids) => [...new Set(ids)]);
 
 const messagePreviewSchema = messageSchema
   .pick({

@@ -12,6 +12,7 @@ export const ALERT_KINDS: Record<Alert['kind'], AlertKindRules> = {
   message: { privateBody: 'You have a new message', isMailed: true },
   mention: { privateBody: 'Someone mentioned you', isMailed: true },
   threadReply: { privateBody: 'There’s a new reply in a thread', isMailed: false },
+  taskAssigned: { privateBody: 'A task was assigned to you', isMailed: false },
 };
 
 /** Returns `alert` as it may appear outside the app. */

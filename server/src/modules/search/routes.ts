@@ -1,7 +1,13 @@
 import { createListSchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
-import { messageSearchQuerySchema, messageSearchResultSchema } from './schemas.js';
+import {
+  messageSearchQuerySchema,
+  messageSearchResultSchema,
+  searchQuerySchema,
+  taskSearchResultSchema,
+} from './schemas.js';
 import { searchMessages } from './search-messages.js';
+import { searchTasks } from './search-tasks.js';
 
 const tags = ['Search'];
 
@@ -18,5 +24,19 @@ export const searchRoutes: RoutePlugin = async (app, { context }) => {
       },
     },
     ({ actor, query }) => searchMessages(context, actor, query),
+  );
+
+  app.get(
+    '/search/tasks',
+    {
+      schema: {
+        tags,
+        operationId: 'searchTasks',
+        summary: 'Search the tasks of every room that the caller may read, newest first',
+        querystring: searchQuerySchema,
+        response: { 200: createListSchema(taskSearchResultSchema) },
+      },
+    },
+    ({ actor, query }) => searchTasks(context, actor, query),
   );
 };

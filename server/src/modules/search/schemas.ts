@@ -4,6 +4,7 @@ import { timeCursorSchema } from '../../db/time-order.js';
 import { idSchema, timeInputSchema } from '../../lib/schemas.js';
 import { createTextSchema } from '../../lib/text.js';
 import { messageSchema } from '../messages/schemas.js';
+import { taskSchema } from '../tasks/schemas.js';
 
 export const SEARCH_PAGE_SIZE = 30;
 const MAX_QUERY_LENGTH = 200;
@@ -31,5 +32,9 @@ export const messageSearchQuerySchema = searchQuerySchema.extend({
 
 export const messageSearchResultSchema = messageSchema.extend(snippetFields).meta({ id: 'MessageSearchResult' });
 
+export const taskSearchResultSchema = taskSchema.extend(snippetFields).meta({ id: 'TaskSearchResult' });
+
 export type MessageSearchQuery = z.infer<typeof messageSearchQuerySchema>;
 export type MessageSearchResult = z.infer<typeof messageSearchResultSchema>;
+export type TaskSearchQuery = z.infer<typeof searchQuerySchema>;
+export type TaskSearchResult = z.infer<typeof taskSearchResultSchema>;

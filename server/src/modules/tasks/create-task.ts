@@ -5,13 +5,16 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/connection.js';
 import { deletedTasks, TASK_FIELDS, tasks } from '../../db/schema/tasks.js';
 import { ConflictError } from '../../lib/errors.js';
+import { createSearchVector } from '../../lib/search/tokenize-text.js';
 import type { Actor, ServerContext } from '../context.js';
 import { requireUnarchivedRoom } from '../rooms/access.js';
 import { changeRoomAs, type RoomTransaction } from '../rooms/change-room.js';
 import { clampChangeTime } from './merge-task-fields.js';
+import { notifyAssignees } from './notify-assignees.js';
 import { requireRoomTaskList, requireTaskList } from './read-task-lists.js';
-import { findTaskRow, serializeTask } from './read-tasks.js';
+import { findTaskRow } from './read-tasks.js';
 import type { CreateTaskInput, Task } from './schemas.js';
+import { getSearchableText, serializeTask, taskColumns } from './task-columns.js';
 import { calculateTaskPosition, findPositionRange } from './task-positions.js';
 import { requireAssignees, requireSourceMessage, requireStage } from './validate-task.js';
 
@@ -52,14 +55,17 @@ export async function insertTask(
       updatedBy: actor.id,
       updatedAt: currentTime,
       fieldTimestamps: Object.fromEntries(TASK_FIELDS.map((field) => [field, changeTime])),
+      searchVector: createSearchVector(getSearchableText(fields)),
+      sequence: transaction.getNextSequence(),
       updatedSequence: transaction.getNextSequence(),
     })
     .onConflictDoNothing({ target: tasks.id })
-    .returning();
+    .returning(taskColumns);
   if (!row) throw new ConflictError('task_id_taken', `id "${id}" belongs to a task of another list`);
 
   const task = serializeTask(row);
   await transaction.appendEvent({ type: 'task.created', data: task });
+  await notifyAssignees(transaction, task);
   return task;
 }
 

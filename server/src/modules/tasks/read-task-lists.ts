@@ -37,7 +37,11 @@ export async function requireRoomTaskList({ database, room }: RoomTransaction, l
   return list;
 }
 
-export async function listTaskLists({ database }: ServerContext, actor: Actor, roomId: string): Promise<List<TaskList>> {
+export async function listTaskLists(
+  { database }: ServerContext,
+  actor: Actor,
+  roomId: string,
+): Promise<List<TaskList>> {
   await requireRoomAccess(database, actor, roomId, 'read');
   const items = await database
     .select(taskListColumns)

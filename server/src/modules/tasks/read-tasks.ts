@@ -9,35 +9,15 @@ import type { Actor, ServerContext } from '../context.js';
 import { matchRoomMember, requireRoomAccess } from '../rooms/access.js';
 import { requireTaskList, taskListColumns } from './read-task-lists.js';
 import type { AssignedTasks, Task } from './schemas.js';
+import { serializeTask, taskColumns } from './task-columns.js';
 
 /** True for a task that is not in its list's last stage. The query must join `taskLists`. */
 export const isOpenTask: SQL = sql`${tasks.stage} <> ${taskLists.stages}[cardinality(${taskLists.stages})]`;
 
-export function serializeTask(row: TaskRow): Task {
-  return {
-    id: row.id,
-    listId: row.listId,
-    roomId: row.roomId,
-    title: row.title,
-    description: row.description,
-    assigneeIds: row.assigneeIds,
-    priority: row.priority,
-    stage: row.stage,
-    position: row.position,
-    dueAt: row.dueAt,
-    sourceMessageId: row.sourceMessageId,
-    createdBy: row.createdBy,
-    createdAt: row.createdAt.toISOString(),
-    updatedBy: row.updatedBy,
-    updatedAt: row.updatedAt.toISOString(),
-    updatedSequence: row.updatedSequence,
-  };
-}
-
 /** Checks no access. With `roomId`, a task of another room counts as absent. */
 export async function findTaskRow(database: Queryable, taskId: string, roomId?: string): Promise<TaskRow | undefined> {
   const [row] = await database
-    .select()
+    .select(taskColumns)
     .from(tasks)
     .where(and(eq(tasks.id, taskId), roomId ? eq(tasks.roomId, roomId) : undefined));
   return row;
@@ -60,7 +40,7 @@ export async function listTasks({ database }: ServerContext, actor: Actor, listI
   const { roomId, stages } = await requireTaskList(database, listId);
   await requireRoomAccess(database, actor, roomId, 'read');
   const rows = await database
-    .select()
+    .select(taskColumns)
     .from(tasks)
     .where(eq(tasks.listId, listId))
     .orderBy(sql`array_position(${sql.param(stages)}::text[], ${tasks.stage})`, tasks.position);
@@ -70,7 +50,7 @@ export async function listTasks({ database }: ServerContext, actor: Actor, listI
 /** Returns `actor`'s open tasks in every unarchived room, earliest due date first. */
 export async function listAssignedTasks({ database }: ServerContext, actor: Actor): Promise<AssignedTasks> {
   const rows = await database
-    .select({ task: tasks, list: taskListColumns })
+    .select({ task: taskColumns, list: taskListColumns })
     .from(tasks)
     .innerJoin(taskLists, eq(taskLists.id, tasks.listId))
     .innerJoin(rooms, eq(rooms.id, tasks.roomId))

@@ -94,7 +94,9 @@ export const moveTaskSchema = z.object({
   updatedAt: changeTimeSchema,
   stage: stageNameSchema,
   previousTaskId: idSchema.nullish().describe('The task goes directly after this one'),
-  nextTaskId: idSchema.nullish().describe('Otherwise directly before this one. If neither is in `stage`, it goes last.'),
+  nextTaskId: idSchema
+    .nullish()
+    .describe('Otherwise directly before this one. If neither is in `stage`, it goes last.'),
 });
 
 export type TaskList = z.infer<typeof taskListSchema>;

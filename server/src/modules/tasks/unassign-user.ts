@@ -3,7 +3,7 @@ import { and, arrayContains, eq, sql } from 'drizzle-orm';
 import { getSingleRow } from '../../db/rows.js';
 import { tasks } from '../../db/schema/tasks.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
-import { serializeTask } from './read-tasks.js';
+import { serializeTask, taskColumns } from './task-columns.js';
 
 /** Removes a former member from the locked room's tasks. It changes no `updatedAt`, so queued edits still apply. */
 export async function unassignUser(transaction: RoomTransaction, userId: string): Promise<void> {
@@ -21,7 +21,7 @@ export async function unassignUser(transaction: RoomTransaction, userId: string)
         updatedSequence: transaction.getNextSequence(),
       })
       .where(eq(tasks.id, id))
-      .returning();
+      .returning(taskColumns);
     await transaction.appendEvent({ type: 'task.updated', data: serializeTask(getSingleRow(rows)) });
   }
 }

@@ -2,12 +2,15 @@ import { eq } from 'drizzle-orm';
 
 import { getSingleRow } from '../../db/rows.js';
 import { tasks } from '../../db/schema/tasks.js';
+import { createSearchVector } from '../../lib/search/tokenize-text.js';
 import type { Actor, ServerContext } from '../context.js';
 import { changeRoomAs, type RoomTransaction } from '../rooms/change-room.js';
 import { clampChangeTime, isStaleChange, mergeTaskFields } from './merge-task-fields.js';
+import { notifyAssignees } from './notify-assignees.js';
 import { requireRoomTaskList } from './read-task-lists.js';
-import { requireTaskRow, serializeTask } from './read-tasks.js';
+import { requireTaskRow } from './read-tasks.js';
 import type { ChangedTask, TaskFields } from './schemas.js';
+import { getSearchableText, serializeTask, taskColumns } from './task-columns.js';
 import {
   calculateTaskPosition,
   findPositionRange,
@@ -45,24 +48,27 @@ export async function applyTaskChange(
 
   if (changes.stage) requireStage(await requireRoomTaskList(transaction, row.listId), changes.stage);
   await requireAssignees(transaction, changes.assigneeIds);
-  const range = isMoved ? await findPositionRange(database, { ...row, ...changes }, neighbors) : undefined;
+  const changedRow = { ...row, ...changes };
+  const range = isMoved ? await findPositionRange(database, changedRow, neighbors) : undefined;
   const updatedRows = await database
     .update(tasks)
     .set({
       ...changes,
       position: range && calculateTaskPosition(range),
+      searchVector: createSearchVector(getSearchableText(changedRow)),
       fieldTimestamps,
       updatedBy: actor.id,
       updatedAt: new Date(Math.max(row.updatedAt.getTime(), changeTime)),
       updatedSequence: transaction.getNextSequence(),
     })
     .where(eq(tasks.id, taskId))
-    .returning();
+    .returning(taskColumns);
   const task = serializeTask(getSingleRow(updatedRows));
 
   if (isMoved) await transaction.appendEvent({ type: 'task.moved', data: { ...task, previousStage: row.stage } });
   if (Object.keys(changes).some((field) => field !== 'stage')) {
     await transaction.appendEvent({ type: 'task.updated', data: task });
+    await notifyAssignees(transaction, task, row.assigneeIds);
   }
   if (!range || !needsRenumbering(range)) return { ...task, rejectedFields };
 

@@ -1,6 +1,6 @@
 import { createTestTask, fetchTaskLists, FUTURE_TIME } from '../../support/tasks.js';
 import { createRoomCase } from '../room-case.js';
-import type { RouteCase, RouteCases, RouteFixture } from '../route-cases.js';
+import type { RouteCase, RouteCases, RouteFixture, RouteRequest } from '../route-cases.js';
 
 async function createAssignedTask({ owner, room }: RouteFixture) {
   const [list] = await fetchTaskLists(owner, room);
@@ -24,6 +24,16 @@ function createTaskCase(body?: object): RouteCase {
   };
 }
 
+function createFilteredCase(request: RouteRequest = {}): RouteCase {
+  return {
+    access: 'filtered',
+    async createRequest(fixture) {
+      await createAssignedTask(fixture);
+      return request;
+    },
+  };
+}
+
 export const cases: RouteCases = {
   listTaskLists: createRoomCase(),
   createTaskList: createRoomCase({ name: 'Launch' }),
@@ -38,11 +48,6 @@ export const cases: RouteCases = {
   moveTask: createTaskCase({ updatedAt: FUTURE_TIME, stage: 'Done' }),
   deleteTask: createTaskCase(),
 
-  listAssignedTasks: {
-    access: 'filtered',
-    async createRequest(fixture) {
-      await createAssignedTask(fixture);
-      return {};
-    },
-  },
+  listAssignedTasks: createFilteredCase(),
+  searchTasks: createFilteredCase({ query: { query: 'brief' } }),
 };

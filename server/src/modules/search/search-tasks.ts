@@ -1,0 +1,41 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import { tasks } from '../../db/schema/tasks.js';
+import { formatTimeCursor, matchRowsAfterCursor, orderNewestFirst } from '../../db/time-order.js';
+import { createPage, type List } from '../../lib/schemas.js';
+import { createSnippet } from '../../lib/search/create-snippet.js';
+import { formatSearchQuery } from '../../lib/search/search-terms.js';
+import type { Actor, ServerContext } from '../context.js';
+import { matchVisibleRooms } from '../rooms/access.js';
+import { getSearchableText, serializeTask, taskColumns } from '../tasks/task-columns.js';
+import { runSearch } from './run-search.js';
+import { SEARCH_PAGE_SIZE, type TaskSearchQuery, type TaskSearchResult } from './schemas.js';
+
+/** Finds tasks by title and description in the rooms that `actor` may read, newest first. */
+export function searchTasks(
+  context: ServerContext,
+  actor: Actor,
+  { query, roomId, cursor }: TaskSearchQuery,
+): Promise<List<TaskSearchResult>> {
+  return runSearch(context, query, async (database, terms) => {
+    const rows = await database
+      .select(taskColumns)
+      .from(tasks)
+      .where(
+        and(
+          sql`${tasks.searchVector} @@ ${formatSearchQuery(terms)}::tsquery`,
+          matchVisibleRooms(tasks.roomId, actor),
+          roomId ? eq(tasks.roomId, roomId) : undefined,
+          matchRowsAfterCursor(tasks, cursor),
+        ),
+      )
+      .orderBy(...orderNewestFirst(tasks))
+      .limit(SEARCH_PAGE_SIZE + 1);
+
+    const { items, nextCursor } = createPage(rows, SEARCH_PAGE_SIZE, formatTimeCursor);
+    return {
+      items: items.map((row) => ({ ...serializeTask(row), ...createSnippet(getSearchableText(row), terms) })),
+      nextCursor,
+    };
+  });
+}
