@@ -22,7 +22,7 @@ export function BottomSheetModal({ ref, onDismiss, children }: MockModalProps) {
   return (
     <View>
       <Pressable role="button" aria-label="Dismiss" onPress={dismiss} />
-      <View>{children}</View>
+      {children}
     </View>
   );
 }

@@ -1,8 +1,16 @@
-import { getMockContext } from 'expo-router/testing-library';
+// Metro's require.context for src/app. expo-router/testing-library has one too, but importing it mocks Reanimated.
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-// Importing expo-router/testing-library mocks these two, and the real ones work.
-jest.dontMock('expo-linking');
-jest.dontMock('react-native-reanimated');
+const ROUTES_DIRECTORY = path.join(__dirname, '../../../src/app');
 
-export const routeContext = getMockContext(path.join(__dirname, '../../../src/app'));
+const routeKeys = readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
+  .filter((filePath) => /\.tsx?$/.test(filePath))
+  .map((filePath) => `./${filePath.replaceAll(path.sep, '/')}`)
+  .sort();
+
+function requireRoute(routeKey: string): unknown {
+  return jest.requireActual(path.join(ROUTES_DIRECTORY, routeKey));
+}
+
+export const routeContext = Object.assign(requireRoute, { keys: () => routeKeys });
