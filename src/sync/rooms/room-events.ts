@@ -9,7 +9,7 @@ const MEMBER_COUNT_CHANGES = { 'room.member.added': 1, 'room.member.updated': 0,
 function handleMemberEvent(
   event: EventOfType<keyof typeof MEMBER_COUNT_CHANGES>,
   { queryClient, userId }: EventContext,
-) {
+): void {
   updateRoomEntry(queryClient, event, (entry) => ({
     ...entry,
     memberCount: entry.memberCount + MEMBER_COUNT_CHANGES[event.type],

@@ -1,0 +1,6 @@
+import { deviceDomain } from './device';
+import { messagesDomain } from './messages';
+import { roomsDomain } from './rooms';
+import type { ConvergenceDomain } from './simulation';
+
+export const CONVERGENCE_DOMAINS: ConvergenceDomain[] = [deviceDomain, roomsDomain, messagesDomain];
