@@ -4,23 +4,20 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../api/error-messages';
 import { openDirectRoom } from '../api/rooms/room-requests';
 import { getTeamsQuery } from '../api/teams/team-queries';
 import { useUser } from '../api/users/user-queries';
 import { useCurrentUserId } from '../store/session-store';
-import { spacing } from '../theme/metrics';
-import { Badge } from '../ui/badge';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { copyToClipboard } from '../ui/copy-to-clipboard';
+import { EntityHeading } from '../ui/entity-heading';
 import { ListRow } from '../ui/list-row';
 import { ListSection } from '../ui/list-section';
 import { showSheet } from '../ui/show-sheet';
 import { ListSkeleton } from '../ui/skeleton';
-import { Text } from '../ui/text';
 import { UserAvatar } from './user-avatar';
 
 /** Opens a person's card in a sheet. Its "Message" button leads to the direct room with them. */
@@ -42,22 +39,11 @@ function PersonCard({ userId, onOpenRoom }: { userId: string; onOpenRoom: (roomI
   });
   if (!user) return <ListSkeleton rowCount={2} />;
 
+  const details = [`@${user.username}`, user.role === 'admin' && 'Admin', !user.active && 'Deactivated'];
   const teamNames = teams.filter((team) => team.memberIds.includes(userId)).map((team) => team.name);
   return (
     <>
-      <View style={styles.identity}>
-        <UserAvatar userId={userId} size={72} />
-        <Text role="heading" variant="title" align="center">
-          {user.displayName}
-        </Text>
-        <View style={styles.details}>
-          <Text variant="subhead" color="textTertiary">
-            @{user.username}
-          </Text>
-          {user.role === 'admin' && <Badge label="Admin" tone="primary" />}
-          {!user.active && <Badge label="Deactivated" />}
-        </View>
-      </View>
+      <EntityHeading image={<UserAvatar userId={userId} size={72} />} title={user.displayName} subtitle={details.filter(Boolean).join(' · ')} />
       <ListSection>
         <ListRow
           icon={Mail}
@@ -74,8 +60,3 @@ function PersonCard({ userId, onOpenRoom }: { userId: string; onOpenRoom: (roomI
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-});

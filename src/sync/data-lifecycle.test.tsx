@@ -5,10 +5,11 @@ import { listMessages, sendMessage } from '../../test/fixtures/messages';
 import { createSharedRoom } from '../../test/fixtures/shared-room';
 import { createSession, type TestUser } from '../../test/fixtures/users';
 import { type HeadlessApp, startHeadlessApp, waitUntilIdle } from '../../test/jest/headless-app';
+import { readStorage } from '../../test/jest/read-storage';
 import { setUpServer } from '../../test/jest/set-up-server';
 import { signOut } from '../api/session/session-requests';
 import { saveDraft, useDraftsStore } from '../store/drafts-store';
-import { useSessionStore } from '../store/session-store';
+import { startSession, useSessionStore } from '../store/session-store';
 import { sendMessage as queueMessage } from './messages/message-writes';
 
 const server = setUpServer();
@@ -34,10 +35,6 @@ async function revokeSession(app: HeadlessApp, user: TestUser) {
 async function signIn(app: HeadlessApp, user: TestUser) {
   await startSession(server.url, { token: (await createSession(server, user)).token, user });
   await waitUntilIdle(app);
-}
-
-async function readStorage() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 it('erases the query cache on a 401', async () => {

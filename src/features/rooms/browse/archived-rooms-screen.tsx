@@ -7,19 +7,18 @@ import { getChannelsQuery } from '../../../api/rooms/room-queries';
 import { OfflineBanner } from '../../../components/offline-banner';
 import { QueryState } from '../../../components/query-state';
 import { RoomIcon } from '../../../components/room-icon';
+import { getRoomPermissions } from '../../../components/room-permissions';
 import { ROOM_TYPES } from '../../../components/room-types';
 import { useRooms } from '../../../sync/rooms/use-rooms';
 import type { Room } from '../../../types/rooms';
 import { Button } from '../../../ui/button';
+import { CardList, CardListSkeleton } from '../../../ui/card-list';
 import { EmptyState } from '../../../ui/empty-state';
 import { Header } from '../../../ui/header';
 import { ListRow } from '../../../ui/list-row';
 import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
-import { RoomListSkeleton } from '../room-list-skeleton';
-import { getRoomPermissions } from '../../../components/room-permissions';
 import { setRoomArchived } from '../set-room-archived';
-import { RoomCardList } from './room-card-list';
 
 export function ArchivedRoomsScreen(): ReactNode {
   const roomsQuery = useRooms();
@@ -28,21 +27,20 @@ export function ArchivedRoomsScreen(): ReactNode {
   function renderRooms(joinedRooms: Room[]): ReactNode {
     const otherChannels = channels.filter((channel) => !joinedRooms.some((room) => room.id === channel.id));
     const rooms = [...joinedRooms, ...otherChannels].filter((room) => room.archived);
-    if (rooms.length > 0) return <RoomCardList rooms={rooms} renderRow={(room) => <ArchivedRoomRow room={room} />} />;
     return (
-      <EmptyState
+<CardList items={rooms} renderRow={(room) => <ArchivedRoomRow room={room} />} emptyState={      <EmptyState
         icon={Archive}
         title="No archived rooms"
         description="An archived room stays here, read-only and searchable."
         secondaryAction={{ label: 'Go back', onPress: navigateBack }}
-      />
+      />} />
     );
   }
 
   return (
     <Screen header={<Header title="Archived rooms" />}>
       <OfflineBanner consequence="Restoring needs a connection." />
-      <QueryState query={roomsQuery} skeleton={<RoomListSkeleton />}>
+      <QueryState query={roomsQuery} skeleton={<CardListSkeleton />}>
         {renderRooms}
       </QueryState>
     </Screen>

@@ -13,13 +13,12 @@ import { QueryState } from '../../../components/query-state';
 import { matchesSearchText } from '../../../lib/match-search-text';
 import { spacing } from '../../../theme/metrics';
 import type { Channel } from '../../../types/rooms';
+import { CardList, CardListSkeleton } from '../../../ui/card-list';
 import { EmptyState } from '../../../ui/empty-state';
 import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
-import { RoomListSkeleton } from '../room-list-skeleton';
 import { ChannelRow } from './channel-row';
-import { RoomCardList } from './room-card-list';
 
 const NEW_CHANNEL_ACTION = { label: 'New channel', icon: Plus, onPress: () => router.navigate('/rooms/new') };
 const ARCHIVED_ROOMS_ACTION = {
@@ -32,32 +31,12 @@ export function BrowseChannelsScreen(): ReactNode {
   const channelsQuery = useQuery(getChannelsQuery());
   const [searchText, setSearchText] = useState('');
 
-  function renderChannels(channels: Channel[]): ReactNode {
-    const matches = channels.filter(
-      ({ archived, name, topic }) => !archived && matchesSearchText(searchText, [name, topic]),
-    );
-    if (matches.length > 0)
-      return <RoomCardList rooms={matches} renderRow={(channel) => <ChannelRow channel={channel} />} />;
-    if (!searchText) {
-      return (
-        <EmptyState
-          icon={Hash}
-          title="No channels yet"
-          description="Everyone in the workspace can read and join a channel."
-          action={NEW_CHANNEL_ACTION}
-        />
-      );
-    }
-    return (
-      <EmptyState
-        icon={Search}
-        sideIcons={null}
-        title="No matches"
-        description="No channel has that in its name or topic."
-        secondaryAction={{ label: 'Clear search', onPress: () => setSearchText('') }}
-      />
-    );
-  }
+  const isMatch = ({ archived, name, topic }: Channel) => !archived && matchesSearchText(searchText, [name, topic]);
+  const emptyState = searchText ? (
+    <EmptyState icon={Search} sideIcons={null} title="No matches" description="No channel has that in its name or topic." secondaryAction={{ label: 'Clear search', onPress: () => setSearchText('') }} />
+  ) : (
+    <EmptyState icon={Hash} title="No channels yet" description="Everyone in the workspace can read and join a channel." action={NEW_CHANNEL_ACTION} />
+  );
 
   return (
     <Screen
@@ -65,8 +44,8 @@ export function BrowseChannelsScreen(): ReactNode {
     >
       <OfflineBanner consequence="Joining needs a connection." />
       <SearchField label="Search channels" value={searchText} onChangeText={setSearchText} style={styles.search} />
-      <QueryState query={channelsQuery} skeleton={<RoomListSkeleton />}>
-        {renderChannels}
+      <QueryState query={channelsQuery} skeleton={<CardListSkeleton />}>
+        {(channels) => <CardList items={channels.filter(isMatch)} renderRow={(channel) => <ChannelRow channel={channel} />} emptyState={emptyState} />}
       </QueryState>
     </Screen>
   );

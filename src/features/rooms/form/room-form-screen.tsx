@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '../../../components/offline-banner';
+import { SettingsHeader } from '../../../components/settings-header';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { Header } from '../../../ui/header';
 import { FormScreen } from '../../../ui/screen';
 
 interface RoomFormScreenProps {
@@ -26,10 +25,7 @@ export function RoomFormScreen({
   return (
     <FormScreen
       header={
-        <>
-          <Header leading="close" title={title} />
-          <OfflineBanner consequence="This needs a connection." />
-        </>
+        <SettingsHeader leading="close" title={title} />
       }
       footer={
         <>

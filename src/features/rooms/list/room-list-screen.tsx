@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { OfflineBanner } from '../../../components/offline-banner';
 import { QueryState } from '../../../components/query-state';
 import { useRooms } from '../../../sync/rooms/use-rooms';
+import { CardListSkeleton } from '../../../ui/card-list';
 import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
-import { RoomListSkeleton } from '../room-list-skeleton';
 import { RoomList } from './room-list';
 import { showCreateMenu } from './show-create-menu';
 
@@ -17,7 +17,7 @@ export function RoomListScreen(): ReactNode {
   return (
     <Screen header={<Header leading="menu" title="Rooms" largeTitle actions={actions} />}>
       <OfflineBanner />
-      <QueryState query={roomsQuery} skeleton={<RoomListSkeleton />}>
+      <QueryState query={roomsQuery} skeleton={<CardListSkeleton />}>
         {(rooms) => <RoomList rooms={rooms} />}
       </QueryState>
     </Screen>

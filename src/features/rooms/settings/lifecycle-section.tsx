@@ -9,12 +9,12 @@ import { z } from 'zod';
 
 import { getErrorMessage } from '../../../api/error-messages';
 import { deleteRoom } from '../../../api/rooms/room-requests';
+import { getRoomPermissions } from '../../../components/room-permissions';
 import type { Room } from '../../../types/rooms';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { showPromptDialog } from '../../../ui/prompt-dialog';
 import { showToast } from '../../../ui/toast';
-import { getRoomPermissions } from '../../../components/room-permissions';
 import { setRoomArchived } from '../set-room-archived';
 import { useLeaveRoom } from './use-leave-room';
 

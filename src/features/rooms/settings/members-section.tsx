@@ -6,13 +6,13 @@ import { getRoomMembersQuery } from '../../../api/rooms/room-queries';
 import { addRoomMembers } from '../../../api/rooms/room-requests';
 import { showMemberPicker } from '../../../components/member-picker';
 import { QueryState } from '../../../components/query-state';
+import { getRoomPermissions } from '../../../components/room-permissions';
 import { runAction } from '../../../components/run-action';
 import { formatCount } from '../../../lib/format-count';
 import type { Room } from '../../../types/rooms';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { ListSkeleton } from '../../../ui/skeleton';
-import { getRoomPermissions } from '../../../components/room-permissions';
 import { MemberRow } from './member-row';
 
 // Few enough that the sections below stay within reach in a large room.

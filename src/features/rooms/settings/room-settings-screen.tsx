@@ -2,12 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '../../../components/offline-banner';
 import { QueryState } from '../../../components/query-state';
-import { useRoom } from '../../../sync/rooms/use-rooms';
-import { Header } from '../../../ui/header';
-import { ScrollScreen } from '../../../ui/screen';
 import { getRoomPermissions } from '../../../components/room-permissions';
+import { SettingsHeader } from '../../../components/settings-header';
+import { useRoom } from '../../../sync/rooms/use-rooms';
+import { ScrollScreen } from '../../../ui/screen';
 import { LifecycleSection } from './lifecycle-section';
 import { MembersSection } from './members-section';
 import { PreferencesSection } from './preferences-section';
@@ -27,10 +26,7 @@ export function RoomSettingsScreen(): ReactNode {
   return (
     <ScrollScreen
       header={
-        <>
-          <Header title="Room settings" actions={canEdit ? [editAction] : []} />
-          <OfflineBanner consequence="Changes need a connection." />
-        </>
+        <SettingsHeader title="Room settings" actions={canEdit ? [editAction] : []} />
       }
     >
       <QueryState query={roomQuery} notFoundTitle="This room was deleted">

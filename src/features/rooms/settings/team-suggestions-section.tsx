@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getMemberSuggestionsQuery } from '../../../api/rooms/room-queries';
 import { addRoomMembers, dismissMemberSuggestion } from '../../../api/rooms/room-requests';
 import { useUser } from '../../../api/users/user-queries';
+import { getRoomPermissions } from '../../../components/room-permissions';
 import { runAction } from '../../../components/run-action';
 import { UserAvatar } from '../../../components/user-avatar';
 import type { Room } from '../../../types/rooms';
@@ -13,7 +14,6 @@ import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
-import { getRoomPermissions } from '../../../components/room-permissions';
 
 /** Offers the owners of a cross-team room the people who have since joined its teams. */
 export function TeamSuggestionsSection({ room }: { room: Room }): ReactNode {

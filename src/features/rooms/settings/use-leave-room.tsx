@@ -9,7 +9,7 @@ import { UserAvatar } from '../../../components/user-avatar';
 import { useCurrentUserId } from '../../../store/session-store';
 import type { Room } from '../../../types/rooms';
 import type { User } from '../../../types/users';
-import { showConfirmDialog } from '../../../ui/confirm-dialog';
+import type { DialogOptions } from '../../../ui/dialog';
 import { showOptionSheet } from '../../../ui/option-sheet';
 
 function chooseSuccessor(candidates: User[]): Promise<User | undefined> {
@@ -24,17 +24,16 @@ function chooseSuccessor(candidates: User[]): Promise<User | undefined> {
   });
 }
 
-function confirmLeaving(room: Room, successor?: User): Promise<boolean> {
+function createConfirmation(room: Room, successor?: User): DialogOptions {
   const consequence =
     room.type === 'channel'
       ? 'You can still read it in Browse channels.'
       : "You won't see it again unless an owner adds you.";
-  return showConfirmDialog({
+  return {
     title: `Leave "${room.name}"?`,
     message: successor ? `${successor.displayName} becomes its owner. ${consequence}` : consequence,
     confirmLabel: 'Leave',
-    destructive: true,
-  });
+  };
 }
 
 /** Returns the action that leaves `room`. It asks the last owner for a successor, and everyone for confirmation. */
@@ -53,9 +52,9 @@ export function useLeaveRoom(room: Room): () => Promise<void> {
 
     const successor = needsSuccessor ? await chooseSuccessor(otherUsers) : undefined;
     if (needsSuccessor && !successor) return;
-    if (!(await confirmLeaving(room, successor))) return;
 
     const hasLeft = await runAction(() => leaveRoom(queryClient, room.id, successor?.id), {
+      confirmation: createConfirmation(room, successor),
       successMessage: `You left "${room.name}"`,
     });
     if (hasLeft) router.dismissTo('/');
