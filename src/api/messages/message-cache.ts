@@ -1,8 +1,8 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, noop, type QueryClient } from '@tanstack/react-query';
 
 import type { Message, MessagePage } from '../../types/messages';
 import { selectNewer, updateQueries } from '../query-cache';
-import { getCachedRooms } from '../rooms/room-cache';
+import { getCachedRooms, isCachedRoom } from '../rooms/room-cache';
 import { upsertIntoPages } from './message-pages';
 import { createConversationKey, getFeedQuery, getMessageQuery } from './message-queries';
 
@@ -14,6 +14,11 @@ export function upsertMessage(queryClient: QueryClient, message: Message): void 
     (data) => ({ ...data, pages: upsertIntoPages(data.pages, message) }),
   );
   updateQueries<Message>(queryClient, getMessageQuery(message.id).queryKey, (cached) => selectNewer(cached, message));
+}
+
+/** Caches a joined room's newest page, so that it is readable offline without having been opened. */
+export async function prefetchFeed(queryClient: QueryClient, roomId: string): Promise<void> {
+  if (isCachedRoom(queryClient, roomId)) await queryClient.infiniteQuery(getFeedQuery(roomId)).catch(noop);
 }
 
 export function findMessageInFeeds(queryClient: QueryClient, messageId: string): Message | undefined {

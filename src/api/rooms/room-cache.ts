@@ -10,6 +10,10 @@ export function getCachedRooms(queryClient: QueryClient): RoomListEntry[] {
   return queryClient.getQueryData(getRoomsQuery().queryKey) ?? [];
 }
 
+export function isCachedRoom(queryClient: QueryClient, roomId: string): boolean {
+  return getCachedRooms(queryClient).some((room) => room.id === roomId);
+}
+
 function updateRoomList(queryClient: QueryClient, update: (rooms: RoomListEntry[]) => RoomListEntry[]): void {
   updateQueries(queryClient, getRoomsQuery().queryKey, update);
 }

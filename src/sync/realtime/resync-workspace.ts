@@ -1,8 +1,8 @@
-import { noop, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
-import { getFeedQuery } from '../../api/messages/message-queries';
+import { prefetchFeed } from '../../api/messages/message-cache';
 import { createCrossRoomKey, createWorkspaceKey } from '../../api/query-keys';
-import { eraseRoom, getCachedRooms } from '../../api/rooms/room-cache';
+import { eraseRoom, getCachedRooms, isCachedRoom } from '../../api/rooms/room-cache';
 import { getRoomsQuery } from '../../api/rooms/room-queries';
 import { getSyncedSequences } from '../../api/rooms/synced-sequences';
 import type { RoomSequencer } from './room-sequencer';
@@ -22,12 +22,10 @@ export async function resyncWorkspace(queryClient: QueryClient, sequencer: RoomS
 
   const rooms = getCachedRooms(queryClient);
   for (const roomId of new Set([...previousRoomIds, ...Object.keys(getSyncedSequences(queryClient))])) {
-    if (!rooms.some((room) => room.id === roomId)) eraseRoom(queryClient, roomId);
+    if (!isCachedRoom(queryClient, roomId)) eraseRoom(queryClient, roomId);
   }
   rooms.forEach(async ({ id, lastSequence }, index) => {
     if (sequencer.getSequence(id) !== lastSequence) await sequencer.resyncRoom(id, lastSequence);
-    if (index < PREFETCHED_ROOM_COUNT && sequencer.getSequence(id) !== undefined) {
-      await queryClient.infiniteQuery(getFeedQuery(id)).catch(noop);
-    }
+    if (index < PREFETCHED_ROOM_COUNT) await prefetchFeed(queryClient, id);
   });
 }

@@ -2,7 +2,7 @@ import { noop, type QueryClient } from '@tanstack/react-query';
 
 import { getFeedQuery } from '../../api/messages/message-queries';
 import { createRoomKey } from '../../api/query-keys';
-import { getCachedRooms, refreshRoomEntry } from '../../api/rooms/room-cache';
+import { isCachedRoom, refreshRoomEntry } from '../../api/rooms/room-cache';
 import { getSyncedSequences, setSyncedSequence } from '../../api/rooms/synced-sequences';
 
 /** Tracks how far each room's cached content follows the room's order, and repairs a room that is behind. */
@@ -46,8 +46,7 @@ export function createRoomSequencer(queryClient: QueryClient): RoomSequencer {
     const hasSucceeded = await refetchRoomContent(queryClient, roomId);
     if (runningResyncs.get(roomId) !== resync) return;
     runningResyncs.delete(roomId);
-    const isJoined = getCachedRooms(queryClient).some((room) => room.id === roomId);
-    if (hasSucceeded && isJoined) setSyncedSequence(queryClient, roomId, resync.sequence);
+    if (hasSucceeded && isCachedRoom(queryClient, roomId)) setSyncedSequence(queryClient, roomId, resync.sequence);
   }
 
   function recordEvent(roomId: string, sequence: number) {

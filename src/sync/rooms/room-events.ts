@@ -1,3 +1,4 @@
+import { prefetchFeed } from '../../api/messages/message-cache';
 import { refreshQueries } from '../../api/query-cache';
 import { eraseRoom, refreshRoomEntry, updateRoomEntry } from '../../api/rooms/room-cache';
 import { getChannelsQuery, getRoomMembersQuery } from '../../api/rooms/room-queries';
@@ -23,6 +24,7 @@ export const roomEventHandlers: EventHandlers = {
     void refreshQueries(queryClient, getChannelsQuery().queryKey);
     const entry = await refreshRoomEntry(queryClient, roomId);
     if (entry) await resyncRoom(roomId, entry.lastSequence);
+    await prefetchFeed(queryClient, roomId);
   },
   'room.left': ({ roomId }, { queryClient }) => {
     eraseRoom(queryClient, roomId);

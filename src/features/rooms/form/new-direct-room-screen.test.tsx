@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRoom } from '../../../../test/fixtures/rooms';
 import { createUser } from '../../../../test/fixtures/users';
-import { fillField, pressButton } from '../../../../test/jest/interactions';
+import { fillField, findHeading, pressButton } from '../../../../test/jest/interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 
@@ -27,7 +27,7 @@ it('opens a group direct room named after its other members', async () => {
 
   await pressButton('Open conversation');
 
-  expect(await screen.findByLabelText('Message Ben Okri, Kit Moss')).toBeVisible();
+  expect(await findHeading('Ben Okri, Kit Moss')).toBeVisible();
 });
 
 it('refuses more than eight people', async () => {
