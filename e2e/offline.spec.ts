@@ -1,6 +1,6 @@
 import { listMessages, sendMessage } from '../test/fixtures/messages';
 import { createSharedRoom } from '../test/fixtures/shared-room';
-import { setOnline } from './support/device';
+import { restartApp, setOnline } from './support/device';
 import { expect, test } from './support/test';
 
 for (const { titleSuffix, shouldRestart } of [
@@ -20,7 +20,7 @@ for (const { titleSuffix, shouldRestart } of [
     await adaPage.getByRole('textbox', { name: 'Message #design' }).fill('On the train');
     await adaPage.getByRole('button', { name: 'Send' }).tap();
     await expect(clockIcon).toBeVisible();
-    if (shouldRestart) await adaPage.reload();
+    if (shouldRestart) await restartApp(adaPage);
 
     await expect(adaPage.getByRole('alert')).toHaveText("You're offline. Messages will send later.");
     await expect(adaPage.getByText('Safe trip', { exact: true })).toBeVisible();

@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { sendMessages } from '../../test/fixtures/messages';
 import { createRoom, getRoomByName } from '../../test/fixtures/rooms';
 import { createSharedRoom } from '../../test/fixtures/shared-room';
@@ -16,7 +18,9 @@ test('Room List with a draft, a failed message and no network', async ({ sampleU
 
   await page.getByRole('button', { name: /^Hiring panel/ }).tap();
   await page.getByRole('textbox').fill('I can take the first one.');
-  await page.route('**/messages', (route) => route.fulfill({ status: 409, json: { code: 'room_archived', detail: '' } }));
+  await page.route('**/messages', (route) =>
+    route.fulfill({ status: 409, json: { code: 'room_archived', detail: '' } }),
+  );
   await page.getByRole('button', { name: 'Send', exact: true }).tap();
   await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await expect(page.getByRole('button', { name: 'Retry sending' })).toBeVisible();
@@ -62,8 +66,13 @@ test('New room and new direct message', async ({ sampleUsers: { noor }, openApp 
 
 test('Browse channels', async ({ sampleUsers: { noor }, openApp }) => {
   const page = await openApp({ user: noor });
-  await page.route('**/channels', (route) => route.abort());
+  const heldRequest = new Promise<Route>((resolve) => page.route('**/channels', resolve, { times: 1 }));
   await page.getByRole('button', { name: 'Browse channels' }).tap();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'browse-channels-loading');
+
+  await page.route('**/channels', (route) => route.abort());
+  await (await heldRequest).abort();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'browse-channels-failed');
 
@@ -96,6 +105,10 @@ test('Room Settings', async ({ sampleUsers: { maya }, openApp }) => {
   await page.getByRole('button', { name: 'View profile' }).tap();
   await expect(page.getByRole('button', { name: 'Message', exact: true })).toBeInViewport();
   await captureScreen(page, 'person-card');
+
+  await page.goto(`/rooms/${room.id}/edit`);
+  await expect(page.getByRole('button', { name: 'Save' })).toBeVisible();
+  await captureScreen(page, 'room-edit');
 });
 
 test('Room Settings of a cross-team room, then archived', async ({ sampleUsers: { maya, tom, noor }, openApp }) => {

@@ -65,3 +65,11 @@ export async function dragTo(source: Locator, target: Locator | Point, holdDurat
 export function setOnline(page: Page, isOnline: boolean): Promise<void> {
   return page.context().setOffline(!isOnline);
 }
+
+/** Restarts the app on the same storage. A phone has the app's bundle installed, so it loads in airplane mode too. */
+export async function restartApp(page: Page): Promise<void> {
+  await page.route(`${new URL(page.url()).origin}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  await page.reload();
+}

@@ -19,7 +19,9 @@ afterAll(() => proxy.close().closeAllConnections());
 beforeEach(() => startSession(serverUrl, { token: 'token', user: { id: 'user' } }));
 
 function respondWith(status: number, contentType: string, body: string) {
-  handleRequest.mockImplementation((_request, response) => response.writeHead(status, { 'content-type': contentType }).end(body));
+  handleRequest.mockImplementation((_request, response) =>
+    response.writeHead(status, { 'content-type': contentType }).end(body),
+  );
 }
 
 const getLastRequest = () => handleRequest.mock.lastCall?.[0];

@@ -43,7 +43,11 @@ function PersonCard({ userId, onOpenRoom }: { userId: string; onOpenRoom: (roomI
   const teamNames = teams.filter((team) => team.memberIds.includes(userId)).map((team) => team.name);
   return (
     <>
-      <EntityHeading image={<UserAvatar userId={userId} size={72} />} title={user.displayName} subtitle={details.filter(Boolean).join(' · ')} />
+      <EntityHeading
+        image={<UserAvatar userId={userId} size={72} />}
+        title={user.displayName}
+        subtitle={details.filter(Boolean).join(' · ')}
+      />
       <ListSection>
         <ListRow
           icon={Mail}

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { listMessages, sendMessage } from '../../test/fixtures/messages';
@@ -91,11 +92,14 @@ it('discards a session that the keychain kept across a reinstall', async () => {
   expect(useSessionStore.getState().session).toBeNull();
 });
 
-it('keeps the stored session when reading it fails once', async () => {
+it('restores the session on entering the foreground after reading it failed', async () => {
   const { app, ben } = await startFixture();
   jest.spyOn(app.services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('The keychain is locked'));
-
   await app.restart();
 
-  expect(await app.services.secureStorage.getItem('session')).toContain(ben.token);
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+
+  await waitFor(() => expect(useSessionStore.persist.hasHydrated()).toBe(true));
+  expect(useSessionStore.getState().session?.token).toBe(ben.token);
 });

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '../services/services';
 import { restoreSession, useSessionStore } from '../store/session-store';
@@ -31,15 +31,21 @@ export function watchSession(queryClient: QueryClient, services: Services): () =
   const startTasks = (session: Session | null) => session && startSessionTasks(queryClient, services, session);
   let tasks = startTasks(useSessionStore.getState().session);
 
-  const unsubscribe = useSessionStore.subscribe(({ session }, previousState) => {
+  const unsubscribeFromSession = useSessionStore.subscribe(({ session }, previousState) => {
     if (session?.token === previousState.session?.token) return;
     tasks?.stopTasks();
     tasks?.eraseCache();
     tasks = startTasks(session);
   });
 
+  // The keychain is unreadable if the system launched the app before the phone's first unlock.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused && !useSessionStore.persist.hasHydrated()) void restoreData(queryClient, services);
+  });
+
   return () => {
-    unsubscribe();
+    unsubscribeFromSession();
+    unsubscribeFromFocus();
     tasks?.stopTasks();
   };
 }

@@ -2,7 +2,13 @@ import { waitFor } from '@testing-library/react-native';
 
 import { listMessages, sendMessage } from '../../test/fixtures/messages';
 import { createSharedRoom } from '../../test/fixtures/shared-room';
-import { getFeedTexts, type HeadlessApp, openFeed, startHeadlessApp, waitUntilIdle } from '../../test/jest/headless-app';
+import {
+  getFeedTexts,
+  type HeadlessApp,
+  openFeed,
+  startHeadlessApp,
+  waitUntilIdle,
+} from '../../test/jest/headless-app';
 import { dropRequests, dropResponses, holdResponses, interceptRequests } from '../../test/jest/request-faults';
 import { setUpServer } from '../../test/jest/set-up-server';
 import { getCachedRooms } from '../api/rooms/room-cache';

@@ -66,20 +66,29 @@ export const messagesDomain: ConvergenceDomain = {
     }),
 
     sendMessage: (simulation) => sendFromApp(simulation, { roomId: simulation.pickOne(simulation.rooms).id }),
-    sendReply: actOnMessage('teammate', ({ id, roomId }, simulation) => sendFromApp(simulation, { roomId, threadParentId: id })),
+    sendReply: actOnMessage('teammate', ({ id, roomId }, simulation) =>
+      sendFromApp(simulation, { roomId, threadParentId: id }),
+    ),
     editMessage: actOnMessage('user', (message, simulation) => writes.editMessage(message, createText(simulation))),
     deleteMessage: actOnMessage('user', writes.deleteMessage),
-    setReaction: actOnMessage('teammate', (message, { pickOne }) => writes.setReaction(message, pickOne(EMOJI), pickOne([true, false]))),
+    setReaction: actOnMessage('teammate', (message, { pickOne }) =>
+      writes.setReaction(message, pickOne(EMOJI), pickOne([true, false])),
+    ),
     markRead: actOnMessage('teammate', ({ roomId, sequence }) => writes.setReadMarker({ roomId, sequence })),
     markUnread: actOnMessage('teammate', writes.markMessageUnread),
 
-    receiveMessage: (simulation) => sendMessage(simulation.teammate, simulation.pickOne(simulation.rooms), createText(simulation)),
+    receiveMessage: (simulation) =>
+      sendMessage(simulation.teammate, simulation.pickOne(simulation.rooms), createText(simulation)),
     receiveReply: actOnMessage('teammate', ({ id, roomId }, simulation) =>
       sendMessage(simulation.teammate, { id: roomId }, createText(simulation), { threadParentId: id }),
     ),
-    receiveEdit: actOnMessage('teammate', ({ id }, simulation) => simulation.teammate.api.patch(`/messages/${id}`, { text: createText(simulation) })),
+    receiveEdit: actOnMessage('teammate', ({ id }, simulation) =>
+      simulation.teammate.api.patch(`/messages/${id}`, { text: createText(simulation) }),
+    ),
     receiveDelete: actOnMessage('teammate', ({ id }, { teammate }) => teammate.api.delete(`/messages/${id}`)),
-    receiveReaction: actOnMessage('user', ({ id }, { teammate, pickOne }) => teammate.api.put(`/messages/${id}/reactions/${pickOne(EMOJI)}`)),
+    receiveReaction: actOnMessage('user', ({ id }, { teammate, pickOne }) =>
+      teammate.api.put(`/messages/${id}/reactions/${pickOne(EMOJI)}`),
+    ),
   },
   async assertConverged(simulation) {
     for (const room of await listRooms(simulation.user)) {

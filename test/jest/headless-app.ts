@@ -47,7 +47,10 @@ export async function startHeadlessApp(user: TestUser): Promise<HeadlessApp> {
   const services: Services = {
     ...createFakeServices(network),
     createSocket: (options) =>
-      network.createSocket({ ...options, onMessage: (data) => (app.isDroppingEvents ? app.droppedEventCount++ : options.onMessage(data)) }),
+      network.createSocket({
+        ...options,
+        onMessage: (data) => (app.isDroppingEvents ? app.droppedEventCount++ : options.onMessage(data)),
+      }),
   };
 
   async function restart() {
@@ -61,7 +64,14 @@ export async function startHeadlessApp(user: TestUser): Promise<HeadlessApp> {
     stopWatching = watchSession(app.queryClient, services);
   }
 
-  const app: HeadlessApp = { queryClient: createQueryClient(), network, services, isDroppingEvents: false, droppedEventCount: 0, restart };
+  const app: HeadlessApp = {
+    queryClient: createQueryClient(),
+    network,
+    services,
+    isDroppingEvents: false,
+    droppedEventCount: 0,
+    restart,
+  };
   onlineManager.setEventListener((setOnline) => network.connectivity.subscribe(setOnline));
   await restoreSession(services.secureStorage);
   await saveServer({ url: user.server.url, name: 'Roomstead' });

@@ -1,5 +1,6 @@
 import { noop, type QueryClient } from '@tanstack/react-query';
 
+import { isInaccessibleError } from '../../api/api-error';
 import { getFeedQuery } from '../../api/messages/message-queries';
 import { createRoomKey } from '../../api/query-keys';
 import { isCachedRoom, refreshRoomEntry } from '../../api/rooms/room-cache';
@@ -30,7 +31,7 @@ async function refetchRoomContent(queryClient: QueryClient, roomId: string): Pro
   return queryClient
     .getQueryCache()
     .findAll({ queryKey })
-    .every(({ state }) => state.data === undefined || !state.isInvalidated);
+    .every(({ state }) => state.data === undefined || !state.isInvalidated || isInaccessibleError(state.error));
 }
 
 export function createRoomSequencer(queryClient: QueryClient): RoomSequencer {

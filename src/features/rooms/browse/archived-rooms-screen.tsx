@@ -28,12 +28,18 @@ export function ArchivedRoomsScreen(): ReactNode {
     const otherChannels = channels.filter((channel) => !joinedRooms.some((room) => room.id === channel.id));
     const rooms = [...joinedRooms, ...otherChannels].filter((room) => room.archived);
     return (
-<CardList items={rooms} renderRow={(room) => <ArchivedRoomRow room={room} />} emptyState={      <EmptyState
-        icon={Archive}
-        title="No archived rooms"
-        description="An archived room stays here, read-only and searchable."
-        secondaryAction={{ label: 'Go back', onPress: navigateBack }}
-      />} />
+      <CardList
+        items={rooms}
+        renderRow={(room) => <ArchivedRoomRow room={room} />}
+        emptyState={
+          <EmptyState
+            icon={Archive}
+            title="No archived rooms"
+            description="An archived room stays here, read-only and searchable."
+            secondaryAction={{ label: 'Go back', onPress: navigateBack }}
+          />
+        }
+      />
     );
   }
 

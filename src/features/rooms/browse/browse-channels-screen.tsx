@@ -33,9 +33,20 @@ export function BrowseChannelsScreen(): ReactNode {
 
   const isMatch = ({ archived, name, topic }: Channel) => !archived && matchesSearchText(searchText, [name, topic]);
   const emptyState = searchText ? (
-    <EmptyState icon={Search} sideIcons={null} title="No matches" description="No channel has that in its name or topic." secondaryAction={{ label: 'Clear search', onPress: () => setSearchText('') }} />
+    <EmptyState
+      icon={Search}
+      sideIcons={null}
+      title="No matches"
+      description="No channel has that in its name or topic."
+      secondaryAction={{ label: 'Clear search', onPress: () => setSearchText('') }}
+    />
   ) : (
-    <EmptyState icon={Hash} title="No channels yet" description="Everyone in the workspace can read and join a channel." action={NEW_CHANNEL_ACTION} />
+    <EmptyState
+      icon={Hash}
+      title="No channels yet"
+      description="Everyone in the workspace can read and join a channel."
+      action={NEW_CHANNEL_ACTION}
+    />
   );
 
   return (
@@ -45,7 +56,13 @@ export function BrowseChannelsScreen(): ReactNode {
       <OfflineBanner consequence="Joining needs a connection." />
       <SearchField label="Search channels" value={searchText} onChangeText={setSearchText} style={styles.search} />
       <QueryState query={channelsQuery} skeleton={<CardListSkeleton />}>
-        {(channels) => <CardList items={channels.filter(isMatch)} renderRow={(channel) => <ChannelRow channel={channel} />} emptyState={emptyState} />}
+        {(channels) => (
+          <CardList
+            items={channels.filter(isMatch)}
+            renderRow={(channel) => <ChannelRow channel={channel} />}
+            emptyState={emptyState}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -24,9 +24,7 @@ export function RoomFormScreen({
 }: RoomFormScreenProps): ReactNode {
   return (
     <FormScreen
-      header={
-        <SettingsHeader leading="close" title={title} />
-      }
+      header={<SettingsHeader leading="close" title={title} />}
       footer={
         <>
           {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}

@@ -4,7 +4,13 @@ import { createRoom, listRooms } from '../../../../test/fixtures/rooms';
 import { createSharedRoom } from '../../../../test/fixtures/shared-room';
 import { createTeam } from '../../../../test/fixtures/teams';
 import { createAdmin, createUser } from '../../../../test/fixtures/users';
-import { fillField, findHeading, pressButton, pressDialogButton, waitUntilTextIsGone } from '../../../../test/jest/interactions';
+import {
+  fillField,
+  findHeading,
+  pressButton,
+  pressDialogButton,
+  waitUntilTextIsGone,
+} from '../../../../test/jest/interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 import type { RoomType } from '../../../types/rooms';

@@ -24,11 +24,7 @@ export function RoomSettingsScreen(): ReactNode {
   };
 
   return (
-    <ScrollScreen
-      header={
-        <SettingsHeader title="Room settings" actions={canEdit ? [editAction] : []} />
-      }
-    >
+    <ScrollScreen header={<SettingsHeader title="Room settings" actions={canEdit ? [editAction] : []} />}>
       <QueryState query={roomQuery} notFoundTitle="This room was deleted">
         {(room) => (
           <>

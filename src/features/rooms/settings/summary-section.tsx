@@ -12,7 +12,11 @@ export function SummarySection({ room }: { room: Room }): ReactNode {
   const name = useRoomName(room);
   return (
     <>
-      <EntityHeading image={<RoomIcon room={room} size={64} />} title={name} subtitle={[ROOM_TYPES[room.type].label, room.topic].filter(Boolean).join(' · ')} />
+      <EntityHeading
+        image={<RoomIcon room={room} size={64} />}
+        title={name}
+        subtitle={[ROOM_TYPES[room.type].label, room.topic].filter(Boolean).join(' · ')}
+      />
       {room.archived && <Banner tone="neutral" icon={Archive} message="Archived: read-only and still searchable." />}
     </>
   );
