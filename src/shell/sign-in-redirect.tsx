@@ -1,24 +1,30 @@
-import { router, useGlobalSearchParams, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 
 import { useServerStore } from '../store/server-store';
 import { usePendingLinkRef } from './pending-link';
 
-/** Leaves a signed-in route for Sign In, or for Server Connect on a new install, and keeps a link's target. */
-export function SignInRedirect({ wasOpenedSignedOut }: { wasOpenedSignedOut: boolean }): ReactNode {
-  const pendingLinkRef = usePendingLinkRef();
-  const href = useUnstableGlobalHref();
-  const { server: linkServer } = useGlobalSearchParams<{ server?: string }>();
-  const hasServer = useServerStore((state) => state.server !== null);
+interface SignInRedirectProps {
+  /** `path` is set when a link opened the route. */
+  route: { path?: string; params?: { server?: string } };
+  wasOpenedSignedOut: boolean;
+}
 
-  const redirectToSignIn = useEffectEvent(() => {
-    // A link's own request can be the one that finds the session expired; only links have a `server` parameter.
-    const isLink = href !== '/' && (wasOpenedSignedOut || linkServer !== undefined);
-    pendingLinkRef.current = isLink ? href : null;
+/** Leaves a signed-in route for Sign In, or for Server Connect on a new install, and keeps a link's target. */
+export function SignInRedirect({ route, wasOpenedSignedOut }: SignInRedirectProps): ReactNode {
+  const pendingLinkRef = usePendingLinkRef();
+  const isFocused = useIsFocused();
+  const hasServer = useServerStore((state) => state.server !== null);
+  const linkServer = route.params?.server;
+  // A link's own request can be the one that finds the session expired; only links have a `server` parameter.
+  const linkPath = wasOpenedSignedOut || linkServer ? route.path : undefined;
+
+  useEffect(() => {
+    if (!isFocused) return;
+    pendingLinkRef.current = linkPath ?? null;
     // dismissTo returns to the sign-in screens if the link opened above them, and otherwise replaces this route.
     router.dismissTo(hasServer ? '/sign-in' : { pathname: '/connect', params: { address: linkServer } });
-  });
-  useEffect(() => redirectToSignIn(), []);
+  }, [isFocused, hasServer, linkServer, linkPath, pendingLinkRef]);
 
   return null;
 }

@@ -1,21 +1,34 @@
-import { Stack } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, Stack } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { ServerVersionGuard } from '../features/auth/server-version-guard';
 import { confirmSignOut } from '../features/profile/confirm-sign-out';
 import { useSessionStore } from '../store/session-store';
 import { guardAdminScreens } from './admin-guard';
+import { usePendingLinkRef } from './pending-link';
 import { useStackScreenOptions } from './screen-transitions';
 import { SignInRedirect } from './sign-in-redirect';
 
 /** The session guard: every screen below it has a signed-in user. */
 export function WorkspaceLayout(): ReactNode {
-  const screenOptions = useStackScreenOptions();
   const session = useSessionStore((state) => state.session);
   const [wasOpenedSignedOut] = useState(!session);
-  if (!session) return <SignInRedirect wasOpenedSignedOut={wasOpenedSignedOut} />;
+  if (session) return <SignedInStack serverUrl={session.serverUrl} />;
+  // The navigator resolves the route that was requested; its layout replaces the screen.
+  return <Stack screenOptions={{ headerShown: false }} screenLayout={({ route }) => <SignInRedirect route={route} wasOpenedSignedOut={wasOpenedSignedOut} />} />;
+}
+
+function SignedInStack({ serverUrl }: { serverUrl: string }): ReactNode {
+  const screenOptions = useStackScreenOptions();
+  const pendingLinkRef = usePendingLinkRef();
+
+  useEffect(() => {
+    if (pendingLinkRef.current) router.push(pendingLinkRef.current);
+    pendingLinkRef.current = null;
+  }, [pendingLinkRef]);
+
   return (
-    <ServerVersionGuard serverUrl={session.serverUrl} exitAction={{ label: 'Sign out', onPress: confirmSignOut }}>
+    <ServerVersionGuard serverUrl={serverUrl} exitAction={{ label: 'Sign out', onPress: confirmSignOut }}>
       <Stack screenOptions={screenOptions} screenLayout={guardAdminScreens} />
     </ServerVersionGuard>
   );
