@@ -15,7 +15,12 @@ export function WorkspaceLayout(): ReactNode {
   const [wasOpenedSignedOut] = useState(!session);
   if (session) return <SignedInStack serverUrl={session.serverUrl} />;
   // The navigator resolves the route that was requested; its layout replaces the screen.
-  return <Stack screenOptions={{ headerShown: false }} screenLayout={({ route }) => <SignInRedirect route={route} wasOpenedSignedOut={wasOpenedSignedOut} />} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route }) => <SignInRedirect route={route} wasOpenedSignedOut={wasOpenedSignedOut} />}
+    />
+  );
 }
 
 function SignedInStack({ serverUrl }: { serverUrl: string }): ReactNode {

@@ -22,3 +22,12 @@ export async function waitUntilTextIsGone(text: string | RegExp): Promise<void> 
 export function findHeading(name: string | RegExp): ReturnType<typeof screen.findByRole> {
   return screen.findByRole('heading', { name });
 }
+
+/** The drawer stays hidden to queries while open, because Jest never updates its animated accessibility props. */
+export const DRAWER_QUERY_OPTIONS = { includeHiddenElements: true };
+
+export async function pressDrawerItem(label: string): Promise<void> {
+  await pressButton('Open menu');
+  const drawer = within(screen.getByLabelText('Menu', DRAWER_QUERY_OPTIONS));
+  fireEvent.press(await drawer.findByText(label, DRAWER_QUERY_OPTIONS));
+}

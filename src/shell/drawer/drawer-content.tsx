@@ -36,6 +36,7 @@ export function DrawerContent({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <View
       role="navigation"
+      aria-label="Menu"
       aria-hidden={!isOpen}
       style={[styles.drawer, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.sm }]}
     >

@@ -22,7 +22,7 @@ export function useUserActions(user: User): { showUserActions: () => void } {
 
   const promoteAction: SheetAction = {
     label: 'Make admin',
-    description: 'Manages people and settings; sees no private rooms',
+    description: 'Manages people and settings',
     icon: ShieldCheck,
     onPress: () =>
       runAction(() => setRole('admin'), { successMessage: `${name} is now an admin`, undo: () => setRole('member') }),

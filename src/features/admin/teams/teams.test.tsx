@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createAdmin, createUser } from '../../../../test/fixtures/users';
+import { fillField, findHeading, pressButton, pressDialogButton } from '../../../../test/jest/interactions';
+import { renderApp } from '../../../../test/jest/render-app';
+import { setUpServer } from '../../../../test/jest/set-up-server';
+
+const server = setUpServer();
+
+async function renderTeams(route = '/admin/teams') {
+  const ada = await createAdmin(server, 'Ada Byron');
+  await ada.api.post('/teams', { name: 'Design', memberIds: [ada.id] });
+  await createUser(server, 'Kit Vale');
+  await renderApp({ user: ada, route });
+}
+
+async function toggleMember(name: RegExp) {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+it('creates a team with members', async () => {
+  await renderTeams();
+  await pressButton('New team');
+  await fillField('Team name', 'Support');
+  await toggleMember(/Ada Byron/);
+  await toggleMember(/Kit Vale/);
+
+  await pressButton('Create team');
+
+  expect(await screen.findByRole('button', { name: /Support/ })).toHaveTextContent(/2 members/);
+});
+
+it('reports a team name that is taken', async () => {
+  await renderTeams('/admin/teams/new');
+  await fillField('Team name', 'design');
+
+  await pressButton('Create team');
+
+  expect(await screen.findByText('A team already has that name')).toBeOnTheScreen();
+});
+
+it('saves a changed member list', async () => {
+  await renderTeams();
+  await pressButton(/Design/);
+  await toggleMember(/Kit Vale/);
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Design/ })).toHaveTextContent(/2 members/);
+});
+
+it("warns that a removed member leaves the team's rooms", async () => {
+  await renderTeams();
+  await pressButton(/Design/);
+
+  await toggleMember(/Ada Byron/);
+
+  expect(await screen.findByText("People you remove also leave this team's rooms.")).toBeOnTheScreen();
+});
+
+it('deletes a team after confirmation', async () => {
+  await renderTeams();
+  await pressButton(/Design/);
+
+  await pressButton('Delete team');
+  await pressDialogButton('Delete “Design”?', 'Delete');
+
+  expect(await findHeading('No teams yet')).toBeOnTheScreen();
+});
+
+it('says that an unknown team was deleted', async () => {
+  await renderTeams('/admin/teams/unknown');
+
+  expect(await findHeading('This team was deleted')).toBeOnTheScreen();
+});
