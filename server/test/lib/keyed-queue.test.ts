@@ -2,7 +2,7 @@ import { setImmediate as waitForNextIteration } from 'node:timers/promises';
 
 import { describe, expect, it } from 'vitest';
 
-import { KeyedQueue } from './keyed-queue.js';
+import { KeyedQueue } from '../../src/lib/keyed-queue.js';
 
 function createRecordingQueue() {
   const queue = new KeyedQueue();
