@@ -18,8 +18,9 @@ async function register(): Promise<void> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === Notifications.PermissionStatus.UNDETERMINED) await Notifications.requestPermissionsAsync();
+  // `status` does not tell: Android 13 reports `denied` before the first prompt.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   await BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, { minimumInterval: BACKGROUND_INTERVAL_MINUTES });
 }
 
@@ -62,7 +63,8 @@ export function createDevicePushService(checkInBackground: (pushService: PushSer
     },
     dismissNotification: Notifications.dismissNotificationAsync,
     async setBadgeCount(count) {
-      await Notifications.setBadgeCountAsync(count);
+      // An Android launcher badges the icon from the notification tray, which a count of 0 would empty.
+      if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
     },
   };
 

@@ -8,7 +8,7 @@ export interface PushNotification {
 
 /** The system's notifications and the app icon's badge. No vendor is involved: the app itself shows each one. */
 export interface PushService {
-  /** Asks for permission if the user has not decided yet, and schedules the background check. */
+  /** Asks for permission if the system still allows asking, and schedules the background check. */
   register(): Promise<void>;
   /** Cancels the background check, and clears the notifications and the badge. */
   unregister(): Promise<void>;

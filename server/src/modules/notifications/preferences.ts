@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/connection.js';
-import { getSingleRow } from '../../db/rows.js';
 import { notificationPreferences } from '../../db/schema/notifications.js';
 import { formatTimeOfDay } from '../../lib/time-zone.js';
 import type { Actor, ServerContext } from '../context.js';
-import type { NotificationPreferences, QuietHours } from './schemas.js';
+import type { NotificationPreferences, PreferenceFields, QuietHours } from './schemas.js';
 
-type StoredPreferences = NotificationPreferences & { mailedUntil: Date | null };
+type StoredPreferences = PreferenceFields & { mailedUntil: Date | null };
 
 const DEFAULT_PREFERENCES: StoredPreferences = {
   level: 'mentions',
@@ -16,38 +15,31 @@ const DEFAULT_PREFERENCES: StoredPreferences = {
   mailedUntil: null,
 };
 
-export async function getNotificationPreferences(
-  { database }: ServerContext,
-  actor: Actor,
-): Promise<StoredPreferences> {
-  const [row] = await database
-    .select()
-    .from(notificationPreferences)
-    .where(eq(notificationPreferences.userId, actor.id));
+export async function loadPreferences(database: Queryable, userId: string): Promise<StoredPreferences> {
+  const [row] = await database.select().from(notificationPreferences).where(eq(notificationPreferences.userId, userId));
   return row ?? DEFAULT_PREFERENCES;
 }
 
-export async function storePreferences(
-  database: Queryable,
-  userId: string,
-  changes: Partial<StoredPreferences>,
-): Promise<StoredPreferences> {
-  const rows = await database
+export async function storePreferences(database: Queryable, userId: string, changes: Partial<StoredPreferences>): Promise<void> {
+  await database
     .insert(notificationPreferences)
     .values({ ...DEFAULT_PREFERENCES, ...changes, userId })
-    .onConflictDoUpdate({ target: notificationPreferences.userId, set: { ...changes, userId } })
-    .returning();
-  return getSingleRow(rows);
+    .onConflictDoUpdate({ target: notificationPreferences.userId, set: { ...changes, userId } });
+}
+
+export async function getNotificationPreferences({ database, mailer }: ServerContext, actor: Actor): Promise<NotificationPreferences> {
+  const { level, quietHours, mailEnabled } = await loadPreferences(database, actor.id);
+  return { level, quietHours, mailEnabled, isMailAvailable: mailer !== null };
 }
 
 export async function updateNotificationPreferences(
-  { database, realtime }: ServerContext,
+  context: ServerContext,
   actor: Actor,
-  changes: Partial<NotificationPreferences>,
+  changes: Partial<PreferenceFields>,
 ): Promise<NotificationPreferences> {
-  const preferences = await storePreferences(database, actor.id, changes);
-  realtime.publishToUser(actor.id, { type: 'notification.preferences.updated', data: {} });
-  return preferences;
+  await storePreferences(context.database, actor.id, changes);
+  context.realtime.publishToUser(actor.id, { type: 'notification.preferences.updated', data: {} });
+  return getNotificationPreferences(context, actor);
 }
 
 /** `start` is inclusive and `end` exclusive. A period whose `end` is before its `start` spans midnight. */

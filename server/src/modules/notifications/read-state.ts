@@ -4,7 +4,7 @@ import { notifications } from '../../db/schema/notifications.js';
 import { ForbiddenError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
 import { findNotifications, matchUnreadNotifications } from './list-notifications.js';
-import type { Notification } from './schemas.js';
+import type { Notification, ReadAllNotificationsInput } from './schemas.js';
 
 async function markNotificationsRead(
   { database, realtime }: ServerContext,
@@ -18,8 +18,9 @@ async function markNotificationsRead(
   if (rowCount) realtime.publishToUser(actor.id, { type: 'notification.changed', data: {} });
 }
 
-export function markAllNotificationsRead(context: ServerContext, actor: Actor, createdUntil: Date): Promise<void> {
-  return markNotificationsRead(context, actor, lte(notifications.createdAt, createdUntil));
+export function markAllNotificationsRead(context: ServerContext, actor: Actor, { kind, createdUntil }: ReadAllNotificationsInput): Promise<void> {
+  const condition = and(lte(notifications.createdAt, createdUntil), kind && eq(notifications.kind, kind));
+  return markNotificationsRead(context, actor, condition);
 }
 
 /** Marks the notifications about a room's or a thread's messages as read, up to `sequence`. */

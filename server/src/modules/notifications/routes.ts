@@ -12,6 +12,7 @@ import {
   readAllNotificationsSchema,
   unreadCountSchema,
   updateNotificationSchema,
+  updatePreferencesSchema,
 } from './schemas.js';
 
 const tags = ['Notifications'];
@@ -56,7 +57,7 @@ export const notificationRoutes: RoutePlugin = async (app, { context }) => {
       },
     },
     async ({ actor, body }, reply) => {
-      await markAllNotificationsRead(context, actor, body.createdUntil);
+      await markAllNotificationsRead(context, actor, body);
       return reply.code(204).send();
     },
   );
@@ -109,7 +110,7 @@ export const notificationRoutes: RoutePlugin = async (app, { context }) => {
         tags,
         operationId: 'updateNotificationPreferences',
         summary: "Change the caller's notification preferences",
-        body: notificationPreferencesSchema.partial(),
+        body: updatePreferencesSchema,
         response: { 200: notificationPreferencesSchema },
       },
     },

@@ -37,6 +37,7 @@ export const notificationQuerySchema = z.object({
 export const updateNotificationSchema = z.object({ isRead: z.boolean() });
 
 export const readAllNotificationsSchema = z.object({
+  kind: notificationKindSchema.optional(),
   createdUntil: timeInputSchema.describe('Later notifications stay unread, so a delayed request hides nothing'),
 });
 
@@ -60,12 +61,17 @@ const quietHoursSchema = z
   .refine(({ start, end }) => start !== end, { path: ['end'], error: 'Invalid end: expected a time other than start' })
   .meta({ id: 'QuietHours' });
 
-export const notificationPreferencesSchema = z
+const preferenceFieldsSchema = z
   .object({
     level: z.enum(notificationLevel.enumValues).describe('`mentions` covers notifications and direct messages'),
     quietHours: quietHoursSchema.nullable(),
     mailEnabled: z.boolean(),
-  })
+  });
+
+export const updatePreferencesSchema = preferenceFieldsSchema.partial();
+
+export const notificationPreferencesSchema = preferenceFieldsSchema
+  .extend({ isMailAvailable: z.boolean().describe('False if the server has no `SMTP_URL`') })
   .meta({ id: 'NotificationPreferences' });
 
 export type Notification = z.infer<typeof notificationSchema>;
@@ -74,3 +80,5 @@ export type Alert = z.infer<typeof alertSchema>;
 export type AlertList = z.infer<typeof alertListSchema>;
 export type QuietHours = z.infer<typeof quietHoursSchema>;
 export type NotificationPreferences = z.infer<typeof notificationPreferencesSchema>;
+export type PreferenceFields = z.infer<typeof preferenceFieldsSchema>;
+export type ReadAllNotificationsInput = z.infer<typeof readAllNotificationsSchema>;

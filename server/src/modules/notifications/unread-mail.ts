@@ -12,7 +12,7 @@ import { getWorkspace } from '../workspace/read-workspace.js';
 import { ALERT_KINDS } from './alert-kinds.js';
 import { ALERT_LIFETIME_MS } from './list-alerts.js';
 import { findNotifications } from './list-notifications.js';
-import { getNotificationPreferences, isQuietTime, storePreferences } from './preferences.js';
+import { isQuietTime, loadPreferences, storePreferences } from './preferences.js';
 import { renderUnreadMail } from './render-unread-mail.js';
 import { MAX_UNREAD_COUNT } from './schemas.js';
 import { findMessageAlerts, mergeAlerts } from './unread-messages.js';
@@ -69,7 +69,7 @@ export async function sendUnreadMail(context: ServerContext, userId: string): Pr
   const { database, config } = context;
   const currentTime = context.clock.getCurrentTime();
   const { createdUntil, isDueNotification, isDueMessage } = getDueConditions(currentTime);
-  const { mailEnabled, quietHours, mailedUntil } = await getNotificationPreferences(context, { id: userId });
+  const { mailEnabled, quietHours, mailedUntil } = await loadPreferences(database, userId);
   const isRecentlyMailed = mailedUntil !== null && addMilliseconds(mailedUntil, MAIL_DELAY_MS) > createdUntil;
   if (isRecentlyMailed || isQuietTime(quietHours, currentTime)) return;
 

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+import { MessageResults } from './message-results';
+import type { SearchFilters, SearchResultsProps } from './search-filters';
+
+export interface SearchTab {
+  value: string;
+  label: string;
+  filterNames: (keyof SearchFilters)[];
+  Results: ComponentType<SearchResultsProps>;
+}
+
+export const SEARCH_TABS: [SearchTab, ...SearchTab[]] = [
+  { value: 'messages', label: 'Messages', filterNames: ['roomId', 'senderId', 'date'], Results: MessageResults },
+];
