@@ -19,11 +19,17 @@ export interface FakePushService extends PushService {
 
 /** Keeps in memory what the system would show. */
 export function createFakePushService({ hasPermission = true }: { hasPermission?: boolean } = {}): FakePushService {
-  const store = createStore<FakePushState>(() => ({ isRegistered: false, hasPermission, badgeCount: 0, notifications: [] }));
+  const store = createStore<FakePushState>(() => ({
+    isRegistered: false,
+    hasPermission,
+    badgeCount: 0,
+    notifications: [],
+  }));
   const callbacks = new Set<(notification: PushNotification) => void>();
 
   async function showNotification(notification: PushNotification) {
-    if (store.getState().hasPermission) store.setState(({ notifications }) => ({ notifications: [...notifications, notification] }));
+    if (store.getState().hasPermission)
+      store.setState(({ notifications }) => ({ notifications: [...notifications, notification] }));
   }
 
   async function dismissNotification(id: string) {
@@ -43,7 +49,13 @@ export function createFakePushService({ hasPermission = true }: { hasPermission?
       return () => void callbacks.delete(callback);
     },
     emitTestNotification: (fields) =>
-      showNotification({ id: `test-${Date.now()}`, title: 'Test notification', body: 'Tap to open Activity', route: '/activity', ...fields }),
+      showNotification({
+        id: `test-${Date.now()}`,
+        title: 'Test notification',
+        body: 'Tap to open Activity',
+        route: '/activity',
+        ...fields,
+      }),
     tapNotification(notification) {
       void dismissNotification(notification.id);
       for (const callback of callbacks) callback(notification);

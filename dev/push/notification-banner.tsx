@@ -22,9 +22,18 @@ export function NotificationBanner({ pushService }: { pushService: FakePushServi
 
   if (!notification) return null;
   return (
-    <Pressable role="button" aria-label="System notification" onPress={() => pushService.tapNotification(notification)} style={styles.banner}>
-      <Text numberOfLines={1} style={[typography.label, styles.text]}>{notification.title}</Text>
-      <Text numberOfLines={2} style={[typography.subhead, styles.text]}>{notification.body}</Text>
+    <Pressable
+      role="button"
+      aria-label="System notification"
+      onPress={() => pushService.tapNotification(notification)}
+      style={styles.banner}
+    >
+      <Text numberOfLines={1} style={[typography.label, styles.text]}>
+        {notification.title}
+      </Text>
+      <Text numberOfLines={2} style={[typography.subhead, styles.text]}>
+        {notification.body}
+      </Text>
     </Pressable>
   );
 }

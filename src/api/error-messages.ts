@@ -31,6 +31,7 @@ const ERROR_MESSAGES: Record<string, string> = {
 
   // Rooms and messages
   channel_name_taken: 'A channel already has that name',
+  search_too_broad: 'That search took too long. Add a word or a filter.',
   room_archived: 'This room is archived',
   last_owner: 'A room needs an owner. Make someone else an owner first.',
   unknown_user: 'One of those people is no longer in the workspace',

@@ -70,7 +70,12 @@ export function createDevicePushService(checkInBackground: (pushService: PushSer
 
   Notifications.setNotificationHandler({
     // Android shows no banner for a silent notification.
-    handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
   });
   defineTask(BACKGROUND_TASK_NAME, () =>
     checkInBackground(pushService).then(

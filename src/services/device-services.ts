@@ -2,10 +2,13 @@ import { deviceConnectivity } from './connectivity';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
 import { createDeviceSocket } from './socket';
+import { deviceSystemSettings } from './system-settings';
 
-export const deviceServices: Services = {
+/** Each entry point adds its own `pushService`. */
+export const deviceServices: Omit<Services, 'pushService'> = {
   connectOptions: { defaultServerAddress: '', allowsPlainHttp: false },
   connectivity: deviceConnectivity,
   createSocket: createDeviceSocket,
   secureStorage: deviceSecureStorage,
+  systemSettings: deviceSystemSettings,
 };

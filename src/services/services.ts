@@ -1,8 +1,10 @@
 import { createContext, use } from 'react';
 
 import type { Connectivity } from './connectivity';
+import type { PushService } from './push-service';
 import type { SecureStorage } from './secure-storage';
 import type { SocketFactory } from './socket';
+import type { SystemSettings } from './system-settings';
 
 export interface ConnectOptions {
   /** The initial value of Server Connect's address field. */
@@ -15,7 +17,9 @@ export interface Services {
   connectOptions: ConnectOptions;
   connectivity: Connectivity;
   createSocket: SocketFactory;
+  pushService: PushService;
   secureStorage: SecureStorage;
+  systemSettings: SystemSettings;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { ServerVersionGuard } from '../features/auth/server-version-guard';
+import { PushController } from '../features/notifications/push/push-controller';
 import { confirmSignOut } from '../features/profile/confirm-sign-out';
 import { useSessionStore } from '../store/session-store';
 import { guardAdminScreens } from './admin-guard';
@@ -35,6 +36,7 @@ function SignedInStack({ serverUrl }: { serverUrl: string }): ReactNode {
   return (
     <ServerVersionGuard serverUrl={serverUrl} exitAction={{ label: 'Sign out', onPress: confirmSignOut }}>
       <Stack screenOptions={screenOptions} screenLayout={guardAdminScreens} />
+      <PushController />
     </ServerVersionGuard>
   );
 }

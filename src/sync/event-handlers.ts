@@ -1,8 +1,10 @@
 import { collectionEventHandlers } from './messages/collection-events';
 import { messageEventHandlers } from './messages/message-events';
 import { typingEventHandlers } from './messages/typing-events';
+import { notificationEventHandlers } from './notifications/notification-events';
 import type { EventHandlers } from './realtime/event-handler';
 import { roomEventHandlers } from './rooms/room-events';
+import { searchEventHandlers } from './search/search-events';
 import { workspaceEventHandlers } from './workspace/workspace-events';
 
 /** Several domains may handle the same event type; they run in this order. */
@@ -12,4 +14,6 @@ export const EVENT_HANDLERS: EventHandlers[] = [
   messageEventHandlers,
   collectionEventHandlers,
   typingEventHandlers,
+  notificationEventHandlers,
+  searchEventHandlers,
 ];

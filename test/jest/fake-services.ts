@@ -1,3 +1,4 @@
+import { createFakePushService } from '../../dev/push/fake-push-service';
 import type { SecureStorage } from '../../src/services/secure-storage';
 import type { Services } from '../../src/services/services';
 import type { FakeNetwork } from './fake-network';
@@ -16,6 +17,8 @@ export function createFakeServices(network: FakeNetwork): Services {
     connectOptions: { defaultServerAddress: '', allowsPlainHttp: true },
     connectivity: network.connectivity,
     createSocket: network.createSocket,
+    pushService: createFakePushService(),
     secureStorage: createFakeSecureStorage(),
+    systemSettings: { openAppSettings: jest.fn() },
   };
 }

@@ -28,13 +28,17 @@ export function createSearchQuery<Parameters, Result>(
   });
 }
 
-export function getMessageSearchQuery(parameters: MessageSearchParameters): PagedQueryDefinition<Page<MessageSearchResult>> {
+export function getMessageSearchQuery(
+  parameters: MessageSearchParameters,
+): PagedQueryDefinition<Page<MessageSearchResult>> {
   return createSearchQuery('messages', parameters, (options) => api.get('/search/messages', options));
 }
 
 /** Repeats each search that has found the entity, since it may no longer match. */
 export function refreshSearchesContaining(queryClient: QueryClient, entityId: string): void {
-  const searches = queryClient.getQueriesData<InfiniteData<Page<{ id: string }>>>({ queryKey: createCrossRoomKey('search') });
+  const searches = queryClient.getQueriesData<InfiniteData<Page<{ id: string }>>>({
+    queryKey: createCrossRoomKey('search'),
+  });
   for (const [queryKey, data] of searches) {
     const hasEntity = data?.pages.some((page) => page.items.some((result) => result.id === entityId));
     if (hasEntity) void refreshQueries(queryClient, queryKey);

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 
 import { formatCount } from '../../lib/format-count';
@@ -23,6 +24,9 @@ export function RoomHeader({ room }: { room: Room | undefined }): ReactNode {
       title={title}
       subtitle={formatSubtitle(room)}
       titleAction={{ label: 'Room settings', onPress: () => router.navigate(`/rooms/${room.id}/settings`) }}
+      actions={[
+        { icon: Search, label: 'Search this room', onPress: () => router.navigate(`/search?roomId=${room.id}`) },
+      ]}
     />
   );
 }

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
+import { PushPreviewsRow } from './push-previews-row';
 
 export function PrivacySection(): ReactNode {
   return (
     <ListSection title="Privacy">
+      <PushPreviewsRow />
       <ListRow
         icon={ScrollText}
         tone="neutral"

@@ -28,7 +28,8 @@ export function ActivityScreen(): ReactNode {
   const [kind, setKind] = useState<NotificationKind>();
   const query = useInfiniteQuery(getNotificationsQuery(kind));
   const notifications = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  const canMarkRead = useUnreadNotificationCount() > 0 && (query.hasNextPage || notifications.some(({ isRead }) => !isRead));
+  const canMarkRead =
+    useUnreadNotificationCount() > 0 && (query.hasNextPage || notifications.some(({ isRead }) => !isRead));
 
   function markAllRead(): void {
     const createdUntil = max(notifications.map(({ createdAt }) => createdAt)).toISOString();
@@ -40,7 +41,13 @@ export function ActivityScreen(): ReactNode {
     <Screen header={<SettingsHeader leading="menu" title="Activity" actions={actions} />}>
       <ChipRow>
         {ACTIVITY_FILTERS.map((filter) => (
-          <Chip key={filter.label} role="radio" label={filter.label} selected={filter.kind === kind} onPress={() => setKind(filter.kind)} />
+          <Chip
+            key={filter.label}
+            role="radio"
+            label={filter.label}
+            selected={filter.kind === kind}
+            onPress={() => setKind(filter.kind)}
+          />
         ))}
       </ChipRow>
       <NotificationPermissionBanner style={styles.banner} />

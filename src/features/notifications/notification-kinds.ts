@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Reply from 'lucide-react-native/icons/reply';
 
 import { getMessageRoute } from '../../lib/message-links';
@@ -17,6 +18,7 @@ interface KindDefinition {
 const KIND_DEFINITIONS: Partial<Record<Alert['kind'], KindDefinition>> = {
   mention: { icon: AtSign, tone: 'primary' },
   threadReply: { icon: Reply, tone: 'info' },
+  taskAssigned: { icon: CircleCheckBig, tone: 'success', getRoute: ({ subjectId }) => `/tasks/${subjectId}` },
 } satisfies Record<NotificationKind, KindDefinition>;
 
 /** The chips of the Activity screen. */

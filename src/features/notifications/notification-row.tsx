@@ -61,7 +61,12 @@ export function NotificationRow({ notification }: { notification: Notification }
           </Text>
         </View>
         <View style={styles.line}>
-          <Text variant="subhead" color={isRead ? 'textTertiary' : 'textSecondary'} numberOfLines={2} style={styles.text}>
+          <Text
+            variant="subhead"
+            color={isRead ? 'textTertiary' : 'textSecondary'}
+            numberOfLines={2}
+            style={styles.text}
+          >
             {body}
           </Text>
           <View style={[styles.dot, !isRead && styles.unreadDot]} />

@@ -4,6 +4,7 @@ import { SettingsHeader } from '../../components/settings-header';
 import { ScrollScreen } from '../../ui/screen';
 import { AccountSection } from './account-section';
 import { AppearanceSection } from './appearance-section';
+import { NotificationsSection } from './notifications/notifications-section';
 import { ProfileHeading } from './profile-heading';
 import { SignOutSection } from './sign-out-section';
 
@@ -12,6 +13,7 @@ export function ProfileScreen(): ReactNode {
     <ScrollScreen header={<SettingsHeader title="Profile" />}>
       <ProfileHeading />
       <AccountSection />
+      <NotificationsSection />
       <AppearanceSection />
       <SignOutSection />
     </ScrollScreen>

@@ -6,7 +6,11 @@ import { HighlightedText } from './highlighted-text';
 import type { SearchResultsProps } from './search-filters';
 import { SearchResultList } from './search-result-list';
 
-export function MessageResults({ query, filters: { roomId, senderId, date }, onClearFilters }: SearchResultsProps): ReactNode {
+export function MessageResults({
+  query,
+  filters: { roomId, senderId, date },
+  onClearFilters,
+}: SearchResultsProps): ReactNode {
   return (
     <SearchResultList
       queryDefinition={getMessageSearchQuery({ query, roomId, senderId, ...date?.range })}

@@ -10,6 +10,8 @@ export const useRecentSearchesStore = createAccountStore<{ queries: string[] }>(
 
 export function recordSearch(query: string): void {
   if (query === '') return;
-  const otherQueries = useRecentSearchesStore.getState().queries.filter((other) => other.toLowerCase() !== query.toLowerCase());
+  const otherQueries = useRecentSearchesStore
+    .getState()
+    .queries.filter((other) => other.toLowerCase() !== query.toLowerCase());
   useRecentSearchesStore.setState({ queries: [query, ...otherQueries].slice(0, MAX_RECENT_SEARCH_COUNT) });
 }

@@ -46,7 +46,11 @@ export function SearchResultList<Result extends { id: string }>({
                 tone="neutral"
                 sideIcons={null}
                 title="No matches"
-                description={onClearFilters ? 'Nothing matches these words and filters.' : 'Check the spelling, or try fewer words.'}
+                description={
+                  onClearFilters
+                    ? 'Nothing matches these words and filters.'
+                    : 'Check the spelling, or try fewer words.'
+                }
                 secondaryAction={onClearFilters && { label: 'Clear filters', onPress: onClearFilters }}
               />
             }

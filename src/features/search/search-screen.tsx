@@ -32,7 +32,14 @@ export function SearchScreen(): ReactNode {
 
   const header = (
     <Header>
-      <SearchField label="Search" autoFocus maxLength={MAX_QUERY_LENGTH} value={text} onChangeText={changeText} onSubmitEditing={() => submitText(text)} />
+      <SearchField
+        label="Search"
+        autoFocus
+        maxLength={MAX_QUERY_LENGTH}
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={() => submitText(text)}
+      />
     </Header>
   );
   return (

@@ -25,13 +25,33 @@ export function SearchStart({ onSelectQuery }: { onSelectQuery: (query: string) 
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" contentContainerStyle={[styles.content, contentStyle]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.content, contentStyle]}
+    >
       {queries.length === 0 ? (
-        <EmptyState icon={Search} sideIcons={[MessageCircle, Quote]} title="What are you looking for?" description={`Type a word or two. ${PHRASE_HINT}`} />
+        <EmptyState
+          icon={Search}
+          sideIcons={[MessageCircle, Quote]}
+          title="What are you looking for?"
+          description={`Type a word or two. ${PHRASE_HINT}`}
+        />
       ) : (
-        <ListSection title="Recent" action={{ label: 'Clear', 'aria-label': 'Clear recent searches', onPress: clearRecentSearches }} footer={PHRASE_HINT}>
+        <ListSection
+          title="Recent"
+          action={{ label: 'Clear', 'aria-label': 'Clear recent searches', onPress: clearRecentSearches }}
+          footer={PHRASE_HINT}
+        >
           {queries.map((query) => (
-            <ListRow key={query} icon={Clock} tone="neutral" title={query} numberOfLines={1} onPress={() => onSelectQuery(query)} />
+            <ListRow
+              key={query}
+              icon={Clock}
+              tone="neutral"
+              title={query}
+              numberOfLines={1}
+              onPress={() => onSelectQuery(query)}
+            />
           ))}
         </ListSection>
       )}

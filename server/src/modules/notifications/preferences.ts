@@ -20,14 +20,21 @@ export async function loadPreferences(database: Queryable, userId: string): Prom
   return row ?? DEFAULT_PREFERENCES;
 }
 
-export async function storePreferences(database: Queryable, userId: string, changes: Partial<StoredPreferences>): Promise<void> {
+export async function storePreferences(
+  database: Queryable,
+  userId: string,
+  changes: Partial<StoredPreferences>,
+): Promise<void> {
   await database
     .insert(notificationPreferences)
     .values({ ...DEFAULT_PREFERENCES, ...changes, userId })
     .onConflictDoUpdate({ target: notificationPreferences.userId, set: { ...changes, userId } });
 }
 
-export async function getNotificationPreferences({ database, mailer }: ServerContext, actor: Actor): Promise<NotificationPreferences> {
+export async function getNotificationPreferences(
+  { database, mailer }: ServerContext,
+  actor: Actor,
+): Promise<NotificationPreferences> {
   const { level, quietHours, mailEnabled } = await loadPreferences(database, actor.id);
   return { level, quietHours, mailEnabled, isMailAvailable: mailer !== null };
 }

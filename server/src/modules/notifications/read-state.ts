@@ -18,7 +18,11 @@ async function markNotificationsRead(
   if (rowCount) realtime.publishToUser(actor.id, { type: 'notification.changed', data: {} });
 }
 
-export function markAllNotificationsRead(context: ServerContext, actor: Actor, { kind, createdUntil }: ReadAllNotificationsInput): Promise<void> {
+export function markAllNotificationsRead(
+  context: ServerContext,
+  actor: Actor,
+  { kind, createdUntil }: ReadAllNotificationsInput,
+): Promise<void> {
   const condition = and(lte(notifications.createdAt, createdUntil), kind && eq(notifications.kind, kind));
   return markNotificationsRead(context, actor, condition);
 }

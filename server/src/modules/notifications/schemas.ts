@@ -61,12 +61,11 @@ const quietHoursSchema = z
   .refine(({ start, end }) => start !== end, { path: ['end'], error: 'Invalid end: expected a time other than start' })
   .meta({ id: 'QuietHours' });
 
-const preferenceFieldsSchema = z
-  .object({
-    level: z.enum(notificationLevel.enumValues).describe('`mentions` covers notifications and direct messages'),
-    quietHours: quietHoursSchema.nullable(),
-    mailEnabled: z.boolean(),
-  });
+const preferenceFieldsSchema = z.object({
+  level: z.enum(notificationLevel.enumValues).describe('`mentions` covers notifications and direct messages'),
+  quietHours: quietHoursSchema.nullable(),
+  mailEnabled: z.boolean(),
+});
 
 export const updatePreferencesSchema = preferenceFieldsSchema.partial();
 

@@ -20,7 +20,10 @@ export function NotificationSettingsScreen(): ReactNode {
       <QueryState query={query}>
         {({ level, quietHours, mailEnabled, isMailAvailable }) => (
           <>
-            <ListSection title="Notify me about" footer="While the app is closed, your phone decides how often it checks for new messages.">
+            <ListSection
+              title="Notify me about"
+              footer="While the app is closed, your phone decides how often it checks for new messages."
+            >
               {NOTIFICATION_LEVELS.map(({ value, label, description, ...rowProps }) => (
                 <SelectableRow
                   key={value}

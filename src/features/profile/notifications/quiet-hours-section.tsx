@@ -33,7 +33,9 @@ export function QuietHoursSection({ quietHours, onChange }: QuietHoursProps<Quie
         tone="info"
         title="Quiet hours"
         value={quietHours !== null}
-        onValueChange={(isEnabled) => onChange(isEnabled ? { start: '22:00', end: '08:00', timeZone: getDeviceTimeZone() } : null)}
+        onValueChange={(isEnabled) =>
+          onChange(isEnabled ? { start: '22:00', end: '08:00', timeZone: getDeviceTimeZone() } : null)
+        }
       />
       {quietHours && <ScheduleRows quietHours={quietHours} onChange={onChange} />}
     </ListSection>
@@ -44,7 +46,11 @@ function ScheduleRows({ quietHours, onChange }: QuietHoursProps<QuietHours>): Re
   const timeZone = getDeviceTimeZone();
 
   async function chooseHour({ field, otherField, sheetTitle }: (typeof BOUNDARIES)[number]) {
-    const time = await showHourSheet({ title: sheetTitle, selectedTime: quietHours[field], disabledTime: quietHours[otherField] });
+    const time = await showHourSheet({
+      title: sheetTitle,
+      selectedTime: quietHours[field],
+      disabledTime: quietHours[otherField],
+    });
     if (time) onChange({ ...quietHours, [field]: time });
   }
 

@@ -15,7 +15,21 @@ interface FilterChipProps<Value> {
 
 export function FilterChip<Value>({ label, options, selectedLabel, onChange }: FilterChipProps<Value>): ReactNode {
   if (selectedLabel === undefined) {
-    return <Chip label={label} trailingIcon={ChevronDown} onPress={async () => onChange(await showOptionSheet({ title: label, options }))} />;
+    return (
+      <Chip
+        label={label}
+        trailingIcon={ChevronDown}
+        onPress={async () => onChange(await showOptionSheet({ title: label, options }))}
+      />
+    );
   }
-  return <Chip selected label={selectedLabel} aria-label={`Remove filter: ${selectedLabel}`} trailingIcon={X} onPress={() => onChange(undefined)} />;
+  return (
+    <Chip
+      selected
+      label={selectedLabel}
+      aria-label={`Remove filter: ${selectedLabel}`}
+      trailingIcon={X}
+      onPress={() => onChange(undefined)}
+    />
+  );
 }

@@ -12,7 +12,10 @@ const FILTER_COMPONENTS: Record<keyof SearchFilters, ComponentType<SearchFilterP
   date: DateRangeFilter,
 };
 
-export function FilterRow({ filterNames, ...filterProps }: SearchFilterProps & { filterNames: (keyof SearchFilters)[] }): ReactNode {
+export function FilterRow({
+  filterNames,
+  ...filterProps
+}: SearchFilterProps & { filterNames: (keyof SearchFilters)[] }): ReactNode {
   return (
     <ChipRow>
       {filterNames.map((name) => {

@@ -9,7 +9,11 @@ import { FilterChip } from './filter-chip';
 /** Offers deactivated users too, since their messages stay. */
 export function SenderFilter({ filters, onChange }: SearchFilterProps): ReactNode {
   const { data: users = [] } = useQuery(getUsersQuery());
-  const options = users.map(({ id, displayName }) => ({ value: id, label: displayName, leading: <UserAvatar userId={id} size={30} /> }));
+  const options = users.map(({ id, displayName }) => ({
+    value: id,
+    label: displayName,
+    leading: <UserAvatar userId={id} size={30} />,
+  }));
   return (
     <FilterChip
       label="Sender"
