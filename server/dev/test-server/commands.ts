@@ -1,3 +1,4 @@
+import * as automatedMessageCommands from './automated-message-commands.js';
 import * as messageCommands from './message-commands.js';
 import * as userCommands from './user-commands.js';
 import * as workspaceCommands from './workspace-commands.js';
@@ -7,6 +8,7 @@ import type { TestWorkspace } from './workspace.js';
 type Command = (workspace: TestWorkspace, input: never) => unknown;
 
 export const commands: Record<string, Command> = {
+  ...automatedMessageCommands,
   ...messageCommands,
   ...userCommands,
   ...workspaceCommands,

@@ -1,0 +1,33 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+export function findComposer(): ReturnType<typeof screen.findByPlaceholderText> {
+  return screen.findByPlaceholderText(/^(Message |Reply in thread|Edit message)/);
+}
+
+/** Finds text in the feed alone: the Room List below it previews the last message. */
+export async function findInFeed(text: string | RegExp): ReturnType<typeof screen.findByText> {
+  return waitFor(() => within(screen.getByTestId('message-feed')).getByText(text));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function typeInComposer(text: string): Promise<void> {
+  fireEvent.changeText(await findComposer(), text);
+}
+
+export async function sendFromComposer(text: string): Promise<void> {
+  await typeInComposer(text);
+  await pressButton('Send');
+}
+
+export async function openMessageActions(messageText: string): Promise<void> {
+  fireEvent(await findInFeed(messageText), 'longPress');
+  await screen.findByRole('button', { name: 'Dismiss' });
+}
+
+export async function selectMessageAction(messageText: string, actionLabel: string): Promise<void> {
+  await openMessageActions(messageText);
+  await pressButton(actionLabel);
+}
