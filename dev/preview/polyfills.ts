@@ -1,5 +1,16 @@
 import { TextInput } from 'react-native';
 
+const LONG_PRESS_DURATION_MS = 350;
+
+/** A browser clicks whatever is under the finger when a long press ends, such as the sheet that it opened. */
+function suppressClickAfterLongPress(): void {
+  let touchStartTime = 0;
+  document.addEventListener('touchstart', (event) => (touchStartTime = event.timeStamp));
+  document.addEventListener('touchend', (event) => {
+    if (event.cancelable && event.timeStamp - touchStartTime >= LONG_PRESS_DURATION_MS) event.preventDefault();
+  });
+}
+
 /** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
 export function installPolyfills(): void {
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
@@ -9,4 +20,6 @@ export function installPolyfills(): void {
   const style = document.createElement('style');
   style.textContent = 'textarea { field-sizing: content; }';
   document.head.append(style);
+
+  suppressClickAfterLongPress();
 }

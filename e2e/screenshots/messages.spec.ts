@@ -22,7 +22,11 @@ async function sendText(page: Page, text: string) {
 
 test('Room and its composer', async ({ server, sampleUsers: { maya, tom }, openApp }) => {
   const room = await getRoomByName(maya, 'design');
-  await postAutomatedMessage(server, room, { kind: 'bot', name: 'Deploys', text: '**Release 2.14** is live on staging.' });
+  await postAutomatedMessage(server, room, {
+    kind: 'bot',
+    name: 'Deploys',
+    text: '**Release 2.14** is live on staging.',
+  });
   const page = await openApp({ user: maya, route: `/rooms/${room.id}` });
   await captureWithText(page, 'is live on staging', 'room');
 
@@ -66,7 +70,11 @@ test('Rich text', async ({ server, openApp }) => {
     text: '## Release plan\n1. Freeze ~~Monday~~ _Tuesday_\n   - tell @ada and @ben\n2. Read [the checklist](https://docs.test)\n> Ship small, ship often',
   });
   await ben.api.put(`/messages/${plan.id}/pin`);
-  await sendMessage(ben, room, "```\nconst release = await deploy({ version: '2.14', region: 'eu' });\nawait announce(release);\n```");
+  await sendMessage(
+    ben,
+    room,
+    "```\nconst release = await deploy({ version: '2.14', region: 'eu' });\nawait announce(release);\n```",
+  );
   await sendMessage(ada, room, 'https://docs.test/releases/2027/spring/checklist?section=rollback');
   await sendMessage(ada, room, '🎉');
 
@@ -80,7 +88,7 @@ test('Room offline', async ({ sampleUsers: { maya, lena }, openApp }) => {
   const refusal = { status: 409, json: { code: 'room_archived', detail: '' } };
   await page.route(`**/rooms/${room.id}/messages`, (route) => route.fulfill(refusal));
   await sendText(page, 'I can take the first one.');
-  await expect(page.getByText('Not sent')).toBeVisible();
+  await expect(getFeedText(page, 'Not sent')).toBeVisible();
 
   await setOnline(page, false);
   await sendText(page, 'On the train, back online soon.');

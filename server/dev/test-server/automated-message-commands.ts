@@ -13,7 +13,10 @@ interface AutomatedMessageInput {
 }
 
 /** Posts as an agent or a bot without defining or running one. */
-export function postAutomatedMessage({ context }: TestWorkspace, { roomId, kind, name, text, threadParentId }: AutomatedMessageInput): Promise<Message> {
+export function postAutomatedMessage(
+  { context }: TestWorkspace,
+  { roomId, kind, name, text, threadParentId }: AutomatedMessageInput,
+): Promise<Message> {
   const sender = { kind, name, id: crypto.randomUUID() };
   const content = parseContentWithoutMentions(text);
   return changeRoom(context, roomId, (transaction) => postMessage(transaction, { sender, content, threadParentId }));

@@ -23,7 +23,7 @@ export const COMPOSER_MIN_HEIGHT = 52;
 const MAX_LINE_COUNT = 6;
 // With large text, six lines would fill the space above the keyboard.
 const MAX_WINDOW_FRACTION = 0.25;
-const INPUT_PADDING = (COMPOSER_MIN_HEIGHT - typography.body.lineHeight) / 2;
+const INPUT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 const SUBMIT_CIRCLE_SIZE = 36;
 
 interface ComposerProps {
@@ -93,25 +93,23 @@ export function Composer({
           style={[styles.input, { maxHeight: maxTextHeight + 2 * INPUT_PADDING }]}
           {...editor.inputProps}
         />
-        <View style={styles.buttons}>
-          <IconButton
-            icon={CaseSensitive}
-            iconSize={26}
-            label={isToolbarVisible ? 'Hide formatting' : 'Show formatting'}
-            color={isToolbarVisible ? 'primary' : 'textTertiary'}
-            onPress={() => setIsToolbarVisible(!isToolbarVisible)}
-          />
-          <Pressable
-            aria-label={isEditing ? 'Save changes' : 'Send'}
-            disabled={!isSubmitEnabled}
-            onPress={onSubmit}
-            style={styles.submitButton}
-          >
-            <View style={[styles.submitCircle, isSubmitEnabled && styles.enabledSubmitCircle]}>
-              <Icon icon={isEditing ? Check : ArrowUp} color={isSubmitEnabled ? 'onPrimary' : 'textPrimary'} />
-            </View>
-          </Pressable>
-        </View>
+        <IconButton
+          icon={CaseSensitive}
+          iconSize={26}
+          label={isToolbarVisible ? 'Hide formatting' : 'Show formatting'}
+          color={isToolbarVisible ? 'primary' : 'textTertiary'}
+          onPress={() => setIsToolbarVisible(!isToolbarVisible)}
+        />
+        <Pressable
+          aria-label={isEditing ? 'Save changes' : 'Send'}
+          disabled={!isSubmitEnabled}
+          onPress={onSubmit}
+          style={styles.submitButton}
+        >
+          <View style={[styles.submitCircle, isSubmitEnabled && styles.enabledSubmitCircle]}>
+            <Icon icon={isEditing ? Check : ArrowUp} color={isSubmitEnabled ? 'onPrimary' : 'textPrimary'} />
+          </View>
+        </Pressable>
       </View>
       {isToolbarVisible && <FormattingToolbar state={editor.state} onEdit={applyEdit} />}
     </View>
@@ -125,16 +123,15 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },
-  inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', padding: (COMPOSER_MIN_HEIGHT - sizes.touchTarget) / 2 },
   input: {
     flex: 1,
-    minHeight: COMPOSER_MIN_HEIGHT,
-    paddingLeft: spacing.xl,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.lg,
     // iOS gives a multiline input its own top padding unless paddingTop is set.
     paddingTop: INPUT_PADDING,
     paddingBottom: INPUT_PADDING,
   },
-  buttons: { flexDirection: 'row', padding: (COMPOSER_MIN_HEIGHT - sizes.touchTarget) / 2 },
   submitButton: { padding: (sizes.touchTarget - SUBMIT_CIRCLE_SIZE) / 2 },
   submitCircle: {
     width: SUBMIT_CIRCLE_SIZE,

@@ -20,5 +20,5 @@ export function LengthCounter({ remainingCount }: { remainingCount: number }): R
 }
 
 const styles = StyleSheet.create({
-  counter: { paddingTop: spacing.md, paddingHorizontal: spacing.xl },
+  counter: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.xl },
 });

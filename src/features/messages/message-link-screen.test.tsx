@@ -47,7 +47,10 @@ describe('a message link', () => {
   it('says when it belongs to another server', async () => {
     const ada = await createUser(server, 'Ada Byron');
 
-    await renderApp({ user: ada, route: `/messages/${randomUUID()}?server=${encodeURIComponent(`${server.url}/other`)}` });
+    await renderApp({
+      user: ada,
+      route: `/messages/${randomUUID()}?server=${encodeURIComponent(`${server.url}/other`)}`,
+    });
 
     expect(await screen.findByText('This message is in another workspace')).toBeVisible();
   });

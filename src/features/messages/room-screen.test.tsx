@@ -4,7 +4,13 @@ import { createConversation, postAutomatedMessage, sendNumberedMessages } from '
 import { sendMessage } from '../../../test/fixtures/messages';
 import { getRoomByName } from '../../../test/fixtures/rooms';
 import { createUser, type TestUser } from '../../../test/fixtures/users';
-import { findComposer, findInFeed, pressButton, selectMessageAction, sendFromComposer } from '../../../test/jest/message-interactions';
+import {
+  findComposer,
+  findInFeed,
+  pressButton,
+  selectMessageAction,
+  sendFromComposer,
+} from '../../../test/jest/message-interactions';
 import { renderApp } from '../../../test/jest/render-app';
 import { setUpServer } from '../../../test/jest/set-up-server';
 import { openLink } from '../../../test/jest/system-events';
@@ -81,7 +87,7 @@ describe('read marker', () => {
     await renderApp({ user: ada, route });
 
     await waitForUnreadCount(ada, 0);
-    expect(await findInFeed('New')).toBeVisible();
+    expect(await findInFeed('New · Today')).toBeVisible();
   });
 
   it('moves back to the message that the user marks unread', async () => {

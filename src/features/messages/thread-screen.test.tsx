@@ -5,7 +5,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createConversation } from '../../../test/fixtures/conversations';
 import { sendMessage } from '../../../test/fixtures/messages';
 import { getRoomByName } from '../../../test/fixtures/rooms';
-import { findComposer, findInFeed, pressButton, selectMessageAction, sendFromComposer, typeInComposer } from '../../../test/jest/message-interactions';
+import {
+  findComposer,
+  findInFeed,
+  pressButton,
+  selectMessageAction,
+  sendFromComposer,
+  typeInComposer,
+} from '../../../test/jest/message-interactions';
 import { renderApp } from '../../../test/jest/render-app';
 import { setUpServer } from '../../../test/jest/set-up-server';
 

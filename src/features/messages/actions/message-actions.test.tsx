@@ -3,7 +3,14 @@ import { getStringAsync } from 'expo-clipboard';
 
 import { addReaction, createConversation } from '../../../../test/fixtures/conversations';
 import { listMessages, sendMessage } from '../../../../test/fixtures/messages';
-import { findComposer, findInFeed, pressButton, selectMessageAction, sendFromComposer, typeInComposer } from '../../../../test/jest/message-interactions';
+import {
+  findComposer,
+  findInFeed,
+  pressButton,
+  selectMessageAction,
+  sendFromComposer,
+  typeInComposer,
+} from '../../../../test/jest/message-interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 

@@ -18,7 +18,10 @@ describe('getMessagePermissions', () => {
   });
 
   it("lets a member neither edit nor delete another's message", () => {
-    expect(getMessagePermissions(message, member, 'reader', sentAt)).toMatchObject({ canEdit: false, canDelete: false });
+    expect(getMessagePermissions(message, member, 'reader', sentAt)).toMatchObject({
+      canEdit: false,
+      canDelete: false,
+    });
   });
 
   it("lets an owner delete but not edit another's message", () => {

@@ -4,7 +4,12 @@ import { createConversation } from '../../../../test/fixtures/conversations';
 import { listMessages } from '../../../../test/fixtures/messages';
 import { listRooms } from '../../../../test/fixtures/rooms';
 import { createUser } from '../../../../test/fixtures/users';
-import { findComposer, pressButton, sendFromComposer, typeInComposer } from '../../../../test/jest/message-interactions';
+import {
+  findComposer,
+  pressButton,
+  sendFromComposer,
+  typeInComposer,
+} from '../../../../test/jest/message-interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
+import { createStyles } from '../../../theme/create-styles';
 import { spacing } from '../../../theme/metrics';
 import { useConversation } from '../conversation-context';
 import { FeedScrollView } from '../keyboard-layout';
@@ -28,6 +29,7 @@ function getRowType(row: FeedRow): string {
 
 /** The virtualized list of a feed. `startContent` is shown above the first message of the conversation. */
 export function FeedList({ feed, startContent }: { feed: Feed; startContent: ReactNode }): ReactNode {
+  const styles = useStyles();
   const { rows, listRef, initialRowIndex, highlightedMessageId, unreadCount, setVisibleSequence, jumpToLatest } = feed;
   const { hasNewer, loadOlder, loadNewer } = feed.messageList;
   const { isThread } = useConversation();
@@ -37,6 +39,14 @@ export function FeedList({ feed, startContent }: { feed: Feed; startContent: Rea
 
   const visibleSequence = findSequenceAtRow(rows, lastVisibleKey);
   useEffect(() => setVisibleSequence(visibleSequence), [setVisibleSequence, visibleSequence]);
+
+  // A list that fits on screen gets no scroll event, so FlashList computes its viewable items from an estimated offset.
+  function handleLayoutCommit(): void {
+    const list = listRef.current;
+    if (list && list.getChildContainerDimensions().height <= list.getWindowSize().height) {
+      setLastVisibleKey(rows.at(-1)?.key);
+    }
+  }
 
   return (
     <View style={styles.container}>
@@ -68,14 +78,21 @@ export function FeedList({ feed, startContent }: { feed: Feed; startContent: Rea
         onEndReachedThreshold={PAGING_THRESHOLD}
         onScroll={(event) => setIsScrolledAway(isFarFromEnd(event.nativeEvent))}
         onViewableItemsChanged={({ viewableItems }) => setLastVisibleKey(viewableItems.at(-1)?.key)}
+        onCommitLayoutEffect={handleLayoutCommit}
       />
+      <View style={[StyleSheet.absoluteFill, styles.edgeFade]} />
       {(isScrolledAway || hasNewer) && <JumpToLatestButton unreadCount={unreadCount} onPress={jumpToLatest} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1 },
   // The typing indicator floats over this padding.
   content: { paddingBottom: spacing.xl },
-});
+  // Fades the rows out where they scroll under the header and the composer.
+  edgeFade: {
+    pointerEvents: 'none',
+    boxShadow: `inset 0 14px 8px -8px ${colors.background}, inset 0 -14px 8px -8px ${colors.background}`,
+  },
+}));

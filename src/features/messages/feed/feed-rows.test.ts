@@ -39,7 +39,9 @@ describe('buildFeedRows', () => {
   });
 
   it('skips own messages and notices when it marks the first unread row', () => {
-    const rows = buildMessageRows([{}, { senderId: 'me' }, { senderKind: 'system' }, {}, {}], { unreadAfterSequence: 1 });
+    const rows = buildMessageRows([{}, { senderId: 'me' }, { senderKind: 'system' }, {}, {}], {
+      unreadAfterSequence: 1,
+    });
 
     expect(rows.map((row) => row.isFirstUnread)).toEqual([false, false, false, true, false]);
   });

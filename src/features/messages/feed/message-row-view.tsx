@@ -14,16 +14,18 @@ interface MessageRowViewProps {
   highlightedMessageId: string | undefined;
 }
 
-/** A message with the separators that precede it. */
+/** A message with the separator that precedes it. */
 export function MessageRowView({ row, highlightedMessageId }: MessageRowViewProps): ReactNode {
   const styles = useStyles();
   const { isGroupStart, isGroupEnd } = row;
   const isHighlighted = row.type === 'message' && row.message.id === highlightedMessageId;
+  const separatorLabel = [row.isFirstUnread && 'New', row.isDayStart && formatDateWithWeekday(row.createdAt)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View style={[styles.row, isGroupStart && styles.groupStart]}>
-      {row.isDayStart && <Divider label={formatDateWithWeekday(row.createdAt)} />}
-      {row.isFirstUnread && <Divider label="New" color="danger" />}
+      {separatorLabel !== '' && <Divider label={separatorLabel} color={row.isFirstUnread ? 'danger' : undefined} />}
       <View testID={isHighlighted ? 'highlighted-message' : undefined} style={isHighlighted && styles.highlight}>
         {row.type === 'message' ? (
           <MessageItem message={row.message} isGroupStart={isGroupStart} isGroupEnd={isGroupEnd} />
