@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 const LONG_PRESS_DURATION_MS = 350;
 
@@ -15,6 +15,8 @@ function suppressClickAfterLongPress(): void {
 export function installPolyfills(): void {
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // A browser has no native views to restyle.
+  Appearance.setColorScheme = () => {};
 
   // On a phone, a multiline input grows with its text.
   const style = document.createElement('style');

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useCurrentUser } from '../api/users/user-queries';
 import { ErrorState } from '../ui/error-state';
+import { navigateBack } from '../ui/navigate-back';
 import { ScrollScreen } from '../ui/screen';
 import { ADMIN_DRAWER_ITEMS } from './drawer/drawer-items';
 
@@ -27,8 +27,8 @@ function AdminGuard({ children }: { children: ReactNode }): ReactNode {
       <ErrorState
         icon={Lock}
         title="You don't have access"
-        description="Only workspace admins can open this page."
-        action={{ label: 'Go to your rooms', onPress: () => router.dismissTo('/') }}
+        description="This page is for workspace admins."
+        action={{ label: 'Go back', onPress: navigateBack }}
       />
     </ScrollScreen>
   );

@@ -3,7 +3,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { usePreferencesStore } from '../store/preferences-store';
 import { fontAssets } from '../theme/fonts';
@@ -16,6 +16,9 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const colorScheme = preference === 'system' ? systemColorScheme : preference;
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = areFontsLoaded || fontError !== null;
+
+  // System pickers and share sheets follow this setting.
+  useEffect(() => Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference), [preference]);
 
   useEffect(() => {
     void setBackgroundColorAsync(themes[colorScheme].colors.background);

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ServerIcon from 'lucide-react-native/icons/server';
 import ServerOff from 'lucide-react-native/icons/server-off';
@@ -19,6 +19,7 @@ import { describeConnectionFailure } from './connection-failure';
 import { useServerCheck } from './use-server-check';
 
 export function ConnectScreen(): ReactNode {
+  const navigation = useNavigation();
   const params = useLocalSearchParams<{ address?: string }>();
   const { address, changeAddress, checkServer, isChecking, addressError, connectionError, reachedServer } =
     useServerCheck(params.address);
@@ -33,6 +34,7 @@ export function ConnectScreen(): ReactNode {
 
   return (
     <AuthScreen
+      hasBackButton={navigation.canGoBack()}
       title="Connect to your workspace"
       description="Enter the address your organisation gave you."
       footer={

@@ -38,7 +38,7 @@ export function InvitationCodeForm({ server }: { server: Server }): ReactNode {
     <AuthScreen
       hasBackButton
       title="Join your team"
-      description="Enter the code from your invitation, or paste its link."
+      description="Enter your invitation's code, or paste its link."
       footer={<Button label="Continue" loading={isSubmitting} onPress={submitForm} />}
     >
       <ServerCard server={server} />

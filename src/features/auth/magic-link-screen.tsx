@@ -70,7 +70,7 @@ function MagicCodeForm({ server, email, linkCode }: MagicCodeFormProps): ReactNo
       description={
         linkCode
           ? `This link signs you in as ${email}.`
-          : `If ${email} has an account, we've sent it a link and a code. Both work for 15 minutes.`
+          : `If ${email} has an account, we've sent it a link and a code.`
       }
       footer={<Button label="Sign in" loading={isSubmitting} onPress={submitForm} />}
     >
@@ -80,6 +80,7 @@ function MagicCodeForm({ server, email, linkCode }: MagicCodeFormProps): ReactNo
         name="code"
         label="Sign-in code"
         placeholder="8 digits"
+        hint="The link and the code work once, for 15 minutes"
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={submitForm}

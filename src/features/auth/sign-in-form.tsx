@@ -44,6 +44,7 @@ export function SignInForm({ server, offersMagicLink }: { server: Server; offers
         control={form.control}
         name="email"
         label="Email"
+        placeholder="name@example.com"
         inputMode="email"
         autoComplete="username"
         autoCapitalize="none"

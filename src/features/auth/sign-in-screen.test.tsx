@@ -75,6 +75,15 @@ describe('on a server that sends mail', () => {
 
     expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(server.url);
   });
+
+  it('returns from Server Connect without changing the server', async () => {
+    await renderApp({ server });
+    await pressButton('Change server');
+
+    await pressButton('Back');
+
+    expect(await findHeading('Welcome back')).toBeOnTheScreen();
+  });
 });
 
 describe('on a server without mail', () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { sendMessage } from '../../../test/fixtures/messages';
 import { createRoom } from '../../../test/fixtures/rooms';
 import { createAdmin, createUser } from '../../../test/fixtures/users';
-import { DRAWER_QUERY_OPTIONS, findHeading, pressDrawerItem } from '../../../test/jest/interactions';
+import { DRAWER_QUERY_OPTIONS, findHeading, pressButton, pressDrawerItem } from '../../../test/jest/interactions';
 import { renderApp } from '../../../test/jest/render-app';
 import { setUpServer } from '../../../test/jest/set-up-server';
 
@@ -29,6 +29,17 @@ it.each(['/admin', '/admin/users'])('refuses a member who opens %s by link', asy
   await renderApp({ user: await createUser(server, 'Kit Vale'), route });
 
   expect(await findHeading("You don't have access")).toBeOnTheScreen();
+});
+
+it('leads a demoted admin from the Admin Console back to the Room List', async () => {
+  const ada = await createAdmin(server, 'Ada Byron');
+  const kit = await createAdmin(server, 'Kit Vale');
+  await renderApp({ user: kit, route: '/admin' });
+  await ada.api.patch(`/users/${kit.id}`, { role: 'member' });
+
+  await pressButton('Go back');
+
+  expect(await findHeading('Rooms')).toBeOnTheScreen();
 });
 
 it('counts the unread messages of rooms that are not muted', async () => {

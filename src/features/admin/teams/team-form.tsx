@@ -6,19 +6,17 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createTeam, deleteTeam, updateTeam } from '../../../api/teams/team-requests';
-import { MemberPicker } from '../../../components/member-picker';
 import { runAction } from '../../../components/run-action';
 import { SettingsHeader } from '../../../components/settings-header';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { nameSchema } from '../../../lib/account-schemas';
-import { formatCount } from '../../../lib/format-count';
 import type { Team } from '../../../types/users';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { FormTextField } from '../../../ui/form-text-field';
-import { SectionHeader } from '../../../ui/list-section';
 import { FormScreen } from '../../../ui/screen';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
+import { TeamMembersSection } from './team-members-section';
 
 const teamSchema = z.object({ name: nameSchema, memberIds: z.array(z.string()) });
 
@@ -73,8 +71,7 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
       }
     >
       <FormTextField control={form.control} name="name" label="Team name" autoCapitalize="words" returnKeyType="done" />
-      <SectionHeader title={memberIds.length > 0 ? formatCount(memberIds.length, 'member') : 'Members'} />
-      <MemberPicker selectedIds={memberIds} onChange={setMemberIds} />
+      <TeamMembersSection memberIds={memberIds} onChange={setMemberIds} />
     </FormScreen>
   );
 }

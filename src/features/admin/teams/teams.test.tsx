@@ -14,16 +14,17 @@ async function renderTeams(route = '/admin/teams') {
   await renderApp({ user: ada, route });
 }
 
-async function toggleMember(name: RegExp) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
+async function addMembers(...names: RegExp[]) {
+  await pressButton('Add people');
+  for (const name of names) fireEvent.press(await screen.findByRole('checkbox', { name }));
+  await pressButton('Add');
 }
 
 it('creates a team with members', async () => {
   await renderTeams();
   await pressButton('New team');
   await fillField('Team name', 'Support');
-  await toggleMember(/Ada Byron/);
-  await toggleMember(/Kit Vale/);
+  await addMembers(/Ada Byron/, /Kit Vale/);
 
   await pressButton('Create team');
 
@@ -42,7 +43,7 @@ it('reports a team name that is taken', async () => {
 it('saves a changed member list', async () => {
   await renderTeams();
   await pressButton(/Design/);
-  await toggleMember(/Kit Vale/);
+  await addMembers(/Kit Vale/);
 
   await pressButton('Save');
 
@@ -53,7 +54,7 @@ it("warns that a removed member leaves the team's rooms", async () => {
   await renderTeams();
   await pressButton(/Design/);
 
-  await toggleMember(/Ada Byron/);
+  await pressButton('Remove Ada Byron');
 
   expect(await screen.findByText("People you remove also leave this team's rooms.")).toBeOnTheScreen();
 });
