@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import type { Tone } from '../../theme/tones';
+
+/** What `/name` does at the start of a message. */
+export interface ComposerCommand {
+  /** In lower case, without the slash. */
+  name: string;
+  description: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  /**
+   * Receives the text after the name. If it rejects, the error is shown and the text stays in the composer. A command
+   * without it is sent as an ordinary message, for the server to act on.
+   */
+  runCommand?: (argumentText: string) => Promise<void>;
+}
+
+/** Returns undefined for text that is not a command, such as the path `/usr/bin`. */
+export function parseCommand(text: string): { name: string; argumentText: string } | undefined {
+  const [, name, argumentText = ''] = /^\/([^\s/]+)(?:\s+([\s\S]*))?$/.exec(text.trim()) ?? [];
+  return name === undefined ? undefined : { name: name.toLowerCase(), argumentText };
+}

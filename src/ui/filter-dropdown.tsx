@@ -1,0 +1,108 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import DropDownPicker from 'react-native-dropdown-picker';
+
+import { matchesSearchText } from '../lib/match-search-text';
+import { createStyles } from '../theme/create-styles';
+import { Chip } from './chip';
+import { Footnote } from './footnote';
+import { ListRow } from './list-row';
+import { ListSection } from './list-section';
+import { SearchField } from './search-field';
+import { showSheet } from './show-sheet';
+
+// The list is not virtualized, so a longer one is reached by searching.
+const MAX_ROW_COUNT = 40;
+const MIN_SEARCHABLE_OPTION_COUNT = 12;
+
+export interface FilterOption<Value extends string> {
+  value: Value;
+  label: string;
+  /** An avatar, tile or dot. */
+  leading?: ReactNode;
+}
+
+interface FilterDropdownProps<Value extends string> {
+  label: string;
+  options: FilterOption<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+/** A chip that opens its options in a sheet. Once one is chosen, the chip names it and clears it when pressed. */
+export function FilterDropdown<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterDropdownProps<Value>): ReactNode {
+  async function chooseOption(): Promise<void> {
+    const chosenValue = await showSheet<Value>({
+      title: label,
+      renderContent: (close) => <OptionList options={options} onSelect={close} />,
+    });
+    if (chosenValue !== undefined) onChange(chosenValue);
+  }
+
+  if (value === undefined) {
+    return <Chip label={label} aria-label={`${label} filter`} trailingIcon={ChevronDown} onPress={chooseOption} />;
+  }
+  const valueLabel = options.find((option) => option.value === value)?.label ?? label;
+  return (
+    <Chip
+      selected
+      label={valueLabel}
+      aria-label={`Clear ${label} filter, ${valueLabel}`}
+      trailingIcon={X}
+      onPress={() => onChange(undefined)}
+    />
+  );
+}
+
+function OptionList<Value extends string>({
+  options,
+  onSelect,
+}: Pick<FilterDropdownProps<Value>, 'options'> & { onSelect: (value: Value) => void }): ReactNode {
+  const styles = useStyles();
+  const [searchText, setSearchText] = useState('');
+  const [isOpen, setIsOpen] = useState(true);
+  const [value, setValue] = useState<Value | null>(null);
+  const matches = options.filter((option) => matchesSearchText(searchText, [option.label]));
+
+  return (
+    <>
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+        <SearchField label="Search options" value={searchText} onChangeText={setSearchText} />
+      )}
+      <ListSection>
+        <DropDownPicker
+          open={isOpen}
+          value={value}
+          items={matches
+            .slice(0, MAX_ROW_COUNT)
+            .map(({ leading, ...option }) => ({ ...option, icon: leading ? () => <>{leading}</> : undefined }))}
+          setOpen={setIsOpen}
+          setValue={setValue}
+          onSelectItem={(item) => item.value !== undefined && onSelect(item.value)}
+          closeAfterSelecting={false}
+          // The sheet scrolls, so the list is laid out in its flow at full height. The chip replaces the picker's button.
+          listMode="SCROLLVIEW"
+          scrollViewProps={{ scrollEnabled: false, keyboardShouldPersistTaps: 'handled' }}
+          style={styles.button}
+          dropDownContainerStyle={styles.list}
+          renderListItem={({ item, label, onPress }) => (
+            <ListRow title={label} leading={item.icon?.()} onPress={() => onPress(item)} />
+          )}
+          ListEmptyComponent={() => <ListRow title="No matches" />}
+        />
+      </ListSection>
+      {matches.length > MAX_ROW_COUNT && <Footnote text="Search to see the rest" />}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  button: { display: 'none' },
+  list: { position: 'relative', top: 0, maxHeight: null, borderWidth: 0, backgroundColor: colors.surface },
+}));
