@@ -41,6 +41,18 @@ const ERROR_MESSAGES: Record<string, string> = {
   message_deleted: 'That message was deleted',
   invalid_thread_parent: 'That thread no longer exists',
   too_many_reactions: "That message can't take any more reactions",
+
+  // Tasks
+  stage_not_empty: "Move this stage's tasks first",
+  stage_name_taken: 'Another stage has that name',
+  unknown_stage: 'That stage was renamed or deleted',
+  unknown_assignee: 'An assignee is no longer in this room',
+  invalid_source_message: 'The linked message no longer exists',
+  task_deleted: 'That task was deleted',
+  task_list_full: 'This list is full. Delete some tasks, or start another list.',
+  task_list_not_empty: "Delete this list's tasks first",
+  last_task_list: 'A room keeps at least one list',
+  too_many_task_lists: "This room can't take any more lists",
 };
 
 export function getMessageForErrorCode(code: string): string {

@@ -46,6 +46,11 @@ export function formatRelativeTime(timestamp: string, now = new Date()): string 
   return differenceInMinutes(date, now) === 0 ? 'just now' : formatDistanceStrict(date, now, { addSuffix: true });
 }
 
+/** Returns the local calendar day of `date` as `YYYY-MM-DD`. */
+export function formatIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
 function formatDay(date: Date, pattern: string, now: Date): string {
   const relativeDayName = RELATIVE_DAY_NAMES[differenceInCalendarDays(date, now)];
   return relativeDayName ?? format(date, isSameYear(date, now) ? pattern : `${pattern} yyyy`);

@@ -1,4 +1,5 @@
 import { deviceConnectivity } from './connectivity';
+import { deviceDatePicker } from './date-picker';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
 import { createDeviceSocket } from './socket';
@@ -9,6 +10,7 @@ export const deviceServices: Omit<Services, 'pushService'> = {
   connectOptions: { defaultServerAddress: '', allowsPlainHttp: false },
   connectivity: deviceConnectivity,
   createSocket: createDeviceSocket,
+  datePicker: deviceDatePicker,
   secureStorage: deviceSecureStorage,
   systemSettings: deviceSystemSettings,
 };

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { Connectivity } from './connectivity';
+import type { DatePicker } from './date-picker';
 import type { PushService } from './push-service';
 import type { SecureStorage } from './secure-storage';
 import type { SocketFactory } from './socket';
@@ -17,6 +18,7 @@ export interface Services {
   connectOptions: ConnectOptions;
   connectivity: Connectivity;
   createSocket: SocketFactory;
+  datePicker: DatePicker;
   pushService: PushService;
   secureStorage: SecureStorage;
   systemSettings: SystemSettings;

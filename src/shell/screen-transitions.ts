@@ -1,12 +1,17 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { durations } from '../theme/metrics';
+
 // Forms are stack cards and not native modals, because on iOS a bottom sheet opens behind a native modal.
 const SLIDE_UP: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 240,
   gestureEnabled: false,
 };
+
+// A room's tabs replace each other under an identical header, which appears to stay in place.
+const FADE: NativeStackNavigationOptions = { animation: 'fade', animationDuration: durations.short };
 
 /** The routes that do not open with the platform's push, by their path under `src/app/(workspace)/`. */
 const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
@@ -21,11 +26,14 @@ const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
 };
 
 /** Returns the `screenOptions` of a Stack. Under Reduce Motion every screen fades. */
-export function useStackScreenOptions(): (screen: { route: { name: string } }) => NativeStackNavigationOptions {
+export function useStackScreenOptions(): (screen: {
+  route: { name: string; params?: { transition?: string } };
+}) => NativeStackNavigationOptions {
   const isMotionReduced = useReducedMotion();
   return ({ route }) => ({
     headerShown: false,
     ...SCREEN_TRANSITIONS[route.name],
+    ...(route.params?.transition === 'fade' && FADE),
     ...(isMotionReduced && { animation: 'fade' }),
   });
 }

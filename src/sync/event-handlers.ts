@@ -5,6 +5,7 @@ import { notificationEventHandlers } from './notifications/notification-events';
 import type { EventHandlers } from './realtime/event-handler';
 import { roomEventHandlers } from './rooms/room-events';
 import { searchEventHandlers } from './search/search-events';
+import { taskEventHandlers } from './tasks/task-events';
 import { workspaceEventHandlers } from './workspace/workspace-events';
 
 /** Several domains may handle the same event type; they run in this order. */
@@ -15,5 +16,6 @@ export const EVENT_HANDLERS: EventHandlers[] = [
   collectionEventHandlers,
   typingEventHandlers,
   notificationEventHandlers,
+  taskEventHandlers,
   searchEventHandlers,
 ];

@@ -6,6 +6,7 @@ import {
 } from './messages/message-outbox';
 import type { OutboxHandler } from './outbox/outbox-handler';
 import { advanceReadMarkerHandler, markUnreadHandler } from './rooms/read-marker-outbox';
+import { createTaskHandler, deleteTaskHandler, moveTaskHandler, updateTaskHandler } from './tasks/task-outbox';
 
 export const OUTBOX_HANDLERS: OutboxHandler[] = [
   sendMessageHandler,
@@ -14,4 +15,8 @@ export const OUTBOX_HANDLERS: OutboxHandler[] = [
   setReactionHandler,
   advanceReadMarkerHandler,
   markUnreadHandler,
+  createTaskHandler,
+  updateTaskHandler,
+  moveTaskHandler,
+  deleteTaskHandler,
 ];

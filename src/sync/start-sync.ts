@@ -3,6 +3,7 @@ import { noop, type QueryClient } from '@tanstack/react-query';
 import { api } from '../api/client';
 import { refreshSession } from '../api/session/session-requests';
 import type { Services } from '../services/services';
+import { recordServerTime } from '../store/server-clock-store';
 import type { Session } from '../types/session';
 import { EVENT_HANDLERS } from './event-handlers';
 import { OUTBOX_HANDLERS } from './outbox-handlers';
@@ -21,7 +22,8 @@ export function startSync(queryClient: QueryClient, services: Services, session:
   const stopConnection = startConnection({
     createSocket: services.createSocket,
     session,
-    onReady() {
+    onReady({ data }) {
+      recordServerTime(data.serverTime);
       flushOutbox();
       refreshSession().catch(noop);
       return resyncWorkspace(queryClient, sequencer);

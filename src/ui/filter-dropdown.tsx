@@ -5,6 +5,8 @@ import DropDownPicker from 'react-native-dropdown-picker';
 
 import { matchesSearchText } from '../lib/match-search-text';
 import { createStyles } from '../theme/create-styles';
+import { sizes, spacing } from '../theme/metrics';
+import { typography } from '../theme/typography';
 import { Chip } from './chip';
 import { Footnote } from './footnote';
 import { ListRow } from './list-row';
@@ -91,9 +93,11 @@ function OptionList<Value extends string>({
           scrollViewProps={{ scrollEnabled: false, keyboardShouldPersistTaps: 'handled' }}
           style={styles.button}
           dropDownContainerStyle={styles.list}
-          renderListItem={({ item, label, onPress }) => (
-            <ListRow title={label} leading={item.icon?.()} onPress={() => onPress(item)} />
-          )}
+          listItemContainerStyle={styles.row}
+          listItemLabelStyle={styles.label}
+          iconContainerStyle={styles.leading}
+          itemProps={{ accessibilityRole: 'button' }}
+          showTickIcon={false}
           ListEmptyComponent={() => <ListRow title="No matches" />}
         />
       </ListSection>
@@ -105,4 +109,14 @@ function OptionList<Value extends string>({
 const useStyles = createStyles(({ colors }) => ({
   button: { display: 'none' },
   list: { position: 'relative', top: 0, maxHeight: null, borderWidth: 0, backgroundColor: colors.surface },
+  row: {
+    height: 'auto',
+    minHeight: sizes.row,
+    marginLeft: spacing.lg,
+    paddingLeft: 0,
+    borderBottomWidth: sizes.divider,
+    borderBottomColor: colors.border,
+  },
+  label: { ...typography.rowTitle, color: colors.textPrimary },
+  leading: { marginRight: spacing.md },
 }));

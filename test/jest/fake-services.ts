@@ -17,6 +17,7 @@ export function createFakeServices(network: FakeNetwork): Services {
     connectOptions: { defaultServerAddress: '', allowsPlainHttp: true },
     connectivity: network.connectivity,
     createSocket: network.createSocket,
+    datePicker: { kind: 'dialog', openDialog: async (initialDate) => initialDate },
     pushService: createFakePushService(),
     secureStorage: createFakeSecureStorage(),
     systemSettings: { openAppSettings: jest.fn() },

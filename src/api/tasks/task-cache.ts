@@ -5,13 +5,7 @@ import type { AssignedTasks, ListedTasks, Task, TaskList, TaskReference } from '
 import { refreshQueries, updateQueries } from '../query-cache';
 import { getCachedRooms } from '../rooms/room-cache';
 import { addMissingTask, replaceEntity } from './task-cache-rules';
-import {
-  getAssignedTasksQuery,
-  getTaskListsQuery,
-  getTaskQuery,
-  getTasksQuery,
-  TASK_KEY_PREFIX,
-} from './task-queries';
+import { getAssignedTasksQuery, getTaskListsQuery, getTaskQuery, getTasksQuery, TASK_KEY_PREFIX } from './task-queries';
 
 /** Applies `update` to every cached copy of the list's tasks. */
 export function updateCachedTasks(

@@ -27,7 +27,7 @@ export function getTasksQuery({ roomId, listId }: Pick<Task, 'roomId' | 'listId'
 
 export function getTaskQuery(taskId: string): QueryDefinition<Task> {
   return queryOptions({
-    queryKey: TASK_KEY_PREFIX.concat(taskId),
+    queryKey: createCrossRoomKey('task', taskId),
     queryFn: () => api.get('/tasks/{id}', { path: { id: taskId } }),
   });
 }

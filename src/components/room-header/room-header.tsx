@@ -6,6 +6,7 @@ import { formatCount } from '../../lib/format-count';
 import type { Room } from '../../types/rooms';
 import { Header } from '../../ui/header';
 import { ROOM_TYPES } from '../room-types';
+import { RoomTabs, type RoomTab } from './room-tabs';
 import { useRoomTitle } from './use-room-title';
 
 function formatSubtitle({ type, memberCount, topic }: Room): string {
@@ -14,19 +15,22 @@ function formatSubtitle({ type, memberCount, topic }: Room): string {
   return topic ? `${members} · ${topic}` : members;
 }
 
-/** The header of a room's screens. While `room` is loading or refused, it has only the back button. */
-export function RoomHeader({ room }: { room: Room | undefined }): ReactNode {
+/** The header and tab bar of a room's screens. While `room` is loading or refused, it has only the back button. */
+export function RoomHeader({ room, tab }: { room: Room | undefined; tab: RoomTab }): ReactNode {
   const title = useRoomTitle(room);
   if (!room) return <Header />;
 
   return (
-    <Header
-      title={title}
-      subtitle={formatSubtitle(room)}
-      titleAction={{ label: 'Room settings', onPress: () => router.navigate(`/rooms/${room.id}/settings`) }}
-      actions={[
-        { icon: Search, label: 'Search this room', onPress: () => router.navigate(`/search?roomId=${room.id}`) },
-      ]}
-    />
+    <>
+      <Header
+        title={title}
+        subtitle={formatSubtitle(room)}
+        titleAction={{ label: 'Room settings', onPress: () => router.navigate(`/rooms/${room.id}/settings`) }}
+        actions={[
+          { icon: Search, label: 'Search this room', onPress: () => router.navigate(`/search?roomId=${room.id}`) },
+        ]}
+      />
+      <RoomTabs roomId={room.id} tab={tab} />
+    </>
   );
 }

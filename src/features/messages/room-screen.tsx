@@ -14,7 +14,7 @@ export function RoomScreen(): ReactNode {
   const roomQuery = useRoom(roomId);
 
   return (
-    <Screen header={<RoomHeader room={roomQuery.data} />}>
+    <Screen header={<RoomHeader room={roomQuery.data} tab="chat" />}>
       <OfflineBanner />
       <QueryState query={roomQuery} skeleton={<FeedSkeleton />} notFoundTitle="This room was deleted">
         {(room) => <Conversation key={`${roomId}/${messageId}`} room={room} targetMessageId={messageId} />}

@@ -14,8 +14,13 @@ export function useTaskCommand(roomId: string): ComposerCommand {
 
   async function runCommand(text: string): Promise<void> {
     if (text === '') return openNewTask({ roomId });
-    if (!list) throw error ?? new ApiError(isPaused ? 'offline' : 'timeout', `Room "${roomId}" has no cached task list`);
-    const taskId = await createTask(roomId, { ...createTaskFields(list, text), listId: list.id, sourceMessageId: null });
+    if (!list)
+      throw error ?? new ApiError(isPaused ? 'offline' : 'timeout', `Room "${roomId}" has no cached task list`);
+    const taskId = await createTask(roomId, {
+      ...createTaskFields(list, text),
+      listId: list.id,
+      sourceMessageId: null,
+    });
     showToast(`Task added to ${list.name}`, { label: 'Open', onPress: () => openTask(taskId) });
   }
 

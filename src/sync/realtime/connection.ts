@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { calculateBackoffMs } from '../../lib/backoff';
 import type { Socket, SocketFactory } from '../../services/socket';
 import { type ConnectionStatus, useConnectionStore } from '../../store/connection-store';
-import type { RealtimeEvent } from '../../types/events';
+import type { EventOfType, RealtimeEvent } from '../../types/events';
 import type { Session } from '../../types/session';
 
 const HANDSHAKE_TIMEOUT_MS = 10_000;
@@ -14,7 +14,7 @@ interface ConnectionOptions {
   createSocket: SocketFactory;
   session: Pick<Session, 'serverUrl' | 'token'>;
   /** Called on `connection.ready`. A rejection counts as a failed connection attempt. */
-  onReady(): Promise<void>;
+  onReady(event: EventOfType<'connection.ready'>): Promise<void>;
   onEvent(event: RealtimeEvent): void;
   onDrop(): void;
 }
@@ -51,9 +51,9 @@ export function startConnection({ createSocket, session, onReady, onEvent, onDro
     onDrop();
   }
 
-  async function handleReady(socket: Socket) {
+  async function handleReady(socket: Socket, event: EventOfType<'connection.ready'>) {
     try {
-      await onReady();
+      await onReady(event);
       if (socket !== currentSocket) return;
       failureCount = 0;
       setStatus('connected');
@@ -75,7 +75,7 @@ export function startConnection({ createSocket, session, onReady, onEvent, onDro
         if (socket !== currentSocket) return;
         restartTimer(handleDrop, HEARTBEAT_TIMEOUT_MS);
         const event: RealtimeEvent = JSON.parse(data);
-        if (event.type === 'connection.ready') void handleReady(socket);
+        if (event.type === 'connection.ready') void handleReady(socket, event);
         else onEvent(event);
       },
       onClose() {

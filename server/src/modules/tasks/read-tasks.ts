@@ -4,11 +4,10 @@ import type { Queryable } from '../../db/connection.js';
 import { roomMembers, rooms } from '../../db/schema/rooms.js';
 import { taskLists, tasks, type TaskRow } from '../../db/schema/tasks.js';
 import { NotFoundError } from '../../lib/errors.js';
-import type { List } from '../../lib/schemas.js';
 import type { Actor, ServerContext } from '../context.js';
 import { matchRoomMember, requireRoomAccess } from '../rooms/access.js';
 import { requireTaskList, taskListColumns } from './read-task-lists.js';
-import type { AssignedTasks, Task } from './schemas.js';
+import type { AssignedTasks, ListedTasks, Task } from './schemas.js';
 import { serializeTask, taskColumns } from './task-columns.js';
 
 /** True for a task that is not in its list's last stage. The query must join `taskLists`. */
@@ -36,15 +35,15 @@ export async function getTask({ database }: ServerContext, actor: Actor, taskId:
 }
 
 /** Returns the whole list in board order. With pages, a task that moved between two requests would be missed. */
-export async function listTasks({ database }: ServerContext, actor: Actor, listId: string): Promise<List<Task>> {
+export async function listTasks({ database }: ServerContext, actor: Actor, listId: string): Promise<ListedTasks> {
   const { roomId, stages } = await requireTaskList(database, listId);
-  await requireRoomAccess(database, actor, roomId, 'read');
+  const { lastSequence } = await requireRoomAccess(database, actor, roomId, 'read');
   const rows = await database
     .select(taskColumns)
     .from(tasks)
     .where(eq(tasks.listId, listId))
     .orderBy(sql`array_position(${sql.param(stages)}::text[], ${tasks.stage})`, tasks.position);
-  return { items: rows.map(serializeTask), nextCursor: null };
+  return { items: rows.map(serializeTask), nextCursor: null, lastSequence };
 }
 
 /** Returns `actor`'s open tasks in every unarchived room, earliest due date first. */

@@ -1,4 +1,4 @@
-import { createListSchema, idParamsSchema, noContentSchema } from '../../lib/schemas.js';
+import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
 import { createTask } from './create-task.js';
 import { deleteTask } from './delete-task.js';
@@ -7,6 +7,7 @@ import {
   assignedTasksSchema,
   changedTaskSchema,
   createTaskSchema,
+  listedTasksSchema,
   moveTaskSchema,
   taskSchema,
   updateTaskSchema,
@@ -24,7 +25,7 @@ export const taskRoutes: RoutePlugin = async (app, { context }) => {
         operationId: 'listTasks',
         summary: 'List all tasks of a list, by stage and position',
         params: idParamsSchema,
-        response: { 200: createListSchema(taskSchema) },
+        response: { 200: listedTasksSchema },
       },
     },
     ({ actor, params }) => listTasks(context, actor, params.id),

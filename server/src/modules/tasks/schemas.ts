@@ -52,6 +52,10 @@ export const changedTaskSchema = taskSchema
   })
   .meta({ id: 'ChangedTask' });
 
+export const listedTasksSchema = createListSchema(taskSchema)
+  .extend({ lastSequence: z.int().describe('The items reflect every room event up to this one') })
+  .meta({ id: 'ListedTasks' });
+
 export const assignedTasksSchema = createListSchema(taskSchema)
   .extend({ lists: z.array(taskListSchema).describe('The lists that hold the tasks') })
   .meta({ id: 'AssignedTasks' });
@@ -102,6 +106,7 @@ export const moveTaskSchema = z.object({
 export type TaskList = z.infer<typeof taskListSchema>;
 export type Task = z.infer<typeof taskSchema>;
 export type ChangedTask = z.infer<typeof changedTaskSchema>;
+export type ListedTasks = z.infer<typeof listedTasksSchema>;
 export type AssignedTasks = z.infer<typeof assignedTasksSchema>;
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 export type CreateTaskListInput = z.infer<typeof createTaskListSchema>;

@@ -21,7 +21,7 @@ function formatPlaceholder({ room, threadParentId }: MessageComposerOptions, roo
 
 export function MessageComposer(options: MessageComposerOptions): ReactNode {
   const { room, editTarget, onChangeEditTarget } = options;
-  const { text, canSubmit, changeText, submitText } = useMessageComposer(options);
+  const { text, canSubmit, commandSuggestions, changeText, submitText } = useMessageComposer(options);
   const getMentionSuggestions = useMentionSuggestions(room);
   const roomName = useRoomName(room);
   const inputRef = useRef<TextInput>(null);
@@ -42,7 +42,7 @@ export function MessageComposer(options: MessageComposerOptions): ReactNode {
       isEditing={isEditing}
       inputRef={inputRef}
       inputNativeId={COMPOSER_NATIVE_ID}
-      getSuggestions={getMentionSuggestions}
+      getSuggestions={(word) => [...commandSuggestions, ...getMentionSuggestions(word)]}
       onChangeText={changeText}
       onSubmit={submitText}
     >

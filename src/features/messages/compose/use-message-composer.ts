@@ -1,11 +1,13 @@
 import { useRef } from 'react';
 
+import type { Suggestion } from '../../../components/composer/suggestion-list';
 import { runAction } from '../../../components/run-action';
 import { saveDraft, useDraft } from '../../../store/drafts-store';
 import { sendMessage } from '../../../sync/messages/message-writes';
 import type { Room } from '../../../types/rooms';
 import { playImpactHaptic } from '../../../ui/haptics';
 import type { EditTarget } from '../conversation-context';
+import { getCommandSuggestions, runCommandText, useCommands } from './use-commands';
 import { useTypingAnnouncer } from './use-typing-announcer';
 
 export interface MessageComposerOptions {
@@ -20,6 +22,7 @@ export interface MessageComposerOptions {
 interface MessageComposerState {
   text: string;
   canSubmit: boolean;
+  commandSuggestions: Suggestion[];
   changeText: (text: string) => void;
   submitText: () => Promise<void>;
 }
@@ -34,6 +37,7 @@ export function useMessageComposer({
 }: MessageComposerOptions): MessageComposerState {
   const draftTarget = { roomId: room.id, threadParentId };
   const draft = useDraft(draftTarget);
+  const commands = useCommands(draftTarget);
   const reportTyping = useTypingAnnouncer(draftTarget);
   // The text stays until the outbox has stored it, and a second tap meanwhile must not send it again.
   const isSubmittingRef = useRef(false);
@@ -46,6 +50,9 @@ export function useMessageComposer({
   }
 
   async function sendDraft(): Promise<void> {
+    const outcome = await runCommandText(commands, draft);
+    if (outcome === 'completed') saveDraft(draftTarget, '');
+    if (outcome !== 'message') return;
     await sendMessage({ ...draftTarget, text: draft.trim() });
     saveDraft(draftTarget, '');
     onSend();
@@ -64,5 +71,6 @@ export function useMessageComposer({
     isSubmittingRef.current = false;
   }
 
-  return { text, canSubmit: text.trim() !== '', changeText, submitText };
+  const commandSuggestions = editTarget ? [] : getCommandSuggestions(commands, draft);
+  return { text, canSubmit: text.trim() !== '', commandSuggestions, changeText, submitText };
 }
