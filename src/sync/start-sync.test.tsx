@@ -11,6 +11,7 @@ import {
 } from '../../test/jest/headless-app';
 import { dropRequests, dropResponses, holdResponses, interceptRequests } from '../../test/jest/request-faults';
 import { setUpServer } from '../../test/jest/set-up-server';
+import { getSavedMessagesQuery } from '../api/messages/collection-queries';
 import { getCachedRooms } from '../api/rooms/room-cache';
 import { useOutboxStore } from '../store/outbox-store';
 import { sendMessage as queueMessage } from './messages/message-writes';
@@ -110,6 +111,39 @@ describe('receiving', () => {
 
     await waitForFeed(app, room.id, []);
     expect(getCachedRooms(app.queryClient)).toEqual([]);
+  });
+
+  it('restores a lost room that the user rejoins while the room list is being fetched', async () => {
+    const { app, ada, ben, room } = await startFixture();
+    await app.network.setOnline(false);
+    await ada.api.delete(`/rooms/${room.id}/members/${ben.id}`);
+    await sendMessage(ada, room, 'red');
+    const listFetch = holdResponses(/^GET \/rooms$/);
+    const entryFetch = holdResponses(/^GET .*\/entry$/);
+    await app.network.setOnline(true);
+    await listFetch.firstResponse;
+
+    await ada.api.put(`/rooms/${room.id}/members/${ben.id}`);
+    await entryFetch.firstResponse;
+    listFetch.release();
+    await waitFor(() => expect(getCachedRooms(app.queryClient)).toEqual([]));
+    entryFetch.release();
+
+    await waitForFeed(app, room.id, ['red']);
+  });
+
+  it('drops the saved copy of a message that was deleted while offline', async () => {
+    const { app, ada, ben, room } = await startFixture();
+    const message = await sendMessage(ada, room, 'secret');
+    await ben.api.put(`/messages/${message.id}/saved`);
+    await waitFor(() => app.queryClient.infiniteQuery(getSavedMessagesQuery()));
+    await app.network.setOnline(false);
+    await ada.api.delete(`/messages/${message.id}`);
+
+    await app.network.setOnline(true);
+    await waitUntilIdle(app);
+
+    expect(JSON.stringify(app.queryClient.getQueriesData({}))).not.toContain('secret');
   });
 });
 

@@ -61,12 +61,18 @@ export function resetCrossRoomQueries(queryClient: QueryClient): void {
   void refreshQueries(queryClient, createCrossRoomKey());
 }
 
-/** Erases everything cached of a room that the user has lost. Its open screens refetch and show the refusal. */
-export function eraseRoom(queryClient: QueryClient, roomId: string): void {
-  updateRoomList(queryClient, (rooms) => rooms.filter((room) => room.id !== roomId));
+/** Erases the cached content of a room that the user has lost. Its open screens refetch and show the refusal. */
+export function eraseRoomContent(queryClient: QueryClient, roomId: string): void {
   removeSyncedSequence(queryClient, roomId);
-  queryClient.removeQueries({ queryKey: getRoomEntryQuery(roomId).queryKey });
   queryClient.removeQueries({ queryKey: createRoomKey(roomId), type: 'inactive' });
   void queryClient.resetQueries({ queryKey: createRoomKey(roomId) });
   resetCrossRoomQueries(queryClient);
+}
+
+/** Removes a room from the room list and erases its content. */
+export function eraseRoom(queryClient: QueryClient, roomId: string): void {
+  updateRoomList(queryClient, (rooms) => rooms.filter((room) => room.id !== roomId));
+  // Cancels a fetch in flight, which would put the entry back.
+  queryClient.removeQueries({ queryKey: getRoomEntryQuery(roomId).queryKey });
+  eraseRoomContent(queryClient, roomId);
 }

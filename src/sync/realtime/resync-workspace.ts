@@ -2,9 +2,10 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { prefetchFeed } from '../../api/messages/message-cache';
 import { createCrossRoomKey, createWorkspaceKey } from '../../api/query-keys';
-import { eraseRoom, getCachedRooms, isCachedRoom } from '../../api/rooms/room-cache';
+import { eraseRoomContent, getCachedRooms, isCachedRoom } from '../../api/rooms/room-cache';
 import { getRoomsQuery } from '../../api/rooms/room-queries';
 import { getSyncedSequences } from '../../api/rooms/synced-sequences';
+import type { RoomListEntry } from '../../types/rooms';
 import type { RoomSequencer } from './room-sequencer';
 
 /** How many of the most recently active rooms are readable offline without having been opened. */
@@ -22,10 +23,14 @@ export async function resyncWorkspace(queryClient: QueryClient, sequencer: RoomS
 
   const rooms = getCachedRooms(queryClient);
   for (const roomId of new Set([...previousRoomIds, ...Object.keys(getSyncedSequences(queryClient))])) {
-    if (!isCachedRoom(queryClient, roomId)) eraseRoom(queryClient, roomId);
+    if (!isCachedRoom(queryClient, roomId)) eraseRoomContent(queryClient, roomId);
   }
-  rooms.forEach(async ({ id, lastSequence }, index) => {
-    if (sequencer.getSequence(id) !== lastSequence) await sequencer.resyncRoom(id, lastSequence);
-    if (index < PREFETCHED_ROOM_COUNT) await prefetchFeed(queryClient, id);
+
+  const isBehind = (room: RoomListEntry) => sequencer.getSequence(room.id) !== room.lastSequence;
+  // A missed event may have erased content of which a persisted cross-room query holds a copy.
+  if (rooms.some(isBehind)) queryClient.removeQueries({ queryKey: createCrossRoomKey(), type: 'inactive' });
+  rooms.forEach(async (room, index) => {
+    if (isBehind(room)) await sequencer.resyncRoom(room.id, room.lastSequence);
+    if (index < PREFETCHED_ROOM_COUNT) await prefetchFeed(queryClient, room.id);
   });
 }
