@@ -19,6 +19,7 @@ const MODULES = [
   'tasks',
   'membership',
   'search',
+  'automations',
   'agents',
   'bots',
   'integrations',

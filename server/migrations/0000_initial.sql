@@ -1,6 +1,7 @@
 CREATE TYPE "public"."sender_kind" AS ENUM('user', 'agent', 'bot', 'system');--> statement-breakpoint
-CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply', 'taskAssigned');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply', 'taskAssigned', 'automationDetached', 'approvalRequested', 'botStopped');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'none');--> statement-breakpoint
+CREATE TYPE "public"."automation_kind" AS ENUM('agent', 'bot', 'serviceAccount', 'webhook');--> statement-breakpoint
 CREATE TYPE "public"."room_role" AS ENUM('owner', 'member');--> statement-breakpoint
 CREATE TYPE "public"."room_type" AS ENUM('channel', 'group', 'direct', 'crossTeam');--> statement-breakpoint
 CREATE TYPE "public"."sign_in_method" AS ENUM('password', 'magicLink', 'invitation');--> statement-breakpoint
@@ -16,6 +17,13 @@ CREATE TABLE "audit_events" (
 	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"ip_address" text,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_automations" (
+	"room_id" uuid NOT NULL,
+	"kind" "automation_kind" NOT NULL,
+	"automation_id" uuid NOT NULL,
+	CONSTRAINT "room_automations_room_id_automation_id_pk" PRIMARY KEY("room_id","automation_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invitations" (
@@ -158,6 +166,7 @@ CREATE TABLE "rooms" (
 	"inherits_retention" boolean DEFAULT true NOT NULL,
 	"retention_days" integer,
 	"archived" boolean DEFAULT false NOT NULL,
+	"automation_kinds" "automation_kind"[] DEFAULT '{}' NOT NULL,
 	"last_sequence" bigint DEFAULT 0 NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -265,6 +274,7 @@ CREATE TABLE "workspaces" (
 );
 --> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_automations" ADD CONSTRAINT "room_automations_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mentions" ADD CONSTRAINT "mentions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mentions" ADD CONSTRAINT "mentions_room_member_fk" FOREIGN KEY ("room_id","user_id") REFERENCES "public"."room_members"("room_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +303,7 @@ ALTER TABLE "task_lists" ADD CONSTRAINT "task_lists_room_id_rooms_id_fk" FOREIGN
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_list_id_task_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."task_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "room_automations_automation_index" ON "room_automations" USING btree ("automation_id");--> statement-breakpoint
 CREATE INDEX "mentions_room_member_index" ON "mentions" USING btree ("user_id","room_id","thread_parent_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_sequence_unique" ON "messages" USING btree ("room_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_temp_id_unique" ON "messages" USING btree ("sender_id","client_temp_id","room_id") WHERE "messages"."client_temp_id" is not null;--> statement-breakpoint

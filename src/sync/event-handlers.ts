@@ -1,3 +1,4 @@
+import { automationEventHandlers } from './automations/automation-events';
 import { collectionEventHandlers } from './messages/collection-events';
 import { messageEventHandlers } from './messages/message-events';
 import { typingEventHandlers } from './messages/typing-events';
@@ -18,4 +19,5 @@ export const EVENT_HANDLERS: EventHandlers[] = [
   notificationEventHandlers,
   taskEventHandlers,
   searchEventHandlers,
+  automationEventHandlers,
 ];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { connectionEventSchemas } from '../realtime/event-schemas.js';
+import { automationEventSchemas } from './automations/events.js';
 import { membershipEventSchemas } from './membership/events.js';
 import { messageEventSchemas } from './messages/events.js';
 import { notificationEventSchemas } from './notifications/events.js';
@@ -22,6 +23,7 @@ export const realtimeEventSchema = z
     ...messageEventSchemas,
     ...taskEventSchemas,
     ...membershipEventSchemas,
+    ...automationEventSchemas,
   ])
   .meta({ id: 'RealtimeEvent', description: 'One frame of the WebSocket at `GET /realtime`' });
 

@@ -22,6 +22,9 @@ export const notificationKind = pgEnum('notification_kind', [
   'mention',
   'threadReply',
   'taskAssigned',
+  'automationDetached',
+  'approvalRequested',
+  'botStopped',
 ]);
 
 export const notificationLevel = pgEnum('notification_level', ['all', 'mentions', 'none']);

@@ -16,6 +16,7 @@ import { users } from './users.js';
 
 export const roomType = pgEnum('room_type', ['channel', 'group', 'direct', 'crossTeam']);
 export const roomRole = pgEnum('room_role', ['owner', 'member']);
+export const automationKind = pgEnum('automation_kind', ['agent', 'bot', 'serviceAccount', 'webhook']);
 
 export const CHANNEL_NAME_INDEX = 'rooms_normalized_channel_name_unique';
 
@@ -36,6 +37,8 @@ export const rooms = pgTable(
     inheritsRetention: boolean().notNull().default(true),
     retentionDays: integer(),
     archived: boolean().notNull().default(false),
+    /** The kinds in `room_automations`. Every write reads this row, so a listener skips a room without a query. */
+    automationKinds: automationKind().array().notNull().default([]),
     lastSequence: bigint({ mode: 'number' }).notNull().default(0),
     createdBy: uuid()
       .notNull()

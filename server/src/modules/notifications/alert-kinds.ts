@@ -13,6 +13,9 @@ export const ALERT_KINDS: Record<Alert['kind'], AlertKindRules> = {
   mention: { privateBody: 'Someone mentioned you', isMailed: true },
   threadReply: { privateBody: 'There’s a new reply in a thread', isMailed: false },
   taskAssigned: { privateBody: 'A task was assigned to you', isMailed: false },
+  automationDetached: { privateBody: 'Something was removed from a room that you own', isMailed: false },
+  approvalRequested: { privateBody: 'A request needs your approval', isMailed: true },
+  botStopped: { privateBody: 'A bot has stopped', isMailed: false },
 };
 
 /** Returns `alert` as it may appear outside the app. */
