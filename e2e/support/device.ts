@@ -71,5 +71,14 @@ export async function restartApp(page: Page): Promise<void> {
   await page.route(`${new URL(page.url()).origin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
-  await page.reload();
+  const offline = await page.evaluate(() => !navigator.onLine);
+  const devTools = await page.context().newCDPSession(page);
+  await page.reload({ waitUntil: 'commit' });
+  // After a navigation Chromium still blocks requests, but resets navigator.onLine.
+  await devTools.send('Network.overrideNetworkState', {
+    offline,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: -1,
+  });
 }

@@ -10,7 +10,7 @@ export function showCreateMenu(): Promise<void> {
       [
         {
           label: 'New room',
-          description: 'A channel, a private group or a cross-team room',
+          description: 'Channel, private group or cross-team',
           icon: Hash,
           onPress: () => router.navigate('/rooms/new'),
         },
