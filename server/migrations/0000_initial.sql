@@ -1,3 +1,5 @@
+CREATE TYPE "public"."file_access" AS ENUM('room', 'members', 'owners');--> statement-breakpoint
+CREATE TYPE "public"."file_purpose" AS ENUM('document', 'attachment');--> statement-breakpoint
 CREATE TYPE "public"."sender_kind" AS ENUM('user', 'agent', 'bot', 'system');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply', 'taskAssigned', 'automationDetached', 'approvalRequested', 'botStopped');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'none');--> statement-breakpoint
@@ -24,6 +26,54 @@ CREATE TABLE "room_automations" (
 	"kind" "automation_kind" NOT NULL,
 	"automation_id" uuid NOT NULL,
 	CONSTRAINT "room_automations_room_id_automation_id_pk" PRIMARY KEY("room_id","automation_id")
+);
+--> statement-breakpoint
+CREATE TABLE "avatars" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"object_key" text NOT NULL,
+	"size_bytes" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "file_versions" (
+	"file_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"object_key" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"mime" text NOT NULL,
+	"thumbnail" jsonb,
+	"client_temp_id" text,
+	"uploaded_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "file_versions_file_id_version_pk" PRIMARY KEY("file_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"folder_id" uuid,
+	"purpose" "file_purpose" NOT NULL,
+	"name" text NOT NULL,
+	"normalized_name" text NOT NULL,
+	"search_vector" "tsvector" NOT NULL,
+	"sequence" bigint,
+	"current_version" integer DEFAULT 1 NOT NULL,
+	"version_count" integer DEFAULT 1 NOT NULL,
+	"access" "file_access" DEFAULT 'room' NOT NULL,
+	"allowed_user_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_by" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "folders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"name" text NOT NULL,
+	"normalized_name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unreferenced_objects" (
+	"object_key" text PRIMARY KEY NOT NULL,
+	"delete_after" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invitations" (
@@ -69,6 +119,7 @@ CREATE TABLE "messages" (
 	"mentions" uuid[] DEFAULT '{}' NOT NULL,
 	"mentions_all" boolean DEFAULT false NOT NULL,
 	"attachment_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"photo_sizes" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"reply_count" integer DEFAULT 0 NOT NULL,
 	"replier_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"last_reply_at" timestamp (3) with time zone,
@@ -275,6 +326,14 @@ CREATE TABLE "workspaces" (
 --> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_automations" ADD CONSTRAINT "room_automations_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mentions" ADD CONSTRAINT "mentions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mentions" ADD CONSTRAINT "mentions_room_member_fk" FOREIGN KEY ("room_id","user_id") REFERENCES "public"."room_members"("room_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -304,12 +363,21 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_list_id_task_lists_id_fk" FOREIGN KEY 
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "room_automations_automation_index" ON "room_automations" USING btree ("automation_id");--> statement-breakpoint
+CREATE INDEX "file_versions_client_temp_id_index" ON "file_versions" USING btree ("uploaded_by","client_temp_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "files_name_unique" ON "files" USING btree ("room_id","normalized_name",coalesce(folder_id, room_id)) WHERE purpose = 'document';--> statement-breakpoint
+CREATE INDEX "files_list_index" ON "files" USING btree ("room_id","purpose","folder_id","sequence");--> statement-breakpoint
+CREATE INDEX "files_folder_index" ON "files" USING btree ("folder_id");--> statement-breakpoint
+CREATE INDEX "files_search_index" ON "files" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "files_unsent_index" ON "files" USING btree ("room_id") WHERE sequence is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "folders_name_unique" ON "folders" USING btree ("room_id","normalized_name",coalesce(parent_id, room_id));--> statement-breakpoint
+CREATE INDEX "folders_parent_index" ON "folders" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "mentions_room_member_index" ON "mentions" USING btree ("user_id","room_id","thread_parent_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_sequence_unique" ON "messages" USING btree ("room_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_temp_id_unique" ON "messages" USING btree ("sender_id","client_temp_id","room_id") WHERE "messages"."client_temp_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_thread_index" ON "messages" USING btree ("thread_parent_id","sequence") WHERE "messages"."thread_parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","sequence") WHERE "messages"."pinned_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("room_id","sequence","sender_id") WHERE thread_parent_id is null and deleted_at is null and sender_kind <> 'system';--> statement-breakpoint
+CREATE INDEX "messages_attachment_index" ON "messages" USING gin ("attachment_ids") WHERE attachment_ids <> '{}';--> statement-breakpoint
 CREATE INDEX "messages_created_at_index" ON "messages" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "messages_search_index" ON "messages" USING gin ("search_vector",(array[room_id, sender_id])) WITH (fastupdate=off) WHERE "messages"."search_vector" is not null;--> statement-breakpoint
 CREATE INDEX "saved_messages_user_index" ON "saved_messages" USING btree ("user_id","id");--> statement-breakpoint

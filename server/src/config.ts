@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { checkS3Variables, createStorageConfig, storageVariablesSchema } from './storage/storage-config.js';
+
 const ENCRYPTION_KEY_BYTES = 32;
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
@@ -19,6 +21,7 @@ const environmentSchema = z.object({
   TRUST_PROXY: commaSeparatedSchema
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'expected IP addresses or CIDR ranges')))
     .default([]),
+  ...storageVariablesSchema.shape,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp or smtps URL' }).optional(),
   MAIL_FROM: z.string().includes('@', 'expected an email address').optional(),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
@@ -27,6 +30,7 @@ const environmentSchema = z.object({
 
 const configSchema = environmentSchema
   .refine((variables) => !variables.SMTP_URL || variables.MAIL_FROM, { path: ['MAIL_FROM'] })
+  .superRefine(checkS3Variables)
   .transform((variables) => ({
     databaseUrl: variables.DATABASE_URL,
     /** Has no trailing slash. */
@@ -36,6 +40,7 @@ const configSchema = environmentSchema
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,
     trustedProxies: variables.TRUST_PROXY,
+    storage: createStorageConfig(variables),
     smtp: variables.SMTP_URL && variables.MAIL_FROM ? { url: variables.SMTP_URL, from: variables.MAIL_FROM } : null,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     authRateLimitPerMinute: variables.AUTH_RATE_LIMIT_PER_MINUTE,

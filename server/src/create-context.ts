@@ -9,6 +9,7 @@ import type { ServerContext } from './modules/context.js';
 import { roomEventListeners } from './modules/room-event-listeners.js';
 import { initializeWorkspace } from './modules/workspace/initialize-workspace.js';
 import { RealtimeHub } from './realtime/realtime-hub.js';
+import { createObjectStore } from './storage/create-object-store.js';
 
 /** The dependencies that an entry point may replace. */
 export type ContextOverrides = Partial<Pick<ServerContext, 'clock' | 'logger' | 'mailer'>>;
@@ -28,6 +29,8 @@ export function createServerContext(config: Config, overrides: ContextOverrides 
     logger,
     mailer,
     realtime: new RealtimeHub({ config, database, clock, logger }),
+    objectStore: createObjectStore(config.storage),
+    thumbnailQueue: new KeyedQueue(),
     roomWriteQueue: new KeyedQueue(),
     roomEventListeners,
   };

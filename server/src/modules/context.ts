@@ -7,6 +7,7 @@ import type { Clock } from '../lib/clock.js';
 import type { KeyedQueue } from '../lib/keyed-queue.js';
 import type { Mailer } from '../mail/mailer.js';
 import type { RealtimeHub } from '../realtime/realtime-hub.js';
+import type { ObjectStore } from '../storage/object-store.js';
 import type { UnloggedEvent } from './events.js';
 import type { RoomEventListener } from './rooms/change-room.js';
 
@@ -19,6 +20,9 @@ export interface ServerContext {
   /** Null when `SMTP_URL` is not set. */
   mailer: Mailer | null;
   realtime: RealtimeHub<UnloggedEvent>;
+  /** Holds ciphertext. Read and write it through `storage/encrypted-objects.ts`. */
+  objectStore: ObjectStore;
+  thumbnailQueue: KeyedQueue;
   roomWriteQueue: KeyedQueue;
   roomEventListeners: readonly RoomEventListener[];
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { connectionEventSchemas } from '../realtime/event-schemas.js';
 import { automationEventSchemas } from './automations/events.js';
+import { fileEventSchemas } from './files/events.js';
 import { membershipEventSchemas } from './membership/events.js';
 import { messageEventSchemas } from './messages/events.js';
 import { notificationEventSchemas } from './notifications/events.js';
@@ -20,6 +21,7 @@ export const realtimeEventSchema = z
     ...teamEventSchemas,
     ...roomEventSchemas,
     ...notificationEventSchemas,
+    ...fileEventSchemas,
     ...messageEventSchemas,
     ...taskEventSchemas,
     ...membershipEventSchemas,

@@ -1,6 +1,7 @@
 import type { JobHandler } from '../jobs/handlers.js';
 import { createAuthJobHandlers } from './auth/jobs.js';
 import type { ServerContext } from './context.js';
+import { createFileJobHandlers } from './files/jobs.js';
 import { createNotificationJobHandlers } from './notifications/jobs.js';
 import { createRoomJobHandlers } from './rooms/jobs.js';
 
@@ -10,5 +11,6 @@ export function createJobHandlers(context: ServerContext): JobHandler[] {
     ...createAuthJobHandlers(context),
     ...createRoomJobHandlers(context),
     ...createNotificationJobHandlers(context),
+    ...createFileJobHandlers(context),
   ];
 }

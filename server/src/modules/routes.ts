@@ -4,6 +4,10 @@ import { invitationRoutes } from './auth/invitation-routes.js';
 import { sessionRoutes } from './auth/session-routes.js';
 import { signInRoutes } from './auth/sign-in-routes.js';
 import type { RoutePlugin } from './context.js';
+import { avatarRoutes } from './files/avatar-routes.js';
+import { fileContentRoutes } from './files/content-routes.js';
+import { folderRoutes } from './files/folder-routes.js';
+import { fileRoutes } from './files/routes.js';
 import { membershipRoutes } from './membership/routes.js';
 import { messageAnnotationRoutes } from './messages/annotation-routes.js';
 import { messageRoutes } from './messages/routes.js';
@@ -29,6 +33,10 @@ export const routePlugins: RoutePlugin[] = [
   teamRoutes,
   roomRoutes,
   notificationRoutes,
+  fileRoutes,
+  fileContentRoutes,
+  folderRoutes,
+  avatarRoutes,
   messageRoutes,
   messageAnnotationRoutes,
   taskListRoutes,

@@ -29,6 +29,15 @@ export const isConversationMessage = sql`thread_parent_id is null and deleted_at
 /** The search index's second column. It is an array because GIN indexes a plain `uuid` only with an extension. */
 export const messageSearchScope = sql`(array[room_id, sender_id])`;
 
+/** Has no parameter, so that it matches its index. */
+export const hasAttachments = sql`attachment_ids <> '{}'`;
+
+export interface PhotoSize {
+  fileId: string;
+  width: number;
+  height: number;
+}
+
 export const messages = pgTable(
   'messages',
   {
@@ -52,6 +61,7 @@ export const messages = pgTable(
     mentions: uuid().array().notNull().default([]),
     mentionsAll: boolean().notNull().default(false),
     attachmentIds: uuid().array().notNull().default([]),
+    photoSizes: jsonb().$type<PhotoSize[]>().notNull().default([]),
     replyCount: integer().notNull().default(0),
     replierIds: uuid().array().notNull().default([]),
     lastReplyAt: timestampColumn(),
@@ -74,6 +84,7 @@ export const messages = pgTable(
       .where(sql`${table.pinnedAt} is not null`),
     // Covers the unread count, which therefore reads no table rows.
     index('messages_unread_index').on(table.roomId, table.sequence, table.senderId).where(isConversationMessage),
+    index('messages_attachment_index').using('gin', table.attachmentIds).where(hasAttachments),
     index('messages_created_at_index').on(table.createdAt),
     // A search probes the index once per week of history, and each probe would scan the `fastupdate` pending list.
     index('messages_search_index')

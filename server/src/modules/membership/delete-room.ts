@@ -2,11 +2,12 @@ import { eq } from 'drizzle-orm';
 
 import { roomMembers, rooms } from '../../db/schema/rooms.js';
 import type { Actor, ServerContext } from '../context.js';
+import { eraseFiles } from '../files/delete-files.js';
 import { changeRoomAs } from '../rooms/change-room.js';
 import { recordRoomAuditEvent } from '../rooms/record-room-audit-event.js';
 import { announceChannelChange } from '../rooms/write-room.js';
 
-/** Deletes the room and, through foreign keys, everything in it. */
+/** Deletes the room, its files and, through foreign keys, everything else in it. */
 export function deleteRoom(context: ServerContext, actor: Actor, roomId: string): Promise<void> {
   return changeRoomAs(context, actor, { roomId, permission: 'owner' }, async (transaction) => {
     const { database, room } = transaction;
@@ -14,6 +15,7 @@ export function deleteRoom(context: ServerContext, actor: Actor, roomId: string)
       .select({ userId: roomMembers.userId })
       .from(roomMembers)
       .where(eq(roomMembers.roomId, roomId));
+    await eraseFiles(transaction);
     await database.delete(rooms).where(eq(rooms.id, roomId));
     await recordRoomAuditEvent(transaction, actor, 'room.deleted');
 

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { mentions, messages, reactions, savedMessages } from '../../db/schema/messages.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { overwriteLoggedEntities } from '../../realtime/event-log.js';
+import { deleteMessageAttachments } from '../files/attachments.js';
 import { deleteNotifications } from '../notifications/write-notifications.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
 import type { Message } from './schemas.js';
@@ -14,16 +15,18 @@ const ERASED_FIELDS = {
   mentions: [],
   mentionsAll: false,
   attachmentIds: [],
+  photoSizes: [],
   pinnedBy: null,
   pinnedAt: null,
 } satisfies Partial<Message>;
 
 /**
  * Turns messages of the locked room into tombstones and erases every copy of their content. The rows stay, so threads
- * remain readable and a retried send cannot restore one. Appends no event; that is left to the caller.
+ * remain readable and a retried send cannot restore one. Appends no message event; that is left to the caller.
  */
 export async function eraseMessageContent(transaction: RoomTransaction, messageIds: string[]): Promise<void> {
   const { database, room, currentTime } = transaction;
+  await deleteMessageAttachments(transaction, messageIds);
   const erasedRows = await database
     .update(messages)
     .set({ ...ERASED_FIELDS, searchVector: null, deletedAt: currentTime })

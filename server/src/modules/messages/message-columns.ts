@@ -30,6 +30,7 @@ export const messageColumns = {
   mentions: messages.mentions,
   mentionsAll: messages.mentionsAll,
   attachmentIds: messages.attachmentIds,
+  photoSizes: messages.photoSizes,
   reactions: sql<Reaction[]>`(
     select coalesce(json_agg(json_build_object('emoji', emoji, 'userIds', user_ids) order by first_sequence), '[]')
     from (${reactionsByEmoji}) as reactions_by_emoji

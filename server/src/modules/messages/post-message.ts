@@ -3,6 +3,8 @@ import { sql } from 'drizzle-orm';
 import { definePreparedStatement } from '../../db/prepared-statement.js';
 import { getSingleRow } from '../../db/rows.js';
 import { messages } from '../../db/schema/messages.js';
+import { requireAttachments } from '../files/attachments.js';
+import { announceUpload } from '../files/upload-file.js';
 import { notifyAboutNewMessage } from '../notifications/message-notifications.js';
 import { requireUnarchivedRoom } from '../rooms/access.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
@@ -46,6 +48,7 @@ const getInsertStatement = definePreparedStatement((database) =>
       mentions: sql.placeholder('mentions'),
       mentionsAll: sql.placeholder('mentionsAll'),
       attachmentIds: sql.placeholder('attachmentIds'),
+      photoSizes: sql.placeholder('photoSizes'),
       createdAt: sql.placeholder('createdAt'),
     })
     .returning(messageColumns)
@@ -58,6 +61,7 @@ export async function postMessage(transaction: RoomTransaction, newMessage: NewM
   const { sender, content, threadParentId = null, attachmentIds = [], clientTempId = null } = newMessage;
   if (sender.kind !== 'system') requireUnarchivedRoom(room);
   if (threadParentId) await requireThreadParent(database, room.id, threadParentId);
+  const { photoSizes, unsentFileIds } = await requireAttachments(transaction, sender, attachmentIds);
 
   const rows = await getInsertStatement(database).execute({
     ...content,
@@ -71,6 +75,7 @@ export async function postMessage(transaction: RoomTransaction, newMessage: NewM
     senderName: 'name' in sender ? sender.name : null,
     clientTempId,
     attachmentIds,
+    photoSizes,
     createdAt: transaction.currentTime,
   });
   const message = serializeMessage(getSingleRow(rows));
@@ -78,6 +83,7 @@ export async function postMessage(transaction: RoomTransaction, newMessage: NewM
   await insertMentions(database, message);
   await notifyAboutNewMessage(transaction, message);
   await transaction.appendEvent({ type: 'message.created', data: message });
+  for (const fileId of unsentFileIds) await announceUpload(transaction, fileId);
   if (threadParentId) await refreshThreadSummary(transaction, threadParentId);
   return message;
 }

@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { senderKind } from '../../db/schema/messages.js';
 import { createListSchema, idParamsSchema, idSchema, integerCursorSchema, timestampSchema } from '../../lib/schemas.js';
 import { createTextSchema } from '../../lib/text.js';
+import { imageSizeSchema } from '../files/schemas.js';
 import { isEmoji, normalizeEmoji } from './emoji.js';
 import { messageBodySchema } from './markdown/body-schema.js';
 
 export const MAX_MESSAGE_LENGTH = 10_000;
+const MAX_ATTACHMENTS = 10;
 
 const reactionSchema = z.object({ emoji: z.string(), userIds: z.array(z.uuid()) }).meta({ id: 'Reaction' });
 
@@ -27,6 +29,9 @@ export const messageSchema = z
     mentions: z.array(z.uuid()).describe('The users named in the text, whether or not they are in the room'),
     mentionsAll: z.boolean(),
     attachmentIds: z.array(z.uuid()),
+    photoSizes: z
+      .array(imageSizeSchema.extend({ fileId: z.uuid() }))
+      .describe('The attached images as they were when sent, so that a client can lay them out before they load'),
     reactions: z.array(reactionSchema).describe('In order of first use'),
     replyCount: z.int().describe('Counts undeleted replies'),
     replierIds: z.array(z.uuid()).describe('The last three users who replied, latest first'),
@@ -64,10 +69,17 @@ export const cursorQuerySchema = z.object({ cursor: integerCursorSchema.optional
 
 export const editMessageSchema = z.object({ text: createTextSchema({ max: MAX_MESSAGE_LENGTH }) });
 
-export const sendMessageSchema = editMessageSchema.extend({
-  clientTempId: createTextSchema({ max: 100 }).describe('Repeating it returns the original message'),
-  threadParentId: idSchema.nullish(),
-});
+export const sendMessageSchema = z
+  .object({
+    text: createTextSchema({ min: 0, max: MAX_MESSAGE_LENGTH }).describe('May be empty if there is an attachment'),
+    attachmentIds: z.array(idSchema).max(MAX_ATTACHMENTS).optional(),
+    clientTempId: createTextSchema({ max: 100 }).describe('Repeating it returns the original message'),
+    threadParentId: idSchema.nullish(),
+  })
+  .refine(({ text, attachmentIds }) => text || attachmentIds?.length, {
+    path: ['text'],
+    error: 'Too small: expected text or attachmentIds',
+  });
 
 export const reactionParamsSchema = idParamsSchema.extend({
   emoji: z.string().overwrite(normalizeEmoji).refine(isEmoji, 'Invalid emoji: expected exactly one Unicode emoji'),

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { isUniqueViolation } from '../../db/errors.js';
 import { CLIENT_TEMP_ID_INDEX, messages } from '../../db/schema/messages.js';
-import { ConflictError } from '../../lib/errors.js';
+import { ConflictError, ValidationError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
 import { changeRoomAs } from '../rooms/change-room.js';
 import { messageColumns, serializeMessage } from './message-columns.js';
@@ -14,18 +14,25 @@ import type { Message, SendMessageInput } from './schemas.js';
 export async function sendMessage(
   context: ServerContext,
   actor: Actor,
-  { roomId, text, clientTempId, threadParentId }: SendMessageInput & { roomId: string },
+  { roomId, text, clientTempId, threadParentId, attachmentIds }: SendMessageInput & { roomId: string },
 ): Promise<{ message: Message; isCreated: boolean }> {
   // Parsed before the lock is taken, so that a long text does not delay the room's other senders.
   const content = await parseContentWithMentions(context.database, text);
   try {
     const message = await changeRoomAs(context, actor, { roomId, permission: 'write' }, (transaction) =>
-      postMessage(transaction, { sender: { kind: 'user', id: actor.id }, content, threadParentId, clientTempId }),
+      postMessage(transaction, {
+        sender: { kind: 'user', id: actor.id },
+        content,
+        threadParentId,
+        attachmentIds,
+        clientTempId,
+      }),
     );
     return { message, isCreated: true };
   } catch (error) {
-    // A retry also succeeds if the room was archived after the original was posted.
-    if (!isUniqueViolation(error, CLIENT_TEMP_ID_INDEX) && !(error instanceof ConflictError)) throw error;
+    // A retry also succeeds if the room was archived, or an attachment deleted, after the original was posted.
+    const isRefusal = error instanceof ConflictError || error instanceof ValidationError;
+    if (!isUniqueViolation(error, CLIENT_TEMP_ID_INDEX) && !isRefusal) throw error;
     const [originalRow] = await context.database
       .select(messageColumns)
       .from(messages)

@@ -6,6 +6,7 @@ import {
   searchQuerySchema,
   taskSearchResultSchema,
 } from './schemas.js';
+import { fileSearchResultSchema, searchFiles } from './search-files.js';
 import { searchMessages } from './search-messages.js';
 import { searchTasks } from './search-tasks.js';
 
@@ -38,5 +39,19 @@ export const searchRoutes: RoutePlugin = async (app, { context }) => {
       },
     },
     ({ actor, query }) => searchTasks(context, actor, query),
+  );
+
+  app.get(
+    '/search/files',
+    {
+      schema: {
+        tags,
+        operationId: 'searchFiles',
+        summary: 'Search the names of the files that the caller may open, newest first',
+        querystring: searchQuerySchema,
+        response: { 200: createListSchema(fileSearchResultSchema) },
+      },
+    },
+    ({ actor, query }) => searchFiles(context, actor, query),
   );
 };
