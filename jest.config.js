@@ -44,4 +44,7 @@ module.exports = {
   ],
   // With an empty cache, the first test also transforms the routes that it opens.
   testTimeout: 90_000,
+  // Each worker also runs a server.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
 };
