@@ -1,0 +1,15 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { roomMembers } from '../../../db/schema/rooms.js';
+import { users } from '../../../db/schema/users.js';
+import type { RoomTransaction } from '../../rooms/change-room.js';
+
+/** Returns those of `userIds` who are active members of the locked room. One bot serves rooms with different members. */
+export async function filterRoomMembers({ database, room }: RoomTransaction, userIds: string[]): Promise<string[]> {
+  const members = await database
+    .select({ id: users.id })
+    .from(roomMembers)
+    .innerJoin(users, eq(users.id, roomMembers.userId))
+    .where(and(eq(roomMembers.roomId, room.id), inArray(users.id, userIds), users.active));
+  return userIds.filter((userId) => members.some((member) => member.id === userId));
+}

@@ -1,0 +1,42 @@
+import { insertTask } from '../../tasks/create-task.js';
+import { MAX_TASK_TITLE_LENGTH } from '../../tasks/schemas.js';
+import type { ActionOfKind, BotAction } from '../schemas.js';
+import type { ActionContext } from './action-context.js';
+import { filterRoomMembers } from './filter-room-members.js';
+import { postBotMessage, renderMessageContent, renderRequiredText } from './post-bot-message.js';
+import { requestApproval } from './request-approval.js';
+import { routeToRoom } from './route-to-room.js';
+
+/** A bot that was triggered inside a thread answers there, whatever `inThread` is. */
+async function postAnswer(actionContext: ActionContext, { text, inThread }: ActionOfKind<'postMessage'>): Promise<void> {
+  const { sourceMessage } = actionContext;
+  await postBotMessage(actionContext, {
+    content: await renderMessageContent(actionContext, text),
+    threadParentId: sourceMessage?.threadParentId ?? (inThread ? sourceMessage?.id : null),
+  });
+}
+
+async function createBotTask(actionContext: ActionContext, action: ActionOfKind<'createTask'>): Promise<void> {
+  const { transaction, run, sourceMessage } = actionContext;
+  const fields = {
+    title: renderRequiredText(actionContext, action.title, MAX_TASK_TITLE_LENGTH).replace(/\s+/g, ' '),
+    priority: action.priority,
+    assigneeIds: await filterRoomMembers(transaction, action.assigneeIds ?? []),
+    sourceMessageId: sourceMessage?.id,
+  };
+  await insertTask(transaction, { id: run.botId }, fields);
+}
+
+/** Throws an `HttpError` if the action is refused, as in an archived room. */
+export function performAction(actionContext: ActionContext, action: BotAction): Promise<void> {
+  switch (action.kind) {
+    case 'postMessage':
+      return postAnswer(actionContext, action);
+    case 'routeToRoom':
+      return routeToRoom(actionContext);
+    case 'createTask':
+      return createBotTask(actionContext, action);
+    case 'requestApproval':
+      return requestApproval(actionContext, action);
+  }
+}

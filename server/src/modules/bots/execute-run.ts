@@ -1,0 +1,69 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { botRuns } from '../../db/schema/bots.js';
+import { messages } from '../../db/schema/messages.js';
+import type { JobAttempt } from '../../jobs/handlers.js';
+import { HttpError } from '../../lib/errors.js';
+import type { ServerContext } from '../context.js';
+import { changeRoom, type RoomTransaction } from '../rooms/change-room.js';
+import type { SourceMessage } from './actions/action-context.js';
+import { performAction } from './actions/perform-action.js';
+import { findRun, lockRun, type StoredRun } from './read-runs.js';
+import { finishRun } from './write-runs.js';
+
+/** Returns the message unless it is deleted. The lock makes a concurrent deletion wait, and then see any routed copy. */
+async function lockSourceMessage({ database }: RoomTransaction, messageId: string): Promise<SourceMessage | undefined> {
+  const [message] = await database
+    .select({ id: messages.id, threadParentId: messages.threadParentId })
+    .from(messages)
+    .where(and(eq(messages.id, messageId), isNull(messages.deletedAt)))
+    .for('share');
+  return message;
+}
+
+/** Performs one action and counts it in the same transaction, so that it happens exactly once. */
+async function performNextAction(transaction: RoomTransaction, expectedRun: StoredRun): Promise<void> {
+  const run = await lockRun(transaction.database, expectedRun.id);
+  if (run?.status !== 'running' || run.completedActionCount !== expectedRun.completedActionCount) return;
+
+  const action = run.actions[run.completedActionCount];
+  if (!action) return finishRun(transaction, run.id, { status: 'succeeded' });
+  const sourceMessage = run.sourceMessageId ? await lockSourceMessage(transaction, run.sourceMessageId) : undefined;
+  if (run.sourceMessageId && !sourceMessage) return finishRun(transaction, run.id, { status: 'cancelled' });
+
+  await performAction({ transaction, run, sourceMessage }, action);
+  await transaction.database
+    .update(botRuns)
+    .set({
+      completedActionCount: run.completedActionCount + 1,
+      status: action.kind === 'requestApproval' ? 'waiting' : 'running',
+    })
+    .where(eq(botRuns.id, run.id));
+}
+
+/**
+ * Performs a run's remaining actions until it ends or waits for an approval. A refused action fails the run at once.
+ * Any other error is thrown so that the job is retried, and fails the run only on the last attempt.
+ */
+export async function executeRun(
+  context: ServerContext,
+  runId: string,
+  { isLastAttempt }: Pick<JobAttempt, 'isLastAttempt'>,
+): Promise<void> {
+  let run = await findRun(context.database, runId);
+  while (run?.status === 'running') {
+    const expectedRun = run;
+    const action = run.actions[run.completedActionCount];
+    const targetRoomId = action?.kind === 'routeToRoom' ? action.roomId : run.roomId;
+    try {
+      await changeRoom(context, targetRoomId, (transaction) => performNextAction(transaction, expectedRun));
+    } catch (error) {
+      if (!(error instanceof HttpError) && !isLastAttempt) throw error;
+      const errorCode = error instanceof HttpError ? error.code : 'internal_error';
+      await changeRoom(context, run.roomId, (transaction) =>
+        finishRun(transaction, runId, { status: 'failed', errorCode }),
+      );
+    }
+    run = await findRun(context.database, runId);
+  }
+}
