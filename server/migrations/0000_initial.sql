@@ -1,3 +1,6 @@
+CREATE TYPE "public"."approval_state" AS ENUM('pending', 'approved', 'rejected', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."bot_run_status" AS ENUM('running', 'waiting', 'succeeded', 'failed', 'rejected', 'expired', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."bot_status" AS ENUM('active', 'paused', 'error');--> statement-breakpoint
 CREATE TYPE "public"."file_access" AS ENUM('room', 'members', 'owners');--> statement-breakpoint
 CREATE TYPE "public"."file_purpose" AS ENUM('document', 'attachment');--> statement-breakpoint
 CREATE TYPE "public"."sender_kind" AS ENUM('user', 'agent', 'bot', 'system');--> statement-breakpoint
@@ -26,6 +29,58 @@ CREATE TABLE "room_automations" (
 	"kind" "automation_kind" NOT NULL,
 	"automation_id" uuid NOT NULL,
 	CONSTRAINT "room_automations_room_id_automation_id_pk" PRIMARY KEY("room_id","automation_id")
+);
+--> statement-breakpoint
+CREATE TABLE "approvals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"bot_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"updated_sequence" bigint NOT NULL,
+	"requested_by" uuid,
+	"approver_ids" uuid[] NOT NULL,
+	"escalation_approver_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"state" "approval_state" DEFAULT 'pending' NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"escalated_at" timestamp (3) with time zone,
+	"withdrawn_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bot_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bot_runs_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"bot_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"status" "bot_run_status" DEFAULT 'running' NOT NULL,
+	"actions" jsonb NOT NULL,
+	"completed_action_count" integer DEFAULT 0 NOT NULL,
+	"template_values" jsonb NOT NULL,
+	"source_message_id" uuid,
+	"requested_by" uuid,
+	"error_code" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "bots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"trigger" jsonb NOT NULL,
+	"actions" jsonb NOT NULL,
+	"status" "bot_status" NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"next_run_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "routed_messages" (
+	"message_id" uuid PRIMARY KEY NOT NULL,
+	"source_message_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "avatars" (
@@ -120,6 +175,7 @@ CREATE TABLE "messages" (
 	"mentions_all" boolean DEFAULT false NOT NULL,
 	"attachment_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"photo_sizes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"approval_id" uuid,
 	"reply_count" integer DEFAULT 0 NOT NULL,
 	"replier_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"last_reply_at" timestamp (3) with time zone,
@@ -326,6 +382,14 @@ CREATE TABLE "workspaces" (
 --> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_automations" ADD CONSTRAINT "room_automations_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_runs" ADD CONSTRAINT "bot_runs_bot_id_bots_id_fk" FOREIGN KEY ("bot_id") REFERENCES "public"."bots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_runs" ADD CONSTRAINT "bot_runs_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_runs" ADD CONSTRAINT "bot_runs_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routed_messages" ADD CONSTRAINT "routed_messages_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -363,6 +427,12 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_list_id_task_lists_id_fk" FOREIGN KEY 
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "room_automations_automation_index" ON "room_automations" USING btree ("automation_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "approvals_message_unique" ON "approvals" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "approvals_room_index" ON "approvals" USING btree ("room_id","sequence");--> statement-breakpoint
+CREATE INDEX "approvals_run_index" ON "approvals" USING btree ("run_id");--> statement-breakpoint
+CREATE INDEX "bot_runs_bot_index" ON "bot_runs" USING btree ("bot_id","ordinal");--> statement-breakpoint
+CREATE INDEX "bot_runs_unfinished_index" ON "bot_runs" USING btree ("room_id") WHERE bot_runs.finished_at is null;--> statement-breakpoint
+CREATE INDEX "routed_messages_source_index" ON "routed_messages" USING btree ("source_message_id");--> statement-breakpoint
 CREATE INDEX "file_versions_client_temp_id_index" ON "file_versions" USING btree ("uploaded_by","client_temp_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "files_name_unique" ON "files" USING btree ("room_id","normalized_name",coalesce(folder_id, room_id)) WHERE purpose = 'document';--> statement-breakpoint
 CREATE INDEX "files_list_index" ON "files" USING btree ("room_id","purpose","folder_id","sequence");--> statement-breakpoint

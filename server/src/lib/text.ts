@@ -16,6 +16,12 @@ export function sanitizeText(text: string): string {
   return text.replaceAll('\0', '').toWellFormed();
 }
 
+/** Shortens `text` to at most `maxLength` code points, the last of which is then an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = [...text];
+  return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength - 1).join('')}…` : text;
+}
+
 /** Returns the key under which two names compare as equal. Upper-casing first also folds `ß` to `ss`. */
 export function foldCase(text: string): string {
   return text.toUpperCase().toLowerCase().normalize('NFC');

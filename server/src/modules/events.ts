@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { connectionEventSchemas } from '../realtime/event-schemas.js';
 import { automationEventSchemas } from './automations/events.js';
+import { botEventSchemas } from './bots/events.js';
 import { fileEventSchemas } from './files/events.js';
 import { membershipEventSchemas } from './membership/events.js';
 import { messageEventSchemas } from './messages/events.js';
@@ -26,6 +27,7 @@ export const realtimeEventSchema = z
     ...taskEventSchemas,
     ...membershipEventSchemas,
     ...automationEventSchemas,
+    ...botEventSchemas,
   ])
   .meta({ id: 'RealtimeEvent', description: 'One frame of the WebSocket at `GET /realtime`' });
 

@@ -1,5 +1,6 @@
 import type { JobHandler } from '../jobs/handlers.js';
 import { createAuthJobHandlers } from './auth/jobs.js';
+import { createBotJobHandlers } from './bots/jobs.js';
 import type { ServerContext } from './context.js';
 import { createFileJobHandlers } from './files/jobs.js';
 import { createNotificationJobHandlers } from './notifications/jobs.js';
@@ -12,5 +13,6 @@ export function createJobHandlers(context: ServerContext): JobHandler[] {
     ...createRoomJobHandlers(context),
     ...createNotificationJobHandlers(context),
     ...createFileJobHandlers(context),
+    ...createBotJobHandlers(context),
   ];
 }

@@ -1,4 +1,10 @@
+import { cancelRunsOfDetachedBot } from './bots/cancel-runs.js';
+import { triggerBots } from './bots/trigger-bots.js';
 import type { RoomEventListener } from './rooms/change-room.js';
 
 /** How a module reacts to the events of earlier modules, typically by enqueuing a job. */
-export const roomEventListeners: RoomEventListener[] = [];
+export const roomEventListeners: RoomEventListener[] = [
+  // In module order.
+  triggerBots,
+  cancelRunsOfDetachedBot,
+];

@@ -3,6 +3,9 @@ import { auditRoutes } from './audit/routes.js';
 import { invitationRoutes } from './auth/invitation-routes.js';
 import { sessionRoutes } from './auth/session-routes.js';
 import { signInRoutes } from './auth/sign-in-routes.js';
+import { approvalRoutes } from './bots/approvals/routes.js';
+import { roomBotRoutes } from './bots/room-routes.js';
+import { botRoutes } from './bots/routes.js';
 import type { RoutePlugin } from './context.js';
 import { avatarRoutes } from './files/avatar-routes.js';
 import { fileContentRoutes } from './files/content-routes.js';
@@ -43,5 +46,8 @@ export const routePlugins: RoutePlugin[] = [
   taskRoutes,
   membershipRoutes,
   searchRoutes,
+  botRoutes,
+  roomBotRoutes,
+  approvalRoutes,
   adminRoutes,
 ];

@@ -23,6 +23,9 @@ export const AUDIT_ACTIONS = [
   'room.memberRoleChanged',
   'room.retentionChanged',
   'room.deleted',
+  'bot.created',
+  'bot.updated',
+  'bot.deleted',
   'workspace.updated',
   'workspace.sessionsRevoked',
 ] as const;

@@ -62,6 +62,8 @@ export const messages = pgTable(
     mentionsAll: boolean().notNull().default(false),
     attachmentIds: uuid().array().notNull().default([]),
     photoSizes: jsonb().$type<PhotoSize[]>().notNull().default([]),
+    /** No foreign key: the approval refers to its message. */
+    approvalId: uuid(),
     replyCount: integer().notNull().default(0),
     replierIds: uuid().array().notNull().default([]),
     lastReplyAt: timestampColumn(),

@@ -2,7 +2,12 @@ import { createCronHandler, createJobHandler, type JobHandler } from '../../jobs
 import type { ServerContext } from '../context.js';
 import { cancelBotRunJob, eraseRoutedMessageJob } from '../messages/erase-bot-copies.js';
 import { eraseRoutedMessage } from './actions/route-to-room.js';
-import { escalateApproval, escalateApprovalJob, expireApproval, expireApprovalJob } from './approvals/approval-deadlines.js';
+import {
+  escalateApproval,
+  escalateApprovalJob,
+  expireApproval,
+  expireApprovalJob,
+} from './approvals/approval-deadlines.js';
 import { cancelRun } from './cancel-runs.js';
 import { executeRun } from './execute-run.js';
 import { startScheduledRuns } from './start-scheduled-runs.js';

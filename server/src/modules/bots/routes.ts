@@ -24,7 +24,12 @@ export const botRoutes: RoutePlugin = async (app, { context }) => {
     '/bots',
     {
       config,
-      schema: { tags, operationId: 'listBots', summary: 'List all bots', response: { 200: createListSchema(botSchema) } },
+      schema: {
+        tags,
+        operationId: 'listBots',
+        summary: 'List all bots',
+        response: { 200: createListSchema(botSchema) },
+      },
     },
     ({ actor }) => listBots(context, actor),
   );
@@ -78,7 +83,13 @@ export const botRoutes: RoutePlugin = async (app, { context }) => {
     '/bots/:id',
     {
       config,
-      schema: { tags, operationId: 'getBot', summary: 'Get a bot', params: idParamsSchema, response: { 200: botSchema } },
+      schema: {
+        tags,
+        operationId: 'getBot',
+        summary: 'Get a bot',
+        params: idParamsSchema,
+        response: { 200: botSchema },
+      },
     },
     ({ actor, params }) => getBot(context, actor, params.id),
   );

@@ -28,7 +28,11 @@ function parseSamplePayload(sampleText: string): unknown {
   }
 }
 
-async function createSampleEvent(context: ServerContext, trigger: BotTrigger, sampleText: string): Promise<TriggerEvent> {
+async function createSampleEvent(
+  context: ServerContext,
+  trigger: BotTrigger,
+  sampleText: string,
+): Promise<TriggerEvent> {
   const createMessageEvent = (text: string) => ({
     subject: text,
     values: { 'message.text': text, 'message.link': createMessageUrl(context.config, '…') },

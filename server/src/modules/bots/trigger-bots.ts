@@ -5,6 +5,7 @@ import { bots } from '../../db/schema/bots.js';
 import { files, fileVersions } from '../../db/schema/files.js';
 import { users } from '../../db/schema/users.js';
 import { matchAttachedAutomation } from '../automations/read-room-automations.js';
+import { isCurrentVersion } from '../files/read-files.js';
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
 import type { Message } from '../messages/schemas.js';
 import type { RoomEventListener, RoomTransaction } from '../rooms/change-room.js';
@@ -87,7 +88,7 @@ async function triggerFileBots(transaction: RoomTransaction, fileId: string): Pr
   const [file] = await transaction.database
     .select({ name: files.name, uploadedBy: fileVersions.uploadedBy })
     .from(files)
-    .innerJoin(fileVersions, and(eq(fileVersions.fileId, files.id), eq(fileVersions.version, files.currentVersion)))
+    .innerJoin(fileVersions, isCurrentVersion)
     .where(and(eq(files.id, fileId), eq(files.access, 'room')));
   if (!file) return;
   await startMatchingRuns(transaction, 'fileUploaded', {

@@ -65,6 +65,10 @@ export async function validateDefinition(
 ): Promise<void> {
   requireKnownValues(definition, validateTrigger(definition.trigger, clock.getCurrentTime()));
   for (const [index, action] of definition.actions.entries()) {
-    await requireTargets(database, actor, `actions.${index}`, action);
+    const field = `actions.${index}`;
+    if (action.kind === 'routeToRoom' && definition.trigger.kind === 'schedule') {
+      throw new ValidationError(`${field}.kind`, 'nothing_to_route', 'routeToRoom needs a trigger other than schedule');
+    }
+    await requireTargets(database, actor, field, action);
   }
 }

@@ -6,6 +6,7 @@ import { overwriteLoggedEntities } from '../../realtime/event-log.js';
 import { deleteMessageAttachments } from '../files/attachments.js';
 import { deleteNotifications } from '../notifications/write-notifications.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
+import { eraseBotCopies } from './erase-bot-copies.js';
 import type { Message } from './schemas.js';
 
 const ERASED_FIELDS = {
@@ -39,6 +40,7 @@ export async function eraseMessageContent(transaction: RoomTransaction, messageI
     await database.delete(table).where(inArray(table.messageId, erasedIds));
   }
   await deleteNotifications(transaction, inArray(notifications.messageId, erasedIds));
+  await eraseBotCopies(transaction, erasedIds);
   await overwriteLoggedEntities(
     database,
     { roomId: room.id, entityIds: erasedIds, fromSequence: Math.min(...erasedRows.map((row) => row.sequence)) },

@@ -31,6 +31,7 @@ export const messageColumns = {
   mentionsAll: messages.mentionsAll,
   attachmentIds: messages.attachmentIds,
   photoSizes: messages.photoSizes,
+  approvalId: messages.approvalId,
   reactions: sql<Reaction[]>`(
     select coalesce(json_agg(json_build_object('emoji', emoji, 'userIds', user_ids) order by first_sequence), '[]')
     from (${reactionsByEmoji}) as reactions_by_emoji

@@ -25,6 +25,7 @@ export interface NewMessage {
   content: MessageContent;
   threadParentId?: string | null;
   attachmentIds?: string[];
+  approvalId?: string;
   /** Unique per sender and room; a repeated value violates `CLIENT_TEMP_ID_INDEX`. */
   clientTempId?: string;
 }
@@ -49,6 +50,7 @@ const getInsertStatement = definePreparedStatement((database) =>
       mentionsAll: sql.placeholder('mentionsAll'),
       attachmentIds: sql.placeholder('attachmentIds'),
       photoSizes: sql.placeholder('photoSizes'),
+      approvalId: sql.placeholder('approvalId'),
       createdAt: sql.placeholder('createdAt'),
     })
     .returning(messageColumns)
@@ -76,6 +78,7 @@ export async function postMessage(transaction: RoomTransaction, newMessage: NewM
     clientTempId,
     attachmentIds,
     photoSizes,
+    approvalId: newMessage.approvalId ?? null,
     createdAt: transaction.currentTime,
   });
   const message = serializeMessage(getSingleRow(rows));

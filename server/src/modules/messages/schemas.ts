@@ -32,6 +32,7 @@ export const messageSchema = z
     photoSizes: z
       .array(imageSizeSchema.extend({ fileId: z.uuid() }))
       .describe('The attached images as they were when sent, so that a client can lay them out before they load'),
+    approvalId: z.uuid().nullable().describe('The approval that a bot requests with this message'),
     reactions: z.array(reactionSchema).describe('In order of first use'),
     replyCount: z.int().describe('Counts undeleted replies'),
     replierIds: z.array(z.uuid()).describe('The last three users who replied, latest first'),

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Bot from 'lucide-react-native/icons/bot';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Mail from 'lucide-react-native/icons/mail';
@@ -27,6 +28,7 @@ const ALERT: Category = { icon: ShieldAlert, tone: 'danger' };
 const ACCESS: Category = { icon: KeyRound, tone: 'warning' };
 const INVITATION: Category = { icon: Mail, tone: 'pink' };
 const TEAM: Category = { icon: Users, tone: 'info' };
+const BOT: Category = { icon: Bot, tone: 'info' };
 const SETTINGS: Category = { icon: Settings2, tone: 'neutral' };
 
 const DESCRIPTIONS: Record<AuditEvent['action'], Description> = {
@@ -52,6 +54,9 @@ const DESCRIPTIONS: Record<AuditEvent['action'], Description> = {
     ({ actor, target }) => `${actor} changed how long ${formatRoomName(target)} keeps messages`,
   ],
   'room.deleted': [ALERT, ({ actor, target }) => `${actor} deleted ${formatRoomName(target)}`],
+  'bot.created': [BOT, ({ actor, target }) => `${actor} created the bot ${target}`],
+  'bot.updated': [BOT, ({ actor, target }) => `${actor} changed the bot ${target}`],
+  'bot.deleted': [BOT, ({ actor, target }) => `${actor} deleted the bot ${target}`],
   'workspace.updated': [SETTINGS, ({ actor, details }) => `${actor} changed ${formatSettingNames(details)}`],
   'workspace.sessionsRevoked': [ALERT, ({ actor }) => `${actor} signed everyone out`],
 };

@@ -8,7 +8,10 @@ import { requestApproval } from './request-approval.js';
 import { routeToRoom } from './route-to-room.js';
 
 /** A bot that was triggered inside a thread answers there, whatever `inThread` is. */
-async function postAnswer(actionContext: ActionContext, { text, inThread }: ActionOfKind<'postMessage'>): Promise<void> {
+async function postAnswer(
+  actionContext: ActionContext,
+  { text, inThread }: ActionOfKind<'postMessage'>,
+): Promise<void> {
   const { sourceMessage } = actionContext;
   await postBotMessage(actionContext, {
     content: await renderMessageContent(actionContext, text),

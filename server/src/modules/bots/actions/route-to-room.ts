@@ -37,7 +37,8 @@ export async function routeToRoom(actionContext: ActionContext): Promise<void> {
 
   const content = parseContentWithoutMentions(formatRoutedText(run.templateValues));
   const copy = await postBotMessage(actionContext, { content });
-  if (sourceMessage) await database.insert(routedMessages).values({ messageId: copy.id, sourceMessageId: sourceMessage.id });
+  if (sourceMessage)
+    await database.insert(routedMessages).values({ messageId: copy.id, sourceMessageId: sourceMessage.id });
 }
 
 export async function eraseRoutedMessage(context: ServerContext, messageId: string): Promise<void> {
