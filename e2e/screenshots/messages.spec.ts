@@ -56,11 +56,14 @@ test('Message actions', async ({ sampleUsers: { maya }, openApp }) => {
 
   await longPress(page.getByRole('button', { name: '👍 3 reactions' }));
   await captureWithText(page, 'Reactions', 'message-reactions');
-  await page.reload();
+  await page.getByRole('button', { name: 'Dismiss' }).tap({ position: { x: 10, y: 10 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await longPress(getFeedText(page, 'Looks great'));
   await tapButton(page, 'More reactions');
   await captureWithText(page, '😀', 'message-emoji-picker');
+  await page.getByPlaceholder('Search').fill('rocket');
+  await captureWithText(page, '🚀', 'message-emoji-search');
 });
 
 test('Rich text', async ({ server, openApp }) => {
@@ -85,6 +88,7 @@ test('Room offline', async ({ sampleUsers: { maya, lena }, openApp }) => {
   const room = await getRoomByName(maya, 'design');
   await lena.api.delete(`/messages/${(await sendMessage(lena, room, 'Wrong room')).id}`);
   const page = await openApp({ user: maya, route: `/rooms/${room.id}` });
+  await expect(getFeedText(page, 'Message deleted')).toBeVisible();
   const refusal = { status: 409, json: { code: 'room_archived', detail: '' } };
   await page.route(`**/rooms/${room.id}/messages`, (route) => route.fulfill(refusal));
   await sendText(page, 'I can take the first one.');

@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { pressButton } from './interactions';
+
 export function findComposer(): ReturnType<typeof screen.findByPlaceholderText> {
   return screen.findByPlaceholderText(/^(Message |Reply in thread|Edit message)/);
 }
@@ -7,10 +9,6 @@ export function findComposer(): ReturnType<typeof screen.findByPlaceholderText> 
 /** Finds text in the feed alone: the Room List below it previews the last message. */
 export async function findInFeed(text: string | RegExp): ReturnType<typeof screen.findByText> {
   return waitFor(() => within(screen.getByTestId('message-feed')).getByText(text));
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function typeInComposer(text: string): Promise<void> {

@@ -4,16 +4,16 @@ import { createConversation, postAutomatedMessage, sendNumberedMessages } from '
 import { sendMessage } from '../../../test/fixtures/messages';
 import { getRoomByName } from '../../../test/fixtures/rooms';
 import { createUser, type TestUser } from '../../../test/fixtures/users';
+import { pressButton } from '../../../test/jest/interactions';
 import {
   findComposer,
   findInFeed,
-  pressButton,
   selectMessageAction,
   sendFromComposer,
 } from '../../../test/jest/message-interactions';
 import { renderApp } from '../../../test/jest/render-app';
 import { setUpServer } from '../../../test/jest/set-up-server';
-import { openLink } from '../../../test/jest/system-events';
+import { openLink, setAppState } from '../../../test/jest/system-events';
 
 const server = setUpServer();
 
@@ -88,6 +88,32 @@ describe('read marker', () => {
 
     await waitForUnreadCount(ada, 0);
     expect(await findInFeed('New · Today')).toBeVisible();
+  });
+
+  it('puts a message that arrives in the background under the New line', async () => {
+    const { ada, ben, room, route } = await createConversation(server);
+    await renderApp({ user: ada, route });
+    await findComposer();
+    await setAppState('background');
+
+    await sendMessage(ben, room, 'Hello');
+    await setAppState('active');
+
+    expect(await findInFeed('New · Today')).toBeVisible();
+  });
+
+  it('opens offline on the cached messages when many are unread', async () => {
+    const { ada, ben, room, route } = await createConversation(server);
+    const app = await renderApp({ user: ada, route });
+    await screen.findByText('No messages yet');
+    await pressButton('Back');
+    await sendNumberedMessages(ben, room, 40);
+    await screen.findByLabelText(/40 unread/);
+    await app.network.setOnline(false);
+
+    await pressButton(/design/);
+
+    expect(await findInFeed('note 1')).toBeVisible();
   });
 
   it('moves back to the message that the user marks unread', async () => {

@@ -5,10 +5,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createConversation } from '../../../test/fixtures/conversations';
 import { sendMessage } from '../../../test/fixtures/messages';
 import { getRoomByName } from '../../../test/fixtures/rooms';
+import { pressButton } from '../../../test/jest/interactions';
 import {
   findComposer,
   findInFeed,
-  pressButton,
   selectMessageAction,
   sendFromComposer,
   typeInComposer,

@@ -3,10 +3,10 @@ import { getStringAsync } from 'expo-clipboard';
 
 import { addReaction, createConversation } from '../../../../test/fixtures/conversations';
 import { listMessages, sendMessage } from '../../../../test/fixtures/messages';
+import { pressButton, waitUntilTextIsGone } from '../../../../test/jest/interactions';
 import {
   findComposer,
   findInFeed,
-  pressButton,
   selectMessageAction,
   sendFromComposer,
   typeInComposer,
@@ -107,7 +107,7 @@ describe('reactions', () => {
 
     await pressButton('👍 1 reaction, including yours');
 
-    await waitFor(() => expect(screen.queryByText('👍 1')).toBeNull());
+    await waitUntilTextIsGone('👍 1');
   });
 
   it('reacts with an emoji from the picker', async () => {

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createConversation } from '../../../../test/fixtures/conversations';
 import { sendMessage } from '../../../../test/fixtures/messages';
-import { findInFeed, pressButton, selectMessageAction } from '../../../../test/jest/message-interactions';
+import { pressButton } from '../../../../test/jest/interactions';
+import { findInFeed, selectMessageAction } from '../../../../test/jest/message-interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 

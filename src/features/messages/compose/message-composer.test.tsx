@@ -1,15 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createConversation } from '../../../../test/fixtures/conversations';
 import { listMessages } from '../../../../test/fixtures/messages';
 import { listRooms } from '../../../../test/fixtures/rooms';
 import { createUser } from '../../../../test/fixtures/users';
-import {
-  findComposer,
-  pressButton,
-  sendFromComposer,
-  typeInComposer,
-} from '../../../../test/jest/message-interactions';
+import { pressButton, waitUntilTextIsGone } from '../../../../test/jest/interactions';
+import { findComposer, sendFromComposer, typeInComposer } from '../../../../test/jest/message-interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 
@@ -88,7 +84,7 @@ describe('mentions', () => {
     await screen.findByText("Cal Reed isn't in this room");
     await pressButton('Invite');
 
-    await waitFor(() => expect(screen.queryByText("Cal Reed isn't in this room")).toBeNull());
+    await waitUntilTextIsGone("Cal Reed isn't in this room");
     expect(await listRooms(cal)).toMatchObject([{ id: room.id }]);
   });
 

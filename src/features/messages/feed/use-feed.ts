@@ -43,7 +43,7 @@ export function useFeed({ room, threadParent, targetMessageId }: FeedOptions): F
   const [feedWindow, setFeedWindow] = useState(() =>
     selectFeedWindow(queryClient, source, {
       targetMessageId,
-      unreadRoom: threadParent || isOffline ? undefined : joinedRoom,
+      unreadRoom: threadParent ? undefined : joinedRoom,
     }),
   );
   const [hasJumpedToLatest, setHasJumpedToLatest] = useState(false);
@@ -51,6 +51,9 @@ export function useFeed({ room, threadParent, targetMessageId }: FeedOptions): F
   const readMarker = useReadMarker(joinedRoom, threadParent?.id);
 
   const { query, messages, pendingMessages, hasOlder, hasNewer } = messageList;
+  // Without a connection, the cached newest page replaces the window around the first unread message.
+  if (isOffline && !query.data && feedWindow?.aroundSequence !== undefined) setFeedWindow(undefined);
+
   const { unreadAfterSequence } = readMarker;
   const startTime = threadParent?.createdAt;
   const rows = useMemo(

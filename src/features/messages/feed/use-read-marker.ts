@@ -35,6 +35,13 @@ export function useReadMarker(room: RoomListEntry | undefined, threadParentId: s
     setReadMarker({ roomId, threadParentId, sequence: visibleSequence }).catch(noop);
   }, [roomId, shouldAdvance, threadParentId, visibleSequence]);
 
+  // Messages that arrive while the app is in the background get the line when it returns.
+  const nextUnreadAfterSequence = threadParentId ? undefined : (unreadRoom?.lastReadSequence ?? room?.lastSequence);
+  useEffect(
+    () => focusManager.subscribe((isFocused) => !isFocused && setUnreadAfterSequence(nextUnreadAfterSequence)),
+    [nextUnreadAfterSequence],
+  );
+
   const markUnread = useCallback(async (message: Message) => {
     setIsMarkedUnread(true);
     setUnreadAfterSequence(message.sequence - 1);

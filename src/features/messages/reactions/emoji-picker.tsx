@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmojiKeyboardModal from 'rn-emoji-keyboard';
 
-import { radii, sizes } from '../../../theme/metrics';
+import { floatingShadow, radii, sizes, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import { typography } from '../../../theme/typography';
 import { showOverlay } from '../../../ui/overlay';
@@ -22,7 +22,6 @@ function EmojiPicker({ onClose }: { onClose: (emoji: string | undefined) => void
       open
       enableSearchBar
       disableSafeArea
-      categoryPosition="top"
       defaultHeight="60%"
       onEmojiSelected={({ emoji }) => onClose(emoji)}
       onClose={() => onClose(undefined)}
@@ -54,6 +53,7 @@ function EmojiPicker({ onClose }: { onClose: (emoji: string | undefined) => void
           paddingBottom: insets.bottom,
         },
         header: typography.label,
+        category: { container: { marginBottom: insets.bottom, padding: spacing.sm, boxShadow: floatingShadow } },
         searchBar: {
           container: { borderWidth: 0, marginRight: 0 },
           text: { fontFamily, fontSize, minHeight: sizes.touchTarget },
