@@ -68,9 +68,10 @@ export function setOnline(page: Page, isOnline: boolean): Promise<void> {
 
 /** Restarts the app on the same storage. A phone has the app's bundle installed, so it loads in airplane mode too. */
 export async function restartApp(page: Page): Promise<void> {
-  await page.route(`${new URL(page.url()).origin}/**`, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
+  const { origin } = new URL(page.url());
+  // Chromium treats a fulfilled page as a public site, which needs this permission to call the test server.
+  await page.context().grantPermissions(['local-network-access'], { origin });
+  await page.route(`${origin}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
   const offline = await page.evaluate(() => !navigator.onLine);
   const devTools = await page.context().newCDPSession(page);
   await page.reload({ waitUntil: 'commit' });
