@@ -2,11 +2,10 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 
 import { ApiError } from '../../api/api-error';
 import type { ComposerCommand } from '../../components/composer/commands';
-import { createTask } from '../../sync/tasks/task-writes';
-import { showToast } from '../../ui/toast';
 import { createTaskFields } from './create-task-fields';
 import { useSelectedList } from './selected-list';
-import { openNewTask, openTask } from './task-routes';
+import { addTask } from './task-actions';
+import { openNewTask } from './task-routes';
 
 /** `/task Book the venue` adds a task at once, and `/task` alone opens the form. */
 export function useTaskCommand(roomId: string): ComposerCommand {
@@ -16,12 +15,7 @@ export function useTaskCommand(roomId: string): ComposerCommand {
     if (text === '') return openNewTask({ roomId });
     if (!list)
       throw error ?? new ApiError(isPaused ? 'offline' : 'timeout', `Room "${roomId}" has no cached task list`);
-    const taskId = await createTask(roomId, {
-      ...createTaskFields(list, text),
-      listId: list.id,
-      sourceMessageId: null,
-    });
-    showToast(`Task added to ${list.name}`, { label: 'Open', onPress: () => openTask(taskId) });
+    await addTask(list, createTaskFields(list, text));
   }
 
   return { name: 'task', description: 'Add a task', icon: SquareCheckBig, runCommand };

@@ -1,0 +1,1 @@
+export { MyTasksScreen as default } from '../../../features/tasks/my-tasks/my-tasks-screen';

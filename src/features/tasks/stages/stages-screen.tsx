@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useFieldArray, useForm } from 'react-hook-form';
+
+import { updateTaskList } from '../../../api/tasks/task-list-requests';
+import { OfflineBanner } from '../../../components/offline-banner';
+import { useFormSubmission } from '../../../components/use-form-submission';
+import { useTasks } from '../../../sync/tasks/use-tasks';
+import type { TaskList } from '../../../types/tasks';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { Header } from '../../../ui/header';
+import { ListRow } from '../../../ui/list-row';
+import { ListSection } from '../../../ui/list-section';
+import { FormScreen } from '../../../ui/screen';
+import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
+import { FormLoader } from '../form-loader';
+import { useSelectedList } from '../selected-list';
+import { MAX_STAGE_COUNT, stagesFormSchema, type StagesFormValues } from '../task-schemas';
+import { StageRow } from './stage-row';
+
+export function StagesScreen(): ReactNode {
+  const { roomId } = useLocalSearchParams<{ roomId: string }>();
+  return (
+    <FormLoader title="Stages" query={useSelectedList(roomId)}>
+      {(list) => <StagesForm key={list.id} list={list} />}
+    </FormLoader>
+  );
+}
+
+function getRenamedStages({ stages }: StagesFormValues): Record<string, string> {
+  return Object.fromEntries(
+    stages.flatMap(({ name, savedName }) => (savedName === undefined || savedName === name ? [] : [[savedName, name]])),
+  );
+}
+
+function StagesForm({ list }: { list: TaskList }): ReactNode {
+  const queryClient = useQueryClient();
+  const { data: tasks = [] } = useTasks(list);
+  const form = useForm<StagesFormValues>({
+    resolver: zodResolver(stagesFormSchema),
+    defaultValues: { stages: list.stages.map((name) => ({ name, savedName: name })) },
+  });
+  const { fields, insert, move, remove } = useFieldArray({ control: form.control, name: 'stages' });
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+    async onSubmit(values) {
+      const stages = values.stages.map(({ name }) => name);
+      await updateTaskList(queryClient, list, { stages, renamedStages: getRenamedStages(values) });
+      leaveScreen();
+    },
+  });
+
+  // A new stage goes before the last one, so that it does not take over the meaning of done.
+  const addStage = () => insert(fields.length - 1, { name: '' });
+
+  const header = (
+    <>
+      <Header leading="close" title="Stages" subtitle={list.name} />
+      <OfflineBanner consequence="Changing stages needs a connection." />
+    </>
+  );
+  const footer = (
+    <>
+      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <Button label="Save" loading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <FormScreen header={header} footer={footer}>
+      <ListSection footer="Tasks in the last stage count as done. A stage can be deleted once it's empty.">
+        {fields.map(({ id, savedName }, index) => (
+          <StageRow
+            key={id}
+            control={form.control}
+            index={index}
+            stageCount={fields.length}
+            taskCount={tasks.filter((task) => task.stage === savedName).length}
+            onMove={(newIndex) => move(index, newIndex)}
+            onRemove={() => remove(index)}
+          />
+        ))}
+        {fields.length < MAX_STAGE_COUNT && <ListRow icon={Plus} title="Add stage" onPress={addStage} />}
+      </ListSection>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import Flag from 'lucide-react-native/icons/flag';
+
+import type { TaskList, TaskPriority } from '../../types/tasks';
+import type { FilterOption } from '../../ui/filter-dropdown';
+import { IconTile } from '../../ui/icon-tile';
+import { StageDot } from './stage-dot';
+import { PRIORITY_BADGES, PRIORITY_ORDER } from './task-priorities';
+
+// The choices that the pickers and the filters share.
+
+export const PRIORITY_OPTIONS: FilterOption<TaskPriority>[] = PRIORITY_ORDER.map((priority) => ({
+  value: priority,
+  label: PRIORITY_BADGES[priority].label,
+  leading: <IconTile icon={Flag} tone={PRIORITY_BADGES[priority].tone} size={30} />,
+}));
+
+export function getStageOptions(list: TaskList): FilterOption<string>[] {
+  return list.stages.map((stage) => ({ value: stage, label: stage, leading: <StageDot list={list} stage={stage} /> }));
+}
