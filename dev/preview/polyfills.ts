@@ -11,6 +11,18 @@ function suppressClickAfterLongPress(): void {
   });
 }
 
+/** A browser reads `touch-action` when a touch starts. On a phone, `scrollEnabled={false}` also applies mid-touch. */
+function applyScrollEnabledDuringTouch(): void {
+  function blockDisabledScroll(event: TouchEvent): void {
+    const decidingStyle = event
+      .composedPath()
+      .flatMap((node) => (node instanceof Element ? getComputedStyle(node) : []))
+      .find((style) => style.touchAction === 'none' || /auto|scroll/.test(style.overflow));
+    if (event.cancelable && decidingStyle?.touchAction === 'none') event.preventDefault();
+  }
+  document.addEventListener('touchmove', blockDisabledScroll, { passive: false });
+}
+
 /** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
 export function installPolyfills(): void {
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
@@ -24,4 +36,5 @@ export function installPolyfills(): void {
   document.head.append(style);
 
   suppressClickAfterLongPress();
+  applyScrollEnabledDuringTouch();
 }

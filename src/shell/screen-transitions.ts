@@ -23,6 +23,9 @@ const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
   'rooms/new': SLIDE_UP,
   'rooms/new-direct': SLIDE_UP,
   'rooms/[roomId]/edit': SLIDE_UP,
+  'rooms/[roomId]/stages': SLIDE_UP,
+  'tasks/new': SLIDE_UP,
+  'tasks/[taskId]': SLIDE_UP,
 };
 
 /** Returns the `screenOptions` of a Stack. Under Reduce Motion every screen fades. */

@@ -19,5 +19,8 @@ export const durations = { short: 140, long: 240 } as const;
 /** A `boxShadow` value. Only floating controls have a shadow. */
 export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.08)';
 
+/** The shadow of a card that is being dragged. */
+export const liftedShadow = '0 12px 28px rgba(0, 0, 0, 0.22)';
+
 /** The shadow that the page casts on the open drawer. */
 export const drawerEdgeShadow = 'inset -10px 0 12px -10px rgba(0, 0, 0, 0.2)';

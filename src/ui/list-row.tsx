@@ -11,8 +11,8 @@ import { Pressable, type PressableProps } from './pressable';
 import { Text } from './text';
 
 export interface ListRowProps extends Omit<PressableProps, 'children' | 'style' | 'feedback'> {
-  title: string;
-  /** A string, or inline Text elements. */
+  /** This and `subtitle` are each a string, or inline Text elements. */
+  title: ReactNode;
   subtitle?: ReactNode;
   /** The line limit of the title and of the subtitle. */
   numberOfLines?: number;

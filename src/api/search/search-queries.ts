@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, keepPreviousData, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 
 import type { Page, RequestParameters } from '../../types/api';
-import type { MessageSearchResult } from '../../types/search';
+import type { MessageSearchResult, TaskSearchResult } from '../../types/search';
 import { api } from '../client';
 import { createCrossRoomKey } from '../query-keys';
 import { refreshQueries } from '../query-cache';
@@ -32,6 +32,12 @@ export function getMessageSearchQuery(
   parameters: MessageSearchParameters,
 ): PagedQueryDefinition<Page<MessageSearchResult>> {
   return createSearchQuery('messages', parameters, (options) => api.get('/search/messages', options));
+}
+
+export function getTaskSearchQuery(
+  parameters: RequestParameters<'get', '/search/tasks'>['query'],
+): PagedQueryDefinition<Page<TaskSearchResult>> {
+  return createSearchQuery('tasks', parameters, (options) => api.get('/search/tasks', options));
 }
 
 /** Repeats each search that has found the entity, since it may no longer match. */

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { MessageResults } from './message-results';
 import type { SearchFilters, SearchResultsProps } from './search-filters';
+import { TaskResults } from './task-results';
 
 export interface SearchTab {
   value: string;
@@ -12,4 +13,5 @@ export interface SearchTab {
 
 export const SEARCH_TABS: [SearchTab, ...SearchTab[]] = [
   { value: 'messages', label: 'Messages', filterNames: ['roomId', 'senderId', 'date'], Results: MessageResults },
+  { value: 'tasks', label: 'Tasks', filterNames: ['roomId'], Results: TaskResults },
 ];

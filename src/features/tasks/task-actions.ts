@@ -13,7 +13,11 @@ import { showToast } from '../../ui/toast';
 import { getStageOptions } from './task-options';
 import { openTask } from './task-routes';
 
-export async function addTask(list: TaskList, fields: TaskFields, sourceMessageId: string | null = null): Promise<void> {
+export async function addTask(
+  list: TaskList,
+  fields: TaskFields,
+  sourceMessageId: string | null = null,
+): Promise<void> {
   const taskId = await createTask(list.roomId, { ...fields, listId: list.id, sourceMessageId });
   showToast(`Task added to ${list.name}`, { label: 'Open', onPress: () => openTask(taskId) });
 }

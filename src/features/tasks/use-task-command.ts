@@ -1,4 +1,4 @@
-import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 
 import { ApiError } from '../../api/api-error';
 import type { ComposerCommand } from '../../components/composer/commands';
@@ -18,5 +18,5 @@ export function useTaskCommand(roomId: string): ComposerCommand {
     await addTask(list, createTaskFields(list, text));
   }
 
-  return { name: 'task', description: 'Add a task', icon: SquareCheckBig, runCommand };
+  return { name: 'task', description: 'Add a task', icon: CircleCheckBig, runCommand };
 }

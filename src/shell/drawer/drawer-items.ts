@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Compass from 'lucide-react-native/icons/compass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Search from 'lucide-react-native/icons/search';
@@ -8,6 +9,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ComponentType } from 'react';
 
 import { ActivityBadge } from '../../features/notifications/activity-badge';
+import { OpenTaskCount } from '../../features/tasks/my-tasks/open-task-count';
 import { UnreadMessagesBadge } from './unread-messages-badge';
 
 export interface DrawerItem {
@@ -20,6 +22,7 @@ export interface DrawerItem {
 export const MEMBER_DRAWER_ITEMS: DrawerItem[] = [
   { label: 'Rooms', icon: MessagesSquare, href: '/', Badge: UnreadMessagesBadge },
   { label: 'Activity', icon: Bell, href: '/activity', Badge: ActivityBadge },
+  { label: 'My tasks', icon: CircleCheckBig, href: '/my-tasks', Badge: OpenTaskCount },
   { label: 'Saved', icon: Bookmark, href: '/saved' },
   { label: 'Search', icon: Search, href: '/search' },
   { label: 'Browse channels', icon: Compass, href: '/channels' },

@@ -12,7 +12,6 @@ import type { EventHandlers } from '../realtime/event-handler';
 export const taskEventHandlers: EventHandlers = {
   'task.created': ({ data }, { queryClient }) => upsertTask(queryClient, data),
   'task.updated': ({ data }, { queryClient }) => upsertTask(queryClient, data),
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Named only to leave it out of the rest.
   'task.moved': ({ data: { previousStage, ...task } }, { queryClient }) => upsertTask(queryClient, task),
   'task.deleted': ({ data, sequence }, { queryClient }) => removeTask(queryClient, data, sequence),
   'task.stage.renumbered': ({ roomId, sequence, data: { listId, taskIds } }, { queryClient }) => {

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
@@ -20,6 +21,7 @@ import { useCurrentUserId } from '../../../store/session-store';
 import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
 import { showActionSheet } from '../../../ui/action-sheet';
 import { copyToClipboard } from '../../../ui/copy-to-clipboard';
+import { openNewTask } from '../../tasks/task-routes';
 import { useConversation } from '../conversation-context';
 import { QuickReactions } from '../reactions/quick-reactions';
 import { showReactionsSheet } from '../reactions/reactions-sheet';
@@ -53,6 +55,8 @@ export function useMessageActions(message: OverlaidMessage): () => void {
     const conversationActions = [
       canWrite &&
         !isThread && { label: 'Reply in thread', icon: Reply, onPress: () => router.navigate(`/threads/${id}`) },
+      canAnnotate && {
+ label: 'Create task', icon: CircleCheckBig, onPress: () => openNewTask({ roomId: message.roomId, messageId: id }) },
       message.reactions.length > 0 && {
         label: 'See who reacted',
         icon: Users,

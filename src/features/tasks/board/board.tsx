@@ -82,7 +82,13 @@ export function Board({ list, tasks, canWrite }: BoardProps): ReactNode {
           contentContainerStyle={styles.columns}
         >
           {columns.map((column, columnIndex) => (
-            <ColumnFrame key={column.stage} list={list} column={column} width={geometry.columnWidth} canWrite={canWrite}>
+            <ColumnFrame
+              key={column.stage}
+              list={list}
+              column={column}
+              width={geometry.columnWidth}
+              canWrite={canWrite}
+            >
               <ColumnCards
                 list={list}
                 column={column}
@@ -94,7 +100,7 @@ export function Board({ list, tasks, canWrite }: BoardProps): ReactNode {
                 liftedTaskId={liftedTaskId}
                 gapHeight={liftedTask ? getCardHeight(liftedTask) + CARD_GAP : 0}
                 onMeasureCard={recordCardHeight}
- onShowActions={showActions}
+                onShowActions={showActions}
               />
             </ColumnFrame>
           ))}

@@ -25,7 +25,13 @@ interface ColumnFrameProps {
 }
 
 /** A stage's background and header. It is as tall as its cards, up to the height of the board. */
-export function ColumnFrame({ list, column: { stage, tasks }, width, canWrite, children }: ColumnFrameProps): ReactNode {
+export function ColumnFrame({
+  list,
+  column: { stage, tasks },
+  width,
+  canWrite,
+  children,
+}: ColumnFrameProps): ReactNode {
   const styles = useStyles();
   const { roomId } = list;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.compact };
@@ -62,9 +68,7 @@ export function ColumnFrame({ list, column: { stage, tasks }, width, canWrite, c
 
 const useStyles = createStyles(({ colors }) => ({
   column: {
-    position: 'absolute',
-    width: '100%',
-    maxHeight: '100%',
+    flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radii.bubble,
     borderCurve: 'continuous',

@@ -30,7 +30,13 @@ export function LinkedMessage({ messageId }: { messageId: string }): ReactNode {
   );
 }
 
-function AbsentMessage({ reason, action }: { reason: string; action?: { label: string; onPress: () => void } }): ReactNode {
+function AbsentMessage({
+  reason,
+  action,
+}: {
+  reason: string;
+  action?: { label: string; onPress: () => void };
+}): ReactNode {
   return (
     <ListSection title={TITLE} action={action}>
       <Text italic color="textTertiary" style={styles.reason}>

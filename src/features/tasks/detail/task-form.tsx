@@ -56,7 +56,9 @@ export function TaskForm({ list, savedFields, sourceMessageId, isNew, onSave, on
         title={isNew ? 'New task' : 'Task'}
         subtitle={`${roomTitle} · ${list.name}`}
         titleAction={isNew ? undefined : { label: 'Open list', onPress: () => openList(list) }}
-        actions={canWrite && onDelete ? [{ icon: Trash, label: 'Delete task', onPress: () => onDelete(leaveScreen) }] : []}
+        actions={
+          canWrite && onDelete ? [{ icon: Trash, label: 'Delete task', onPress: () => onDelete(leaveScreen) }] : []
+        }
       />
       <TaskStatusBanner room={room} />
     </>

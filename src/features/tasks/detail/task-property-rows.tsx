@@ -38,7 +38,8 @@ export function TaskPropertyRows({ control, list, canWrite }: TaskPropertyRowsPr
   const { data: members } = useQuery(getRoomMembersQuery(list.roomId));
   const pickDueDate = useDueDatePicker();
 
-  const pickStage = () => showOptionSheet({ title: 'Stage', options: getStageOptions(list), selectedValue: stage.value });
+  const pickStage = () =>
+    showOptionSheet({ title: 'Stage', options: getStageOptions(list), selectedValue: stage.value });
   const pickPriority = () =>
     showOptionSheet({ title: 'Priority', options: PRIORITY_OPTIONS, selectedValue: priority.value });
   const pickAssignees = () =>
@@ -49,7 +50,10 @@ export function TaskPropertyRows({ control, list, canWrite }: TaskPropertyRowsPr
       initialIds: assigneeIds.value,
     });
 
-  function getPickerProps(pickValue: () => Promise<unknown>, onChange: (value: unknown) => void): Partial<ListRowProps> {
+  function getPickerProps(
+    pickValue: () => Promise<unknown>,
+    onChange: (value: unknown) => void,
+  ): Partial<ListRowProps> {
     if (!canWrite) return {};
     return {
       chevron: true,

@@ -35,7 +35,12 @@ function DueDateChoices({
     <>
       <ListSection>
         {shortcuts.map(({ date, ...rowProps }) => (
-          <ListRow key={rowProps.title} value={format(date, 'EEE d MMM')} onPress={() => onSelect(date)} {...rowProps} />
+          <ListRow
+            key={rowProps.title}
+            value={format(date, 'EEE d MMM')}
+            onPress={() => onSelect(date)}
+            {...rowProps}
+          />
         ))}
         <ListRow chevron title="Pick a date" icon={CalendarDays} onPress={() => onSelect('calendar')} />
       </ListSection>

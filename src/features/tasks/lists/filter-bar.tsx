@@ -63,7 +63,12 @@ export function FilterBar({ list, view: { layout, filters } }: { list: TaskList;
         value={filters.priority}
         onChange={(priority) => setFilter({ priority })}
       />
-      <FilterDropdown label="Due" options={[...DUE_GROUPS]} value={filters.due} onChange={(due) => setFilter({ due })} />
+      <FilterDropdown
+        label="Due"
+        options={[...DUE_GROUPS]}
+        value={filters.due}
+        onChange={(due) => setFilter({ due })}
+      />
     </ChipRow>
   );
 }

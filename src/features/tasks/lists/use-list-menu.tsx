@@ -39,7 +39,10 @@ export function useListMenu({ list, hasTasks, canWrite, onShowFilters }: ListMen
       confirmLabel: 'Create',
       field: { label: 'Name' },
       schema: nameSchema,
-      submission: { submit: (name) => createTaskList(queryClient, list.roomId, name).then(selectList), getErrorMessage },
+      submission: {
+        submit: (name) => createTaskList(queryClient, list.roomId, name).then(selectList),
+        getErrorMessage,
+      },
     });
 
   const promptForName = () =>

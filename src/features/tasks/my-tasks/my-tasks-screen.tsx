@@ -20,7 +20,7 @@ import { MyTaskRow } from './my-task-row';
 
 export function MyTasksScreen(): ReactNode {
   return (
-    <Screen header={<Header leading="menu" largeTitle title="My tasks" />}>
+    <Screen header={<Header leading="menu" title="My tasks" />}>
       <TaskStatusBanner />
       <QueryState query={useAssignedTasks()} skeleton={<CardListSkeleton />}>
         {(assignedTasks) => <MyTaskList assignedTasks={assignedTasks} />}

@@ -47,8 +47,18 @@ export function StageRow({ control, index, stageCount, taskCount, onMove, onRemo
         />
       </View>
       <View style={styles.buttons}>
-        <IconButton icon={ChevronUp} label={`Move ${name} up`} disabled={index === 0} onPress={() => onMove(index - 1)} />
-        <IconButton icon={ChevronDown} label={`Move ${name} down`} disabled={isLast} onPress={() => onMove(index + 1)} />
+        <IconButton
+          icon={ChevronUp}
+          label={`Move ${name} up`}
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <IconButton
+          icon={ChevronDown}
+          label={`Move ${name} down`}
+          disabled={isLast}
+          onPress={() => onMove(index + 1)}
+        />
         <IconButton
           icon={Trash}
           iconSize={20}

@@ -68,7 +68,12 @@ export const TableRow = memo(function TableRow({ task, list, layout, canWrite }:
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', marginLeft: TABLE_PADDING, borderTopWidth: sizes.divider, borderTopColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    marginLeft: TABLE_PADDING,
+    borderTopWidth: sizes.divider,
+    borderTopColor: colors.border,
+  },
   cell: { flexDirection: 'row', alignItems: 'center' },
   titleCell: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'center', paddingRight: spacing.sm },
   stageName: { flex: 1, paddingHorizontal: spacing.sm },
