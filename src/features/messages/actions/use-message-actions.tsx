@@ -56,7 +56,10 @@ export function useMessageActions(message: OverlaidMessage): () => void {
       canWrite &&
         !isThread && { label: 'Reply in thread', icon: Reply, onPress: () => router.navigate(`/threads/${id}`) },
       canAnnotate && {
- label: 'Create task', icon: CircleCheckBig, onPress: () => openNewTask({ roomId: message.roomId, messageId: id }) },
+        label: 'Create task',
+        icon: CircleCheckBig,
+        onPress: () => openNewTask({ roomId: message.roomId, messageId: id }),
+      },
       message.reactions.length > 0 && {
         label: 'See who reacted',
         icon: Users,
