@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 // Longer than the delay of every long press and drag in the app.
 const HOLD_DURATION_MS = 700;
+const STABLE_DURATION_MS = 200;
 const DRAG_STEP_COUNT = 12;
 
 interface Point {
@@ -22,16 +23,32 @@ async function getCenter(target: Locator | Point): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** Waits in short steps on the page's own timers, so that time in which the page is blocked does not count. */
+async function waitInPage(page: Page, durationMs: number): Promise<void> {
+  await page.evaluate(async (totalMs) => {
+    const stepMs = 50;
+    for (let elapsedMs = 0; elapsedMs < totalMs; elapsedMs += stepMs) {
+      await new Promise((resolve) => setTimeout(resolve, stepMs));
+    }
+  }, durationMs);
+}
+
+/** A list scrolls into position after its first render, and a scroll cancels a press. */
+async function waitForStableCenter(locator: Locator): Promise<Point> {
+  await locator.scrollIntoViewIfNeeded();
+  const previousCenter = await getCenter(locator);
+  await waitInPage(locator.page(), STABLE_DURATION_MS);
+  const center = await getCenter(locator);
+  return center.x === previousCenter.x && center.y === previousCenter.y ? center : waitForStableCenter(locator);
+}
+
 /** Touches the center of `locator` and holds still for `holdDurationMs`. */
 export async function startTouch(locator: Locator, holdDurationMs = HOLD_DURATION_MS): Promise<Touch> {
   const page = locator.page();
   const devTools = await page.context().newCDPSession(page);
-  // Also waits until the element has stopped moving.
-  await locator.scrollIntoViewIfNeeded();
-  let position = await getCenter(locator);
+  let position = await waitForStableCenter(locator);
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [position] });
-  // A timer in the page fires after the app's own, however busy the machine is.
-  await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), holdDurationMs);
+  await waitInPage(page, holdDurationMs);
 
   return {
     async moveTo(target) {
