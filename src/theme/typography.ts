@@ -28,4 +28,4 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Limits for `maxFontSizeMultiplier`. `compact` is for text in bars and badges, whose space is fixed. */
-export const maxFontScales = { content: 2, compact: 1.3 } as const;
+export const maxFontScales = { content: 2, heading: 1.5, compact: 1.3 } as const;

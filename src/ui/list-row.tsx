@@ -9,6 +9,7 @@ import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Pressable, type PressableProps } from './pressable';
 import { Text } from './text';
+import { useHasLargeText } from './use-has-large-text';
 
 export interface ListRowProps extends Omit<PressableProps, 'children' | 'style' | 'feedback'> {
   /** This and `subtitle` are each a string, or inline Text elements. */
@@ -22,8 +23,10 @@ export interface ListRowProps extends Omit<PressableProps, 'children' | 'style' 
   /** An Avatar or IconTile, in place of `icon`. */
   leading?: ReactNode;
   value?: string;
-  /** Non-interactive content after the text, such as badges. */
+  /** Non-interactive content after the text, such as badges. At large text sizes it moves below the text. */
   trailing?: ReactNode;
+  /** A fixed-size mark of the row's state, in place of `chevron`. It stays beside the text. */
+  indicator?: ReactNode;
   /** A button or switch that is pressed independently of the row. */
   control?: ReactNode;
   chevron?: boolean;
@@ -43,6 +46,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  indicator,
   control,
   chevron,
   emphasized,
@@ -55,39 +59,57 @@ export function ListRow({
   const iconElement =
     icon && (tone ? <IconTile icon={icon} tone={tone} size={30} /> : <Icon icon={icon} color={color} />);
   const leadingElement = leading ?? iconElement;
+  const isStacked = useHasLargeText();
+  const lineLimit = isStacked ? 2 * numberOfLines : numberOfLines;
+  const hasStackedControl = isStacked && Boolean(control);
+
+  const details = (value || trailing) && (
+    <View style={[styles.details, isStacked ? styles.stackedDetails : styles.inlineDetails]}>
+      {value ? (
+        <Text variant="subhead" color="textTertiary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </View>
+  );
   const content = (
     <>
       {leadingElement && <View style={styles.leading}>{leadingElement}</View>}
-      <View style={[styles.body, styles.divider, Boolean(control) && styles.bodyBeforeControl]}>
+      <View
+        style={[
+          styles.body,
+          Boolean(control) && styles.bodyBeforeControl,
+          hasStackedControl ? styles.bodyAboveControl : styles.divider,
+        ]}
+      >
         <View style={styles.labels}>
-          <Text variant="rowTitle" color={color} weight={emphasized ? 'bold' : undefined} numberOfLines={numberOfLines}>
+          <Text variant="rowTitle" color={color} weight={emphasized ? 'bold' : undefined} numberOfLines={lineLimit}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="subhead" color="textTertiary" numberOfLines={numberOfLines}>
+            <Text variant="subhead" color="textTertiary" numberOfLines={lineLimit}>
               {subtitle}
             </Text>
           ) : null}
           {children}
+          {isStacked && details}
         </View>
-        {value ? (
-          <Text variant="subhead" color="textTertiary" numberOfLines={1} style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
-        {chevron && <Icon icon={ChevronRight} size={16} color="textTertiary" />}
+        {!isStacked && details}
+        {chevron ? <Icon icon={ChevronRight} size={16} color="textTertiary" /> : indicator}
       </View>
     </>
   );
+  const contentStyle = [styles.content, !hasStackedControl && styles.inlineContent];
+
   return (
-    <View style={styles.row}>
+    <View style={!hasStackedControl && styles.row}>
       {pressableProps.onPress || pressableProps.onLongPress ? (
-        <Pressable feedback="highlight" style={styles.content} {...pressableProps}>
+        <Pressable feedback="highlight" style={contentStyle} {...pressableProps}>
           {content}
         </Pressable>
       ) : (
-        <View style={styles.content} testID={pressableProps.testID}>
+        <View style={contentStyle} testID={pressableProps.testID}>
           {content}
         </View>
       )}
@@ -98,7 +120,8 @@ export function ListRow({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: sizes.row, flexDirection: 'row' },
-  content: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingLeft: spacing.lg },
+  content: { flexDirection: 'row', gap: spacing.md, paddingLeft: spacing.lg },
+  inlineContent: { flex: 1 },
   leading: { justifyContent: 'center', paddingVertical: 10 },
   body: {
     flex: 1,
@@ -109,9 +132,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.lg,
   },
   bodyBeforeControl: { paddingRight: spacing.sm },
+  bodyAboveControl: { paddingBottom: 0 },
   divider: { borderBottomWidth: sizes.divider, borderBottomColor: colors.border },
   labels: { flex: 1 },
-  value: { maxWidth: '55%' },
-  trailing: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  control: { justifyContent: 'center', paddingRight: spacing.lg },
+  value: { flexShrink: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  inlineDetails: { maxWidth: '58%' },
+  stackedDetails: { flexWrap: 'wrap', paddingTop: spacing.xs },
+  control: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: spacing.lg },
 }));

@@ -17,7 +17,9 @@ export function SelectableRow({ role = 'radio', selected, onPress, ...rowProps }
     <ListRow
       role={role}
       aria-checked={selected}
-      trailing={<Icon icon={selected ? CircleCheck : Circle} size={22} color={selected ? 'primary' : 'textTertiary'} />}
+      indicator={
+        <Icon icon={selected ? CircleCheck : Circle} size={22} color={selected ? 'primary' : 'textTertiary'} />
+      }
       onPress={() => {
         playSelectionHaptic();
         onPress();

@@ -29,7 +29,7 @@ export function Switch({ label, disabled, ...state }: SwitchState & { label: str
 /** A row that toggles when any part of it is pressed. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchState & Omit<ListRowProps, 'value'>): ReactNode {
   return (
-    <ListRow trailing={<SwitchTrack value={value} />} {...createSwitchProps({ value, onValueChange })} {...rowProps} />
+    <ListRow indicator={<SwitchTrack value={value} />} {...createSwitchProps({ value, onValueChange })} {...rowProps} />
   );
 }
 

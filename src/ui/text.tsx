@@ -26,7 +26,9 @@ export function Text({
   const fontFamily = weight || italic ? getFontFamily(weight ?? 'regular', italic) : typography[variant].fontFamily;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales.content}
+      maxFontSizeMultiplier={
+        variant === 'display' || variant === 'title' ? maxFontScales.heading : maxFontScales.content
+      }
       style={[typography[variant], { color: colors[color], fontFamily, textAlign: align }, style]}
       {...textProps}
     />

@@ -20,6 +20,7 @@ interface AuthScreenProps {
 export function AuthScreen({ title, description, hasBackButton, footer, children }: AuthScreenProps): ReactNode {
   return (
     <FormScreen header={hasBackButton && <Header />} footer={footer}>
+      {!hasBackButton && <View style={styles.spacer} />}
       <View style={styles.heading}>
         {!hasBackButton && (
           <View style={styles.logo}>
@@ -41,7 +42,9 @@ export function AuthScreen({ title, description, hasBackButton, footer, children
 }
 
 const styles = StyleSheet.create({
+  // Collapses when the screen is too short for its content.
+  spacer: { flexGrow: 1, maxHeight: sizes.touchTarget },
   heading: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-  logo: { marginTop: sizes.header, marginBottom: spacing.md },
+  logo: { marginBottom: spacing.md },
   description: { marginBottom: spacing.sm },
 });
