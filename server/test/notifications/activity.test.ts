@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { SECOND_MS } from '../../src/lib/clock.js';
 import { notifyUsers, resolveNotifications } from '../../src/modules/notifications/write-notifications.js';
 import { changeRoom } from '../../src/modules/rooms/change-room.js';
-import { sendNumberedMessages, sendTestMessage, sendTestReply } from '../support/messages.js';
+import { sendTestMessage, sendTestReply } from '../support/messages.js';
 import { createMentionFixture, fetchNotifications, fetchUnreadNotificationCount } from '../support/notifications.js';
 import { createRoomFixture } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
@@ -13,13 +13,35 @@ const server = useTestServer();
 describe('the list', () => {
   it('pages newest first', async () => {
     const { room, owner, member } = await createRoomFixture(server);
-    const parent = await sendTestMessage(owner, room);
-    const replies = await sendNumberedMessages(member, room, 52, { threadParentId: parent.id });
+    const texts = Array.from({ length: 52 }, (_, index) => `@all ${index}`);
+    for (const text of texts) await sendTestMessage(member, room, text);
 
     const { items, nextCursor } = (await owner.get('/notifications')).json();
     const secondPage = await fetchNotifications(owner, { cursor: nextCursor });
 
-    expect([...items, ...secondPage].map(({ body }) => body)).toEqual(replies.map(({ text }) => text).reverse());
+    expect([...items, ...secondPage].map(({ body }) => body)).toEqual(texts.toReversed());
+  });
+
+  it("has one entry for a thread, with its latest reply", async () => {
+    const { room, owner, member } = await createRoomFixture(server);
+    const parent = await sendTestMessage(owner, room);
+
+    await sendTestReply(member, parent, 'red');
+    await sendTestReply(member, parent, 'blue');
+
+    expect(await fetchNotifications(owner)).toMatchObject([{ body: 'blue' }]);
+    expect(await fetchUnreadNotificationCount(owner)).toBe(1);
+  });
+
+  it("shows the previous reply when a thread's latest is deleted", async () => {
+    const { room, owner, member } = await createRoomFixture(server);
+    const parent = await sendTestMessage(owner, room);
+    await sendTestReply(member, parent, 'red');
+    const latestReply = await sendTestReply(member, parent, 'blue');
+
+    await member.delete(`/messages/${latestReply.id}`);
+
+    expect(await fetchNotifications(owner)).toMatchObject([{ body: 'red', isRead: false }]);
   });
 
   it('filters by kind', async () => {

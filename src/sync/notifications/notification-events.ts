@@ -24,10 +24,11 @@ function handlePossibleWithdrawal(): void {
 /** The server decides what is an alert. This only saves it the requests whose answer is known. */
 function canCauseAlert(message: Message, { queryClient, userId }: EventContext): boolean {
   const room = getCachedRooms(queryClient).find(({ id }) => id === message.roomId);
-  if (message.senderId === userId || room?.muted) return false;
-  // The first message of a direct room can arrive before the room's entry does.
-  if (!room || room.type === 'direct') return true;
-  return queryClient.getQueryData(getNotificationPreferencesQuery().queryKey)?.level === 'all';
+  const preferences = queryClient.getQueryData(getNotificationPreferencesQuery().queryKey);
+  if (message.senderId === userId) return false;
+  // A message can arrive before either is cached, as the first one of a direct room does.
+  if (!room || !preferences) return true;
+  return !room.muted && (room.type === 'direct' || preferences.level === 'all');
 }
 
 export const notificationEventHandlers: EventHandlers = {

@@ -1,4 +1,4 @@
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/connection.js';
 import { messages } from '../../db/schema/messages.js';
@@ -13,6 +13,13 @@ import { MAX_UNREAD_COUNT, type Notification, type NotificationQuery } from './s
 const PAGE_SIZE = 50;
 const MAX_PENDING_ACTION_COUNT = 200;
 
+/** A thread is one entry, for its latest reply. Earlier rows are kept, so that deleting that reply loses nothing. */
+const isLatestOfThread = sql`(${notifications.kind} <> 'threadReply' or not exists (
+  select from ${notifications} as later
+  where later.kind = 'threadReply' and later.user_id = ${notifications.userId}
+    and later.thread_parent_id = ${notifications.threadParentId} and later.sequence > ${notifications.sequence}
+))`;
+
 /** Returns the newest `limit` notifications that match `condition`, each with the cursor that follows it. */
 export async function findNotifications(
   database: Queryable,
@@ -24,7 +31,7 @@ export async function findNotifications(
     .from(notifications)
     .innerJoin(rooms, eq(rooms.id, notifications.roomId))
     .leftJoin(messages, eq(messages.id, notifications.messageId))
-    .where(condition)
+    .where(and(condition, isLatestOfThread))
     .orderBy(...orderNewestFirst(notifications))
     .limit(limit);
   return rows.map(({ notification, ...summary }) => {
@@ -64,7 +71,7 @@ export async function countUnreadNotifications({ database }: ServerContext, acto
   const rows = await database
     .select({ roomId: notifications.roomId })
     .from(notifications)
-    .where(matchUnreadNotifications(actor.id))
+    .where(and(matchUnreadNotifications(actor.id), isLatestOfThread))
     .limit(MAX_UNREAD_COUNT);
   return rows.length;
 }

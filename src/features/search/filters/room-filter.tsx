@@ -6,8 +6,8 @@ import { getUsersQuery } from '../../../api/users/user-queries';
 import { RoomIcon } from '../../../components/room-icon';
 import { getRoomName } from '../../../components/use-room-name';
 import { useCurrentUserId } from '../../../store/session-store';
+import { FilterDropdown } from '../../../ui/filter-dropdown';
 import type { SearchFilterProps } from '../search-filters';
-import { FilterChip } from './filter-chip';
 
 /** Offers the joined rooms, and then the other channels. */
 export function RoomFilter({ filters, onChange }: SearchFilterProps): ReactNode {
@@ -22,10 +22,10 @@ export function RoomFilter({ filters, onChange }: SearchFilterProps): ReactNode 
     leading: <RoomIcon room={room} size={30} />,
   }));
   return (
-    <FilterChip
+    <FilterDropdown
       label="Room"
       options={options}
-      selectedLabel={options.find(({ value }) => value === filters.roomId)?.label}
+      value={filters.roomId}
       onChange={(roomId) => onChange({ ...filters, roomId })}
     />
   );

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { getUsersQuery } from '../../../api/users/user-queries';
 import { UserAvatar } from '../../../components/user-avatar';
+import { FilterDropdown } from '../../../ui/filter-dropdown';
 import type { SearchFilterProps } from '../search-filters';
-import { FilterChip } from './filter-chip';
 
 /** Offers deactivated users too, since their messages stay. */
 export function SenderFilter({ filters, onChange }: SearchFilterProps): ReactNode {
@@ -15,10 +15,10 @@ export function SenderFilter({ filters, onChange }: SearchFilterProps): ReactNod
     leading: <UserAvatar userId={id} size={30} />,
   }));
   return (
-    <FilterChip
+    <FilterDropdown
       label="Sender"
       options={options}
-      selectedLabel={options.find(({ value }) => value === filters.senderId)?.label}
+      value={filters.senderId}
       onChange={(senderId) => onChange({ ...filters, senderId })}
     />
   );
