@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 
 import { createDevicePushService } from './device-push-service';
 
+// jest-expo reports Expo Go, where importing expo-notifications logs a warning.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-background-task');
 jest.mock('expo-notifications');
 jest.mock('expo-task-manager');

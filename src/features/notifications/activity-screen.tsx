@@ -73,7 +73,7 @@ function ActivityEmptyState({ kind, onShowAll }: { kind?: NotificationKind; onSh
         icon={Bell}
         sideIcons={[Reply, AtSign]}
         title="You're all caught up"
-        description="Mentions, replies to your threads and anything that needs you will show up here."
+        description="Mentions, thread replies and anything that needs you will show up here."
       />
     );
   }

@@ -52,8 +52,8 @@ export function NotificationRow({ notification }: { notification: Notification }
     >
       <IconTile icon={icon} tone={tone} />
       <View style={styles.content}>
-        <View style={styles.line}>
-          <Text variant="rowTitle" weight={isRead ? undefined : 'bold'} numberOfLines={1} style={styles.text}>
+        <View style={[styles.line, styles.titleLine]}>
+          <Text variant="rowTitle" weight={isRead ? undefined : 'bold'} numberOfLines={2} style={styles.text}>
             {title}
           </Text>
           <Text variant="caption" color={isRead ? 'textTertiary' : 'primary'}>
@@ -86,6 +86,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { alignItems: 'baseline' },
   text: { flex: 1 },
   // A read row keeps the dot's space, so that its text does not reflow.
   dot: { width: 10, height: 10, borderRadius: radii.capsule },

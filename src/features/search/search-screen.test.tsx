@@ -4,7 +4,7 @@ import { sendMessage, sendMessages } from '../../../test/fixtures/messages';
 import { createRoom } from '../../../test/fixtures/rooms';
 import { createSharedRoom } from '../../../test/fixtures/shared-room';
 import type { TestUser } from '../../../test/fixtures/users';
-import { findHeading, pressButton, waitUntilTextIsGone } from '../../../test/jest/interactions';
+import { findHeading, pressButton, pressDialogButton, waitUntilTextIsGone } from '../../../test/jest/interactions';
 import { renderApp } from '../../../test/jest/render-app';
 import { setUpServer } from '../../../test/jest/set-up-server';
 
@@ -55,7 +55,7 @@ it.each([
   await screen.findByText('old budget');
 
   await pressButton(`${filterName} filter`);
-  fireEvent.press(await within(await screen.findByLabelText(filterName)).findByText(optionName));
+  await pressDialogButton(filterName, optionName);
 
   await waitUntilTextIsGone('old budget');
   expect(await screen.findByText('new budget')).toBeVisible();
