@@ -40,7 +40,11 @@ test('Acceptance check 12: Search privacy', async ({ server, openApp }) => {
 test('opens a result 5,000 messages back and pages both ways from it', async ({ server, openApp }) => {
   test.slow();
   const { ada, ben, room } = await createSharedRoom(server);
-  await sendMessages(ben, room, [...createNumberedTexts('Earlier', 100), 'The codename is zeppelin', ...createNumberedTexts('Later', 5000)]);
+  await sendMessages(ben, room, [
+    ...createNumberedTexts('Earlier', 100),
+    'The codename is zeppelin',
+    ...createNumberedTexts('Later', 5000),
+  ]);
   const page = await openApp({ user: ada });
 
   await searchFromRoomList(page, 'zeppelin');

@@ -454,6 +454,7 @@ CREATE INDEX "saved_messages_user_index" ON "saved_messages" USING btree ("user_
 CREATE UNIQUE INDEX "notifications_message_unique" ON "notifications" USING btree ("message_id","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","needs_action","created_at","sequence","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","room_id") WHERE not "notifications"."is_read";--> statement-breakpoint
+CREATE INDEX "notifications_thread_index" ON "notifications" USING btree ("thread_parent_id","user_id","sequence") WHERE "notifications"."thread_parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id") WHERE "notifications"."subject_id" is not null;--> statement-breakpoint
 CREATE INDEX "room_members_user_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_normalized_channel_name_unique" ON "rooms" USING btree ("normalized_channel_name");--> statement-breakpoint

@@ -55,7 +55,14 @@ it.each([
 });
 
 it('reports the tap that launched the app', () => {
-  const content = { title: 'Title', subtitle: null, body: 'Body', data: { route: '/activity' }, categoryIdentifier: null, sound: null };
+  const content = {
+    title: 'Title',
+    subtitle: null,
+    body: 'Body',
+    data: { route: '/activity' },
+    categoryIdentifier: null,
+    sound: null,
+  };
   notifications.getLastNotificationResponse.mockReturnValueOnce({
     actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER,
     notification: { date: 0, request: { identifier: 'first', content, trigger: null } },

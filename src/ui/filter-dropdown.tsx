@@ -6,6 +6,7 @@ import DropDownPicker from 'react-native-dropdown-picker';
 import { matchesSearchText } from '../lib/match-search-text';
 import { createStyles } from '../theme/create-styles';
 import { sizes, spacing } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
 import { typography } from '../theme/typography';
 import { Chip } from './chip';
 import { Footnote } from './footnote';
@@ -17,6 +18,8 @@ import { showSheet } from './show-sheet';
 // The list is not virtualized, so a longer one is reached by searching.
 const MAX_ROW_COUNT = 40;
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
+// The picker always sets a maximum height.
+const UNBOUNDED_HEIGHT = 100_000;
 
 export interface FilterOption<Value extends string> {
   value: Value;
@@ -67,6 +70,7 @@ function OptionList<Value extends string>({
   onSelect,
 }: Pick<FilterDropdownProps<Value>, 'options'> & { onSelect: (value: Value) => void }): ReactNode {
   const styles = useStyles();
+  const { colorScheme } = useTheme();
   const [searchText, setSearchText] = useState('');
   const [isOpen, setIsOpen] = useState(true);
   const [value, setValue] = useState<Value | null>(null);
@@ -91,7 +95,9 @@ function OptionList<Value extends string>({
           // The sheet scrolls, so the list is laid out in its flow at full height. The chip replaces the picker's button.
           listMode="SCROLLVIEW"
           scrollViewProps={{ scrollEnabled: false, keyboardShouldPersistTaps: 'handled' }}
-          style={styles.button}
+          props={{ style: styles.button }}
+          // The picker's rows re-render with new colors only when this changes.
+          theme={colorScheme === 'dark' ? 'DARK' : 'LIGHT'}
           dropDownContainerStyle={styles.list}
           listItemContainerStyle={styles.row}
           listItemLabelStyle={styles.label}
@@ -108,7 +114,7 @@ function OptionList<Value extends string>({
 
 const useStyles = createStyles(({ colors }) => ({
   button: { display: 'none' },
-  list: { position: 'relative', top: 0, maxHeight: null, borderWidth: 0, backgroundColor: colors.surface },
+  list: { position: 'relative', top: 0, maxHeight: UNBOUNDED_HEIGHT, borderWidth: 0, backgroundColor: colors.surface },
   row: {
     height: 'auto',
     minHeight: sizes.row,

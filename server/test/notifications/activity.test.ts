@@ -22,7 +22,7 @@ describe('the list', () => {
     expect([...items, ...secondPage].map(({ body }) => body)).toEqual(texts.toReversed());
   });
 
-  it("has one entry for a thread, with its latest reply", async () => {
+  it('has one entry for a thread, with its latest reply', async () => {
     const { room, owner, member } = await createRoomFixture(server);
     const parent = await sendTestMessage(owner, room);
 

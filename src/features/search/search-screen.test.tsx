@@ -49,7 +49,9 @@ it.each([
   ['Date', 'On a date…'],
 ])('narrows the results by %s: %s', async (filterName, optionName) => {
   const { ada, ben, room } = await createSharedRoom(server);
-  await sendMessages(ada, await createRoom(ada, { name: 'finance' }), ['old budget'], { createdAt: new Date('2020-01-01') });
+  await sendMessages(ada, await createRoom(ada, { name: 'finance' }), ['old budget'], {
+    createdAt: new Date('2020-01-01'),
+  });
   await sendMessage(ben, room, 'new budget');
   await renderSearch(ada, 'budget');
   await screen.findByText('old budget');

@@ -61,7 +61,9 @@ export const notifications = pgTable(
     index('notifications_unread_index')
       .on(table.userId, table.roomId)
       .where(sql`not ${table.isRead}`),
-    index('notifications_thread_index').on(table.threadParentId, table.userId, table.sequence).where(sql`${table.threadParentId} is not null`),
+    index('notifications_thread_index')
+      .on(table.threadParentId, table.userId, table.sequence)
+      .where(sql`${table.threadParentId} is not null`),
     index('notifications_subject_index')
       .on(table.subjectId)
       .where(sql`${table.subjectId} is not null`),
