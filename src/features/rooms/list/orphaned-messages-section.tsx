@@ -6,13 +6,15 @@ import type { ReactNode } from 'react';
 import { removeOutboxItem, useOutboxStore } from '../../../store/outbox-store';
 import { editMessageHandler, sendMessageHandler } from '../../../sync/messages/message-outbox';
 import { isItemOfKind } from '../../../sync/outbox/outbox-handler';
-import { isFailedItem } from '../../../sync/outbox/outbox-rules';
 import type { OutboxItem } from '../../../types/outbox';
 import type { RoomListEntry } from '../../../types/rooms';
 import { showActionSheet } from '../../../ui/action-sheet';
 import { copyToClipboard } from '../../../ui/copy-to-clipboard';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
+
+// The edited message, or the parent of the reply, no longer exists.
+const MISSING_TARGET_CODES = ['not_found', 'message_deleted', 'invalid_thread_parent'];
 
 function showMessageActions({ clientTempId, payload }: OutboxItem<{ text: string }>): void {
   void showActionSheet({
@@ -26,10 +28,11 @@ function showMessageActions({ clientTempId, payload }: OutboxItem<{ text: string
   });
 }
 
-/** Unsent text whose room the user has lost, which no other screen can show. */
+/** Unsent text whose room, thread or message is gone, which no other screen can show. */
 export function OrphanedMessagesSection({ rooms }: { rooms: RoomListEntry[] }): ReactNode {
+  const isRoomLost = (item: OutboxItem) => !rooms.some((room) => room.id === item.roomId);
   const orphanedItems = useOutboxStore((state) => state.items)
-    .filter((item) => isFailedItem(item) && !rooms.some((room) => room.id === item.roomId))
+    .filter((item) => item.errorCode !== null && (isRoomLost(item) || MISSING_TARGET_CODES.includes(item.errorCode)))
     .filter((item) => isItemOfKind(item, sendMessageHandler) || isItemOfKind(item, editMessageHandler));
   if (orphanedItems.length === 0) return null;
 
@@ -41,7 +44,7 @@ export function OrphanedMessagesSection({ rooms }: { rooms: RoomListEntry[] }): 
           icon={CircleAlert}
           tone="danger"
           title={item.payload.text}
-          subtitle="You're no longer in that room"
+          subtitle={isRoomLost(item) ? "You're no longer in that room" : 'The original message was deleted'}
           onPress={() => showMessageActions(item)}
         />
       ))}

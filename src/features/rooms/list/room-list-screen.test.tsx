@@ -9,7 +9,7 @@ import { readStorage } from '../../../../test/jest/read-storage';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 import { useOutboxStore } from '../../../store/outbox-store';
-import { sendMessage as queueMessage } from '../../../sync/messages/message-writes';
+import { editMessage, sendMessage as queueMessage } from '../../../sync/messages/message-writes';
 
 const server = setUpServer();
 
@@ -108,4 +108,18 @@ it('keeps unsent text after its room is deleted', async () => {
 
   expect(await screen.findByText("You're no longer in that room")).toBeVisible();
   expect(screen.getByText('Written on the train')).toBeVisible();
+});
+
+it('discards an unsent edit of a message that was deleted', async () => {
+  const { ada, ben, room } = await createSharedRoom(server);
+  const message = await sendMessage(ben, room, 'hello');
+  await ada.api.delete(`/messages/${message.id}`);
+  await renderApp({ user: ben });
+  await editMessage(message, 'hello again');
+  await pressButton(/The original message was deleted/);
+
+  await pressButton('Delete');
+
+  await waitUntilTextIsGone(/Not sent/);
+  expect(useOutboxStore.getState().items).toEqual([]);
 });
