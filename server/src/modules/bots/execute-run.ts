@@ -41,6 +41,10 @@ async function performNextAction(transaction: RoomTransaction, expectedRun: Stor
     .where(eq(botRuns.id, run.id));
 }
 
+function failRun(context: ServerContext, { id, roomId }: StoredRun, errorCode: string): Promise<void> {
+  return changeRoom(context, roomId, (transaction) => finishRun(transaction, id, { status: 'failed', errorCode }));
+}
+
 /**
  * Performs a run's remaining actions until it ends or waits for an approval. A refused action fails the run at once.
  * Any other error is thrown so that the job is retried, and fails the run only on the last attempt.
@@ -58,11 +62,9 @@ export async function executeRun(
     try {
       await changeRoom(context, targetRoomId, (transaction) => performNextAction(transaction, expectedRun));
     } catch (error) {
-      if (!(error instanceof HttpError) && !isLastAttempt) throw error;
-      const errorCode = error instanceof HttpError ? error.code : 'internal_error';
-      await changeRoom(context, run.roomId, (transaction) =>
-        finishRun(transaction, runId, { status: 'failed', errorCode }),
-      );
+      if (error instanceof HttpError) return failRun(context, run, error.code);
+      if (isLastAttempt) await failRun(context, run, 'internal_error');
+      throw error;
     }
     run = await findRun(context.database, runId);
   }

@@ -6,7 +6,7 @@ import { enqueueJob } from '../../../jobs/queue.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../../lib/clock.js';
 import { ConflictError } from '../../../lib/errors.js';
 import { escalateApprovalJob, expireApprovalJob } from '../approvals/approval-deadlines.js';
-import { notifyApprovers } from '../approvals/notify-approvers.js';
+import { notifyApprovers } from '../approvals/approval-notifications.js';
 import { serializeApproval } from '../approvals/read-approvals.js';
 import { APPROVAL_LIFETIME_HOURS, type ActionOfKind } from '../schemas.js';
 import type { ActionContext } from './action-context.js';

@@ -3,10 +3,9 @@ import { z } from 'zod';
 import type { ApprovalRow } from '../../../db/schema/bots.js';
 import { defineJob } from '../../../jobs/queue.js';
 import type { ServerContext } from '../../context.js';
-import { resolveNotifications } from '../../notifications/write-notifications.js';
 import { changeRoom, type RoomTransaction } from '../../rooms/change-room.js';
 import { finishRun } from '../write-runs.js';
-import { notifyApprovers } from './notify-approvers.js';
+import { notifyAboutOutcome, notifyApprovers } from './approval-notifications.js';
 import { findApprovalRow } from './read-approvals.js';
 import { updateApproval } from './update-approval.js';
 
@@ -43,9 +42,9 @@ export function escalateApproval(context: ServerContext, approvalId: string): Pr
 }
 
 export function expireApproval(context: ServerContext, approvalId: string): Promise<void> {
-  return changePendingApproval(context, approvalId, async (transaction, { runId }) => {
+  return changePendingApproval(context, approvalId, async (transaction, approval) => {
     await updateApproval(transaction, approvalId, { state: 'expired' });
-    await resolveNotifications(transaction, approvalId, 'Expired without a decision');
-    await finishRun(transaction, runId, { status: 'expired' });
+    await notifyAboutOutcome(transaction, approval, 'Expired without a decision');
+    await finishRun(transaction, approval.runId, { status: 'expired' });
   });
 }

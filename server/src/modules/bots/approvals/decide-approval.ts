@@ -1,10 +1,10 @@
 import type { ApprovalRow } from '../../../db/schema/bots.js';
 import { ConflictError, ForbiddenError } from '../../../lib/errors.js';
 import type { Actor, ServerContext } from '../../context.js';
-import { resolveNotifications } from '../../notifications/write-notifications.js';
 import { changeRoomAs } from '../../rooms/change-room.js';
 import { getUser } from '../../users/read-users.js';
 import { finishRun, resumeRun } from '../write-runs.js';
+import { notifyAboutOutcome } from './approval-notifications.js';
 import { requireApprovalRow, serializeApproval } from './read-approvals.js';
 import type { Approval, Decision } from './schemas.js';
 import { updateApproval } from './update-approval.js';
@@ -35,7 +35,7 @@ export async function decideApproval(
 
     const { displayName } = await getUser(database, actor.id);
     const isApproved = state === 'approved';
-    await resolveNotifications(transaction, approvalId, `${isApproved ? 'Approved' : 'Rejected'} by ${displayName}`);
+    await notifyAboutOutcome(transaction, approval, `${isApproved ? 'Approved' : 'Rejected'} by ${displayName}`);
     if (isApproved) await resumeRun(database, approval.runId, { 'approver.name': displayName });
     else await finishRun(transaction, approval.runId, { status: 'rejected' });
     return updateApproval(transaction, approvalId, { state, decidedBy: actor.id, decidedAt: currentTime });
