@@ -4,7 +4,7 @@ CREATE TYPE "public"."bot_status" AS ENUM('active', 'paused', 'error');--> state
 CREATE TYPE "public"."file_access" AS ENUM('room', 'members', 'owners');--> statement-breakpoint
 CREATE TYPE "public"."file_purpose" AS ENUM('document', 'attachment');--> statement-breakpoint
 CREATE TYPE "public"."sender_kind" AS ENUM('user', 'agent', 'bot', 'system');--> statement-breakpoint
-CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply', 'taskAssigned', 'automationDetached', 'approvalRequested', 'botStopped');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply', 'taskAssigned', 'automationDetached', 'approval', 'botStopped');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'none');--> statement-breakpoint
 CREATE TYPE "public"."automation_kind" AS ENUM('agent', 'bot', 'serviceAccount', 'webhook');--> statement-breakpoint
 CREATE TYPE "public"."room_role" AS ENUM('owner', 'member');--> statement-breakpoint

@@ -27,7 +27,11 @@ async function runBot(context: SampleContext, { id, actions }: Bot, fields: RunF
 }
 
 /** Creates the Purchases bot, and its pending approval for the `/purchase` command in `request`. */
-export async function seedPurchaseApproval(context: SampleContext, users: SampleUsers, request: Message): Promise<void> {
+export async function seedPurchaseApproval(
+  context: SampleContext,
+  users: SampleUsers,
+  request: Message,
+): Promise<void> {
   const { maya, lena } = users;
   const topic = 'Approved purchases and invoices';
   const { room: finance } = await createRoom(context, lena, { type: 'channel', name: 'finance', topic });

@@ -34,6 +34,7 @@ async function seedOnboardingThread(
 export async function seedDesignMessages(
   conversation: SampleConversation,
   users: SampleUsers,
+  requestApproval: (request: Message) => Promise<void>,
 ): Promise<DesignMessages> {
   const { maya, jonas, priya, tom, amara, lena } = users;
 
@@ -70,6 +71,8 @@ export async function seedDesignMessages(
   const welcomeTextReply = await seedOnboardingThread(conversation, users, onboardingReview);
   await conversation.markReadForAllMembers();
   await conversation.sendText(maya, 'Looks great. Merging `tokens-v2` now.');
+  conversation.setMinutesAgo(11);
+  await requestApproval(await conversation.sendText(tom, '/purchase Icon set licence, €240'));
   conversation.setMinutesAgo(3);
   const iconRequest = await conversation.sendText(priya, '@maya can you check the icons before noon?');
 

@@ -2,6 +2,7 @@ import { updateRoom } from '../../src/modules/membership/update-room.js';
 import { pinMessage } from '../../src/modules/messages/pins.js';
 import { saveMessage } from '../../src/modules/messages/saved-messages.js';
 import type { Room } from '../../src/modules/rooms/schemas.js';
+import { seedPurchaseApproval } from './bots.js';
 import {
   seedDesignMessages,
   seedEngineeringMessages,
@@ -49,7 +50,9 @@ export async function seedMessages(
   await seedLaunchMessages(openConversation(rooms.springLaunch), users);
   await seedEscalationMessages(openConversation(rooms.supportEscalations), users);
 
-  const designMessages = await seedDesignMessages(openConversation(rooms.design), users);
+  const designMessages = await seedDesignMessages(openConversation(rooms.design), users, (request) =>
+    seedPurchaseApproval(context, users, request),
+  );
   await pinMessage(context, users.maya, designMessages.reviewSchedule.id);
   await saveMessage(context, users.maya, designMessages.onboardingReview.id);
   return designMessages;

@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/lib/clock.js';
 import type { ServerContext } from '../../src/modules/context.js';
 import { updateWorkspace } from '../../src/modules/workspace/update-workspace.js';
 import { createFakeClock } from '../fake-clock.js';
+import { seedBots } from './bots.js';
 import type { SampleContext } from './context.js';
 import { seedMessages } from './messages.js';
 import { seedInvitations, seedTeams, seedUsers } from './people.js';
@@ -20,6 +21,7 @@ export async function seedSampleWorkspace(serverContext: ServerContext): Promise
   const rooms = await seedRooms(context, users, teams);
   const messages = await seedMessages(context, users, rooms, currentTime);
   await seedTasks(context, users, rooms, messages, currentTime);
+  await seedBots(context, users, rooms, currentTime);
 
   context.clock.setTime(addMilliseconds(currentTime, -HOUR_MS));
   await seedInvitations(context, users);

@@ -31,7 +31,10 @@ describe('postMessage', () => {
   });
 
   it('keeps the formatting and mentions of the template', async () => {
-    expect(await fetchAnswer('@all **{{match.1}}**', 'Lunch')).toMatchObject({ plainText: '@all Lunch', mentionsAll: true });
+    expect(await fetchAnswer('@all **{{match.1}}**', 'Lunch')).toMatchObject({
+      plainText: '@all Lunch',
+      mentionsAll: true,
+    });
   });
 
   it('inserts a value as plain text that mentions no one', async () => {

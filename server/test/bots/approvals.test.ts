@@ -40,7 +40,9 @@ describe('requesting', () => {
   it('fails if no approver is in the room', async () => {
     const { admin, room, sendAndRunJobs } = await createBotRoomFixture(server);
     const approverIds = [(await createUser(server)).id];
-    const bot = await createTestBot(admin, [room], { actions: [{ kind: 'requestApproval', text: 'OK?', approverIds }] });
+    const bot = await createTestBot(admin, [room], {
+      actions: [{ kind: 'requestApproval', text: 'OK?', approverIds }],
+    });
 
     await sendAndRunJobs('/echo x');
 
@@ -135,7 +137,10 @@ describe('deciding', () => {
 
     await postDecision(admin, approval);
 
-    expect((await socket.waitForEvent('approval.changed')).data).toMatchObject({ state: 'approved', decidedBy: admin.id });
+    expect((await socket.waitForEvent('approval.changed')).data).toMatchObject({
+      state: 'approved',
+      decidedBy: admin.id,
+    });
   });
 });
 

@@ -1,12 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  createBotFixture,
-  createBotRoomFixture,
-  ECHO_BOT,
-  fetchBotRuns,
-  fetchBotTexts,
-} from '../support/bots.js';
+import { createBotFixture, createBotRoomFixture, ECHO_BOT, fetchBotRuns, fetchBotTexts } from '../support/bots.js';
 import { sendTestMessage } from '../support/messages.js';
 import { createRoomFixture } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
@@ -42,8 +36,16 @@ describe('saving', () => {
     ['actions.0.text', 'unknown_template_value', withAction({ kind: 'postMessage', text: '{{match.2}}' })],
     ['actions.0.title', 'unknown_template_value', withAction({ kind: 'createTask', title: '{{approver.name}}' })],
     ['actions.0.roomId', 'unknown_room', withAction({ kind: 'routeToRoom', roomId: UNKNOWN_ID })],
-    ['actions.0.kind', 'nothing_to_route', { ...withSchedule('0 9 * * *'), ...withAction({ kind: 'routeToRoom', roomId: UNKNOWN_ID }) }],
-    ['actions.0.approverIds', 'unknown_user', withAction({ kind: 'requestApproval', text: 'OK?', approverIds: [UNKNOWN_ID] })],
+    [
+      'actions.0.kind',
+      'nothing_to_route',
+      { ...withSchedule('0 9 * * *'), ...withAction({ kind: 'routeToRoom', roomId: UNKNOWN_ID }) },
+    ],
+    [
+      'actions.0.approverIds',
+      'unknown_user',
+      withAction({ kind: 'requestApproval', text: 'OK?', approverIds: [UNKNOWN_ID] }),
+    ],
   ])('refuses %s with %s (case %#)', async (field, code, fields) => {
     const admin = await createAdmin(server);
 

@@ -84,7 +84,9 @@ describe('consecutive failures', () => {
     await runBot(5, { fails: true });
 
     expect((await fetchBot(admin, bot)).status).toBe('error');
-    expect(await fetchNotifications(admin)).toMatchObject([{ title: 'Echo stopped', roomId: room.id, needsAction: true }]);
+    expect(await fetchNotifications(admin)).toMatchObject([
+      { title: 'Echo stopped', roomId: room.id, needsAction: true },
+    ]);
     expect(await fetchNotifications(member)).toEqual([]);
   });
 

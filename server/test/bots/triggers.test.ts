@@ -48,7 +48,10 @@ describe('messageMatched', () => {
   it('ignores a room that the bot is not in', async () => {
     const { admin, bot } = await createBotFixture(server);
     const otherRoom = await createTestRoom(server, admin);
-    await createTestBot(admin, [otherRoom], { trigger: { kind: 'fileUploaded' }, actions: [{ kind: 'createTask', title: 'x' }] });
+    await createTestBot(admin, [otherRoom], {
+      trigger: { kind: 'fileUploaded' },
+      actions: [{ kind: 'createTask', title: 'x' }],
+    });
 
     await sendTestMessage(admin, otherRoom, '/echo hello');
 
@@ -56,7 +59,8 @@ describe('messageMatched', () => {
   });
 
   it('does not loop when two bots answer each other', async () => {
-    const createAnswerBot = (pattern: string, text: string) => createReplyBot({ kind: 'messageMatched', pattern }, text);
+    const createAnswerBot = (pattern: string, text: string) =>
+      createReplyBot({ kind: 'messageMatched', pattern }, text);
     const { admin, room, sendAndRunJobs } = await createBotFixture(server, createAnswerBot('tick', 'tock'));
     await createTestBot(admin, [room], createAnswerBot('tock', 'tick'));
 
@@ -86,7 +90,9 @@ describe('taskStageChanged', () => {
   });
 
   it('runs only for the given stage, ignoring case', async () => {
-    expect(await listRepliesToMoves('done', ['In progress', 'Done'])).toEqual(['Jonas Weber: Brief, In progress to Done']);
+    expect(await listRepliesToMoves('done', ['In progress', 'Done'])).toEqual([
+      'Jonas Weber: Brief, In progress to Done',
+    ]);
   });
 });
 

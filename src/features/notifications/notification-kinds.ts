@@ -25,7 +25,7 @@ const KIND_DEFINITIONS: Partial<Record<Alert['kind'], KindDefinition>> = {
   threadReply: { icon: Reply, tone: 'info' },
   taskAssigned: { icon: CircleCheckBig, tone: 'success', getRoute: ({ subjectId }) => `/tasks/${subjectId}` },
   automationDetached: { icon: Unplug, tone: 'warning', getRoute: getRoomSettingsRoute },
-  approvalRequested: { icon: BadgeCheck, tone: 'warning' },
+  approval: { icon: BadgeCheck, tone: 'warning' },
   botStopped: { icon: TriangleAlert, tone: 'danger', getRoute: getRoomSettingsRoute },
 } satisfies Record<NotificationKind, KindDefinition>;
 
@@ -34,7 +34,7 @@ export const ACTIVITY_FILTERS: { label: string; kind?: NotificationKind }[] = [
   { label: 'All' },
   { label: 'Mentions', kind: 'mention' },
   { label: 'Threads', kind: 'threadReply' },
-  { label: 'Approvals', kind: 'approvalRequested' },
+  { label: 'Approvals', kind: 'approval' },
 ];
 
 /** Falls back to a bell for a kind that only a newer server knows. */

@@ -23,7 +23,7 @@ export const notificationKind = pgEnum('notification_kind', [
   'threadReply',
   'taskAssigned',
   'automationDetached',
-  'approvalRequested',
+  'approval',
   'botStopped',
 ]);
 

@@ -14,7 +14,7 @@ export const ALERT_KINDS: Record<Alert['kind'], AlertKindRules> = {
   threadReply: { privateBody: 'There’s a new reply in a thread', isMailed: false },
   taskAssigned: { privateBody: 'A task was assigned to you', isMailed: false },
   automationDetached: { privateBody: 'Something was removed from a room that you own', isMailed: false },
-  approvalRequested: { privateBody: 'A request needs your approval', isMailed: true },
+  approval: { privateBody: 'There’s an update on a request for approval', isMailed: true },
   botStopped: { privateBody: 'A bot has stopped', isMailed: false },
 };
 

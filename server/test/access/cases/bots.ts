@@ -20,7 +20,9 @@ function createApprovalCase(body?: object): RouteCase {
   return {
     access: 'room',
     async createRequest({ server, owner, member, room }) {
-      await createTestBot(owner, [room], { actions: [{ kind: 'requestApproval', text: 'OK?', approverIds: [owner.id] }] });
+      await createTestBot(owner, [room], {
+        actions: [{ kind: 'requestApproval', text: 'OK?', approverIds: [owner.id] }],
+      });
       await sendTestMessage(member, room, '/echo Monitor');
       await runDueJobs(server);
       const [approval] = await fetchApprovals(owner, room);

@@ -23,7 +23,9 @@ export async function notifyApprovers(
   const message = await requireMessage(transaction.database, messageId);
   const requester = requestedBy ? await getUser(transaction.database, requestedBy) : undefined;
   const requesterName = requester?.displayName ?? message.senderName;
-  const body = escalatedAt ? `Escalated to you: ${requesterName} is still waiting` : `${requesterName} asks for approval`;
+  const body = escalatedAt
+    ? `Escalated to you: ${requesterName} is still waiting`
+    : `${requesterName} asks for approval`;
   const recipientIds = userIds.filter((userId) => userId !== requestedBy);
   await notifyUsers(transaction, recipientIds, { ...createNotification(approval, message, body), needsAction: true });
 }
