@@ -28,7 +28,7 @@ test('Room and its composer', async ({ server, sampleUsers: { maya, tom }, openA
     text: '**Release 2.14** is live on staging.',
   });
   const page = await openApp({ user: maya, route: `/rooms/${room.id}` });
-  await captureWithText(page, 'is live on staging', 'room');
+  await captureWithText(page, 'before noon', 'room');
 
   await tapButton(page, 'Show formatting');
   await page.getByRole('textbox').fill('Thanks @');

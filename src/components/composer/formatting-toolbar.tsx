@@ -39,6 +39,7 @@ export function FormattingToolbar({ state, onEdit }: FormattingToolbarProps): Re
       keyboardShouldPersistTaps="always"
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
+      style={styles.toolbar}
       contentContainerStyle={styles.content}
     >
       {TOOLS.map(({ icon, label, edit }) => (
@@ -56,5 +57,6 @@ export function FormattingToolbar({ state, onEdit }: FormattingToolbarProps): Re
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.xs, paddingBottom: spacing.xxs },
+  toolbar: { marginHorizontal: spacing.xs, marginBottom: spacing.xxs },
+  content: { flexGrow: 1, justifyContent: 'space-between' },
 });

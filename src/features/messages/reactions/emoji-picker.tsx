@@ -7,6 +7,9 @@ import { useTheme } from '../../../theme/theme';
 import { typography } from '../../../theme/typography';
 import { showOverlay } from '../../../ui/overlay';
 
+/** The distance at which the library floats its category bar above the bottom edge. */
+const CATEGORY_BAR_OFFSET = 20;
+
 /** Resolves with the selected emoji, or undefined if the user dismissed the picker. */
 export function showEmojiPicker(): Promise<string | undefined> {
   return showOverlay((close) => <EmojiPicker onClose={close} />);
@@ -16,6 +19,7 @@ function EmojiPicker({ onClose }: { onClose: (emoji: string | undefined) => void
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { fontFamily, fontSize } = typography.body;
+  const categoryBarMargin = Math.max(insets.bottom - CATEGORY_BAR_OFFSET, 0);
 
   return (
     <EmojiKeyboardModal
@@ -53,10 +57,12 @@ function EmojiPicker({ onClose }: { onClose: (emoji: string | undefined) => void
           paddingBottom: insets.bottom,
         },
         header: typography.label,
-        category: { container: { marginBottom: insets.bottom, padding: spacing.sm, boxShadow: floatingShadow } },
+        category: {
+          container: { marginBottom: categoryBarMargin, paddingVertical: spacing.sm, boxShadow: floatingShadow },
+        },
         searchBar: {
           container: { borderWidth: 0, marginRight: 0 },
-          text: { fontFamily, fontSize, minHeight: sizes.touchTarget },
+          text: { fontFamily, fontSize, minHeight: sizes.touchTarget, outlineWidth: 0, outlineStyle: 'solid' },
         },
       }}
     />
