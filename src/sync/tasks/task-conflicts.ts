@@ -9,7 +9,7 @@ const FIELD_NAMES: Record<TaskField, string> = {
   description: 'description',
   assigneeIds: 'assignees',
   priority: 'priority',
-  stage: 'stage',
+  stage: 'place on the board',
   dueAt: 'due date',
 };
 
@@ -23,7 +23,7 @@ export function reportRejectedFields({ title, rejectedFields }: ChangedTask, sen
     .flatMap((field) => (field === 'title' || field === 'description' ? sentFields[field] : []))
     .join('\n\n');
   showToast(
-    `A later edit replaced your change to the ${fieldNames} of "${title}"`,
+    `A later edit to "${title}" replaced your change to its ${fieldNames}`,
     rejectedText ? { label: 'Copy mine', onPress: () => copyToClipboard(rejectedText) } : undefined,
   );
 }

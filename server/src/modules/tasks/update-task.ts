@@ -39,6 +39,8 @@ export async function applyTaskChange(
   const changeTime = clampChangeTime(updatedAt, currentTime);
   const { changes, fieldTimestamps, rejectedFields } = mergeTaskFields(row, fields, changeTime);
   const isMoved = neighbors ? !isStaleChange(row, 'stage', changeTime) : changes.stage !== undefined;
+  // A reorder loses too, although it names the stage that the task already has.
+  if (neighbors && !isMoved && fields.stage === row.stage) rejectedFields.push('stage');
 
   if (!isMoved && Object.keys(changes).length === 0) {
     // Confirming a value changes nothing that members see, but it must still win over an earlier edit.

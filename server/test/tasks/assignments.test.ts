@@ -1,0 +1,99 @@
+import { describe, expect, it } from 'vitest';
+
+import type { TestClient } from '../support/client.js';
+import { createTestRoom } from '../support/rooms.js';
+import { useTestServer } from '../support/server.js';
+import { createTaskFixture, createTestTask, fetchTaskLists, fetchTasks, updateTestTask } from '../support/tasks.js';
+
+const server = useTestServer();
+
+/** Creates a task that the owner assigned to the member. */
+async function createAssignmentFixture() {
+  const fixture = await createTaskFixture(server);
+  return { ...fixture, task: await createTestTask(fixture.owner, fixture.list, { assigneeIds: [fixture.member.id] }) };
+}
+
+async function fetchItems(client: TestClient, path: string) {
+  return (await client.get(path)).json().items;
+}
+
+describe('assignees', () => {
+  it('refuses a user who is not in the room', async () => {
+    const { owner, outsider, task } = await createAssignmentFixture();
+
+    const response = await updateTestTask(owner, task, { assigneeIds: [outsider.id] });
+
+    expect(response.json()).toMatchObject({ status: 400, code: 'unknown_assignee' });
+  });
+
+  it('unassigns a member who leaves the room', async () => {
+    const { owner, member, room, list } = await createAssignmentFixture();
+
+    await member.delete(`/rooms/${room.id}/members/${member.id}`);
+
+    expect(await fetchTasks(owner, list)).toMatchObject([{ assigneeIds: [] }]);
+  });
+});
+
+describe('notifications', () => {
+  it('notifies an assignee once, however often the task is edited', async () => {
+    const { owner, member, task } = await createAssignmentFixture();
+
+    await updateTestTask(owner, task, { priority: 'high', assigneeIds: [member.id, owner.id] });
+
+    expect(await fetchItems(member, '/notifications')).toMatchObject([
+      { kind: 'taskAssigned', subjectId: task.id, title: 'Maya Lind assigned you a task', body: task.title },
+    ]);
+  });
+
+  it('does not notify users who assign themselves', async () => {
+    const { owner, task } = await createAssignmentFixture();
+
+    await updateTestTask(owner, task, { assigneeIds: [owner.id] });
+
+    expect(await fetchItems(owner, '/notifications')).toEqual([]);
+  });
+
+  it('withdraws the notification of a user who is unassigned', async () => {
+    const { owner, member, task } = await createAssignmentFixture();
+
+    await updateTestTask(owner, task, { assigneeIds: [] });
+
+    expect(await fetchItems(member, '/notifications')).toEqual([]);
+  });
+
+  it('withdraws the notification of a deleted task', async () => {
+    const { owner, member, task } = await createAssignmentFixture();
+
+    await owner.delete(`/tasks/${task.id}`);
+
+    expect(await fetchItems(member, '/notifications')).toEqual([]);
+  });
+});
+
+describe('GET /me/tasks', () => {
+  it("lists the caller's tasks across rooms, with undated ones last", async () => {
+    const { member, task } = await createAssignmentFixture();
+    const [otherList] = await fetchTaskLists(member, await createTestRoom(server, member));
+    const datedTask = await createTestTask(member, otherList, { assigneeIds: [member.id], dueAt: '2027-05-10' });
+    await createTestTask(member, otherList, { title: 'Unassigned' });
+
+    expect(await fetchItems(member, '/me/tasks')).toEqual([datedTask, task]);
+  });
+
+  it('leaves out the tasks of the last stage, whatever its name', async () => {
+    const { member, list } = await createAssignmentFixture();
+
+    await member.patch(`/lists/${list.id}`, { stages: ['Done', 'To do'] });
+
+    expect(await fetchItems(member, '/me/tasks')).toEqual([]);
+  });
+
+  it('leaves out the tasks of an archived room', async () => {
+    const { owner, member, room } = await createAssignmentFixture();
+
+    await owner.patch(`/rooms/${room.id}`, { archived: true });
+
+    expect(await fetchItems(member, '/me/tasks')).toEqual([]);
+  });
+});

@@ -1,0 +1,100 @@
+import { describe, expect, it } from 'vitest';
+
+import { useTestServer } from '../support/server.js';
+import { createTaskFixture, createTestTask, fetchTaskLists, fetchTaskTitles } from '../support/tasks.js';
+
+const server = useTestServer();
+
+describe('lists', () => {
+  it('starts a room with one list of three stages', async () => {
+    const { owner, room } = await createTaskFixture(server);
+
+    expect(await fetchTaskLists(owner, room)).toMatchObject([{ stages: ['To do', 'In progress', 'Done'] }]);
+  });
+
+  it('keeps lists in order of creation after a rename', async () => {
+    const { member, room, list } = await createTaskFixture(server);
+    await member.post(`/rooms/${room.id}/lists`, { name: 'Bugs' });
+
+    await member.patch(`/lists/${list.id}`, { name: 'Launch' });
+
+    expect(await fetchTaskLists(member, room)).toMatchObject([{ name: 'Launch' }, { name: 'Bugs' }]);
+  });
+
+  it('deletes an empty list', async () => {
+    const { member, room, list } = await createTaskFixture(server);
+    await member.post(`/rooms/${room.id}/lists`, { name: 'Bugs' });
+
+    await member.delete(`/lists/${list.id}`);
+
+    expect(await fetchTaskLists(member, room)).toMatchObject([{ name: 'Bugs' }]);
+  });
+
+  it('refuses to delete a list that has tasks', async () => {
+    const { owner, room, list } = await createTaskFixture(server, ['First']);
+    await owner.post(`/rooms/${room.id}/lists`, { name: 'Bugs' });
+
+    expect((await owner.delete(`/lists/${list.id}`)).json()).toMatchObject({ status: 409, code: 'task_list_not_empty' });
+  });
+
+  it("refuses to delete a room's only list", async () => {
+    const { owner, list } = await createTaskFixture(server);
+
+    expect((await owner.delete(`/lists/${list.id}`)).json().code).toBe('last_task_list');
+  });
+
+  it('refuses a 51st list', async () => {
+    const { owner, room } = await createTaskFixture(server);
+    await Promise.all(Array.from({ length: 49 }, () => owner.post(`/rooms/${room.id}/lists`, {})));
+
+    expect((await owner.post(`/rooms/${room.id}/lists`, {})).json().code).toBe('too_many_task_lists');
+  });
+});
+
+describe('stages', () => {
+  it('adds, reorders and deletes stages in one request', async () => {
+    const { owner, list } = await createTaskFixture(server, ['First']);
+
+    const response = await owner.patch(`/lists/${list.id}`, { stages: ['Done', 'Review', 'To do'] });
+
+    expect(response.json().stages).toEqual(['Done', 'Review', 'To do']);
+  });
+
+  it('refuses to delete a stage that has tasks', async () => {
+    const { owner, list } = await createTaskFixture(server, ['First']);
+
+    const response = await owner.patch(`/lists/${list.id}`, { stages: ['In progress', 'Done'] });
+
+    expect(response.json()).toMatchObject({ status: 409, code: 'stage_not_empty' });
+  });
+
+  it.each(['Backlog', 'TO DO', 'constructor', `"it's" {a,b}`])('moves tasks to a stage renamed %s', async (name) => {
+    const { owner, list } = await createTaskFixture(server, ['First', 'Second']);
+
+    await owner.patch(`/lists/${list.id}`, { renamedStages: { 'To do': name } });
+
+    expect(await fetchTaskTitles(owner, list, name)).toEqual(['First', 'Second']);
+  });
+
+  it('swaps the names of two stages', async () => {
+    const { owner, list } = await createTaskFixture(server, ['First']);
+    await createTestTask(owner, list, { title: 'Second', stage: 'Done' });
+
+    await owner.patch(`/lists/${list.id}`, { renamedStages: { 'To do': 'Done', Done: 'To do' } });
+
+    expect(await fetchTaskTitles(owner, list, 'Done')).toEqual(['First']);
+    expect(await fetchTaskTitles(owner, list, 'To do')).toEqual(['Second']);
+  });
+
+  it.each([
+    { body: { stages: [] }, code: 'invalid_input' },
+    { body: { stages: ['To do', 'to do '] }, code: 'invalid_input' },
+    { body: { renamedStages: { 'To do': 'Done' } }, code: 'stage_name_taken' },
+    { body: { renamedStages: { Blocked: 'Waiting' } }, code: 'unknown_stage' },
+    { body: { stages: ['Done'], renamedStages: { 'To do': 'Backlog' } }, code: 'unknown_stage' },
+  ])('returns $code for $body', async ({ body, code }) => {
+    const { owner, list } = await createTaskFixture(server, ['First']);
+
+    expect((await owner.patch(`/lists/${list.id}`, body)).json()).toMatchObject({ status: 400, code });
+  });
+});

@@ -1,0 +1,125 @@
+import { describe, expect, it } from 'vitest';
+
+import { sendTestMessage } from '../support/messages.js';
+import { createRoomFixture, createTestRoom } from '../support/rooms.js';
+import { useTestServer } from '../support/server.js';
+import { connectSocket } from '../support/sockets.js';
+import { createTaskFixture, createTestTask, fetchTaskLists, fetchTasks, updateTestTask } from '../support/tasks.js';
+
+const server = useTestServer();
+
+describe('creating a task', () => {
+  it('defaults to medium priority at the end of the first stage', async () => {
+    const { owner, list } = await createTaskFixture(server, ['First']);
+
+    const task = await createTestTask(owner, list);
+
+    expect(task).toMatchObject({ stage: 'To do', position: 2, priority: 'medium', assigneeIds: [], dueAt: null });
+  });
+
+  it("sends the task to the room's members", async () => {
+    const { owner, member, list } = await createTaskFixture(server);
+    const socket = await connectSocket(server, member);
+
+    const task = await createTestTask(owner, list);
+
+    expect((await socket.waitForEvent('task.created')).data).toEqual(task);
+  });
+
+  it('returns the original with 200 for a repeated id', async () => {
+    const { owner, list } = await createTaskFixture(server);
+    const task = await createTestTask(owner, list);
+
+    const response = await owner.post(`/lists/${list.id}/tasks`, { id: task.id, title: 'Again' });
+
+    expect([response.statusCode, response.json()]).toEqual([200, task]);
+  });
+
+  it("returns 409 and no content for the id of another room's task", async () => {
+    const { outsider, tasks } = await createTaskFixture(server, ['Secret']);
+    const [ownList] = await fetchTaskLists(outsider, await createTestRoom(server, outsider));
+
+    const response = await outsider.post(`/lists/${ownList.id}/tasks`, { id: tasks[0].id, title: 'Mine' });
+
+    expect(response.json()).toMatchObject({ status: 409, code: 'task_id_taken' });
+    expect(response.body).not.toContain('Secret');
+  });
+
+  it('keeps a due date as a calendar date', async () => {
+    const { owner, list } = await createTaskFixture(server);
+
+    await createTestTask(owner, list, { dueAt: '2027-05-10' });
+
+    expect(await fetchTasks(owner, list)).toMatchObject([{ dueAt: '2027-05-10' }]);
+  });
+
+  it("counts the title's length in code points", async () => {
+    const { owner, list } = await createTaskFixture(server);
+
+    expect((await createTestTask(owner, list, { title: '🎉'.repeat(200) })).title).toHaveLength(400);
+  });
+
+  it.each([
+    ['title', ' \n '],
+    ['title', 'x'.repeat(201)],
+    ['dueAt', '2027-02-30'],
+    ['priority', 'highest'],
+    ['stage', 'Blocked'],
+  ])('returns 400 for an invalid %s', async (field, value) => {
+    const { owner, list } = await createTaskFixture(server);
+
+    const response = await owner.post(`/lists/${list.id}/tasks`, { title: 'Valid', [field]: value });
+
+    expect(response.json()).toMatchObject({ status: 400, errors: [{ field }] });
+  });
+
+  it('refuses a source message from another room', async () => {
+    const { owner, list } = await createTaskFixture(server);
+    const message = await sendTestMessage(owner, await createTestRoom(server, owner));
+
+    const response = await owner.post(`/lists/${list.id}/tasks`, { title: 'Linked', sourceMessageId: message.id });
+
+    expect(response.json().code).toBe('invalid_source_message');
+  });
+});
+
+describe('deleting a task', () => {
+  it('wins over a later edit', async () => {
+    const { owner, member, tasks } = await createTaskFixture(server, ['First']);
+    await member.delete(`/tasks/${tasks[0].id}`);
+
+    const response = await updateTestTask(owner, tasks[0], { title: 'Edited' });
+
+    expect(response.statusCode).toBe(404);
+  });
+
+  it('keeps a retried create request from restoring it', async () => {
+    const { owner, list, tasks } = await createTaskFixture(server, ['First']);
+    await owner.delete(`/tasks/${tasks[0].id}`);
+
+    const response = await owner.post(`/lists/${list.id}/tasks`, { id: tasks[0].id, title: 'First' });
+
+    expect(response.json().code).toBe('task_deleted');
+    expect(await fetchTasks(owner, list)).toEqual([]);
+  });
+});
+
+describe('permissions', () => {
+  it("lets a non-member read a channel's tasks but not change them", async () => {
+    const { owner, outsider, room } = await createRoomFixture(server, { type: 'channel' });
+    const [list] = await fetchTaskLists(outsider, room);
+    const task = await createTestTask(owner, list);
+
+    expect(await fetchTasks(outsider, list)).toEqual([task]);
+    expect((await updateTestTask(outsider, task, { title: 'Edited' })).statusCode).toBe(403);
+  });
+
+  it('refuses changes in an archived room', async () => {
+    const { owner, room, list, tasks } = await createTaskFixture(server, ['First']);
+    await owner.patch(`/rooms/${room.id}`, { archived: true });
+
+    expect((await owner.post(`/lists/${list.id}/tasks`, { title: 'New' })).json().code).toBe('room_archived');
+    expect((await updateTestTask(owner, tasks[0], { title: 'Edited' })).json().code).toBe('room_archived');
+    expect((await owner.delete(`/tasks/${tasks[0].id}`)).json().code).toBe('room_archived');
+  });
+});
