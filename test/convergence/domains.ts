@@ -2,5 +2,6 @@ import { deviceDomain } from './device';
 import { messagesDomain } from './messages';
 import { roomsDomain } from './rooms';
 import type { ConvergenceDomain } from './simulation';
+import { tasksDomain } from './tasks';
 
-export const CONVERGENCE_DOMAINS: ConvergenceDomain[] = [deviceDomain, roomsDomain, messagesDomain];
+export const CONVERGENCE_DOMAINS: ConvergenceDomain[] = [deviceDomain, roomsDomain, messagesDomain, tasksDomain];

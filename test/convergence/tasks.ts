@@ -53,14 +53,20 @@ export const tasksDomain: ConvergenceDomain = {
     }),
 
     createTask: actOnList((list) =>
-      writes.createTask(list.roomId, { ...createTaskFields(list, randomUUID()), listId: list.id, sourceMessageId: null }),
+      writes.createTask(list.roomId, {
+        ...createTaskFields(list, randomUUID()),
+        listId: list.id,
+        sourceMessageId: null,
+      }),
     ),
     editTask: actOnTask((task) => writes.updateTask(task, { title: randomUUID() })),
     moveTask: actOnTask(writes.moveTask),
     deleteTask: actOnTask(writes.deleteTask),
 
     receiveTask: actOnList((list, { teammate }) => createTask(teammate, list)),
-    receiveTaskEdit: actOnTask((task, { stage }, { teammate }) => updateTask(teammate, task, { title: randomUUID(), stage })),
+    receiveTaskEdit: actOnTask((task, { stage }, { teammate }) =>
+      updateTask(teammate, task, { title: randomUUID(), stage }),
+    ),
     receiveTaskMove: actOnTask(sendMove),
     receiveTaskDelete: actOnTask((task, _destination, { teammate }) => teammate.api.delete(`/tasks/${task.id}`)),
     receiveRenumbering: actOnList(causeRenumbering),

@@ -34,7 +34,10 @@ describe('lists', () => {
     const { owner, room, list } = await createTaskFixture(server, ['First']);
     await owner.post(`/rooms/${room.id}/lists`, { name: 'Bugs' });
 
-    expect((await owner.delete(`/lists/${list.id}`)).json()).toMatchObject({ status: 409, code: 'task_list_not_empty' });
+    expect((await owner.delete(`/lists/${list.id}`)).json()).toMatchObject({
+      status: 409,
+      code: 'task_list_not_empty',
+    });
   });
 
   it("refuses to delete a room's only list", async () => {

@@ -27,19 +27,27 @@ const stage = fc.constantFrom(...STAGES);
 /** The neighbors are arbitrary, as those of an out-of-date device are. */
 const randomMoves = fc.array(fc.record({ taskIndex, stage, previousIndex: neighborIndex, nextIndex: neighborIndex }));
 /** Moves the other tasks behind one anchor again and again, which halves the gap until the column is renumbered. */
-const gapExhaustingBatches = fc.record({ anchorIndex: taskIndex, stage }).map(({ anchorIndex, stage }): Move[][] => [
-  [{ taskIndex: anchorIndex, stage }],
-  Array.from({ length: 36 }, (_, index) => ({ taskIndex: index % TITLES.length, stage, previousIndex: anchorIndex })).filter(
-    (move) => move.taskIndex !== anchorIndex,
-  ),
-]);
+const gapExhaustingBatches = fc
+  .record({ anchorIndex: taskIndex, stage })
+  .map(({ anchorIndex, stage }): Move[][] => [
+    [{ taskIndex: anchorIndex, stage }],
+    Array.from({ length: 36 }, (_, index) => ({
+      taskIndex: index % TITLES.length,
+      stage,
+      previousIndex: anchorIndex,
+    })).filter((move) => move.taskIndex !== anchorIndex),
+  ]);
 const moveBatches = fc
   .array(fc.oneof(fc.tuple(randomMoves), fc.tuple(randomMoves), gapExhaustingBatches), { minLength: 1, maxLength: 4 })
   .map((groups) => groups.flat());
 
 /** The expected behavior, on arrays of ids and without positions. */
 function applyMoveToModel(columns: Map<string, string[]>, taskId: string, move: Partial<MoveTaskInput>) {
-  for (const [stage, ids] of columns) columns.set(stage, ids.filter((id) => id !== taskId));
+  for (const [stage, ids] of columns)
+    columns.set(
+      stage,
+      ids.filter((id) => id !== taskId),
+    );
   const column = columns.get(move.stage);
   if (column.includes(move.previousTaskId)) column.splice(column.indexOf(move.previousTaskId) + 1, 0, taskId);
   else if (column.includes(move.nextTaskId)) column.splice(column.indexOf(move.nextTaskId), 0, taskId);

@@ -1,10 +1,11 @@
-import { noop, type QueryClient } from '@tanstack/react-query';
+import { hashKey, noop, type QueryClient } from '@tanstack/react-query';
 
 import { isInaccessibleError } from '../../api/api-error';
 import { getFeedQuery } from '../../api/messages/message-queries';
 import { createRoomKey } from '../../api/query-keys';
 import { isCachedRoom, refreshRoomEntry } from '../../api/rooms/room-cache';
 import { getSyncedSequences, setSyncedSequence } from '../../api/rooms/synced-sequences';
+import { listCachedTaskQueries } from '../../api/tasks/offline-task-queries';
 
 /** Tracks how far each room's cached content follows the room's order, and repairs a room that is behind. */
 export interface RoomSequencer {
@@ -16,17 +17,27 @@ export interface RoomSequencer {
   resyncRoom(roomId: string, sequence: number): Promise<void>;
 }
 
-/** Refetches what is on screen and the newest page, and drops the rest. Resolves with whether every fetch succeeded. */
+/**
+ * Refetches what is on screen, the newest page and the task lists that have been opened, and drops the rest. Resolves
+ * with whether every fetch succeeded.
+ */
 async function refetchRoomContent(queryClient: QueryClient, roomId: string): Promise<boolean> {
   const queryKey = createRoomKey(roomId);
   const feedQuery = getFeedQuery(roomId);
   await queryClient.cancelQueries({ queryKey });
 
   const feed = queryClient.getQueryCache().find({ queryKey: feedQuery.queryKey });
-  queryClient.removeQueries({ queryKey, type: 'inactive', predicate: (query) => query !== feed });
+  const taskQueries = listCachedTaskQueries(queryClient, roomId);
+  const keptHashes = [feedQuery, ...taskQueries].map((query) => hashKey(query.queryKey));
+  queryClient.removeQueries({
+    queryKey,
+    type: 'inactive',
+    predicate: (query) => !keptHashes.includes(query.queryHash),
+  });
   await Promise.all([
     queryClient.invalidateQueries({ queryKey }),
     feed && !feed.isActive() && queryClient.infiniteQuery({ ...feedQuery, pages: 1 }).catch(noop),
+    ...taskQueries.map((query) => query.refetch().catch(noop)),
   ]);
   return queryClient
     .getQueryCache()

@@ -34,7 +34,7 @@ it('returns a card to its place when the system cancels the touch', async () => 
   await waitForColumnOrder('To do', 'PQR');
 });
 
-it("drops a card after the one that a colleague added during the drag", async () => {
+it('drops a card after the one that a colleague added during the drag', async () => {
   const { ben, list } = await renderBoard();
   const drag = await startDrag(getCardPoint(0, 0));
   await createTask(ben, list, { title: 'S', stage: 'In progress' });

@@ -1,7 +1,6 @@
 import { calculateBoardGeometry, calculateCardOffsets } from './board-layout';
 import { calculateEdgeScrollVelocity, findCardAt, findDropTarget, type BoardMeasurements } from './drag-geometry';
 
-
 const geometry = calculateBoardGeometry(390, 3);
 const measurements: BoardMeasurements = {
   cardOffsets: [[82, 104, 82], [82], []].map(calculateCardOffsets),
@@ -45,7 +44,10 @@ describe('findDropTarget', () => {
   });
 
   it('returns the nearest chip while the pointer is in the chip row', () => {
-    expect(findDropTarget({ x: 380, y: 620 }, 580, geometry, measurements)).toMatchObject({ columnIndex: 2, isChip: true });
+    expect(findDropTarget({ x: 380, y: 620 }, 580, geometry, measurements)).toMatchObject({
+      columnIndex: 2,
+      isChip: true,
+    });
   });
 });
 

@@ -52,7 +52,7 @@ it('saves every field', async () => {
   });
 });
 
-it("takes the local calendar day from the iOS calendar, whatever the time", async () => {
+it('takes the local calendar day from the iOS calendar, whatever the time', async () => {
   const { waitForSavedFields } = await renderTask();
   await pressButton(/^Due date/);
   await pressButton('Pick a date');
