@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { recordSearch } from './recent-searches-store';
 
@@ -26,7 +27,11 @@ export function useSearchInput(): SearchInput {
     return () => clearTimeout(timer);
   }, [text]);
 
-  useFocusEffect(useCallback(() => () => recordSearch(queryRef.current), []));
+  const handleScreenBlur = useCallback(() => {
+    Keyboard.dismiss();
+    recordSearch(queryRef.current);
+  }, []);
+  useFocusEffect(useCallback(() => handleScreenBlur, [handleScreenBlur]));
 
   function submitText(submittedText: string): void {
     setText(submittedText);

@@ -10,6 +10,7 @@ import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 import { setAppState } from '../../../../test/jest/system-events';
 import { signOut } from '../../../api/session/session-requests';
+import { getMessageRoute } from '../../../lib/message-links';
 import { nullStorage } from '../../../store/null-storage';
 import { restoreSession } from '../../../store/session-store';
 import { checkAlertsInBackground } from './check-alerts';
@@ -113,6 +114,19 @@ describe('while the app is open', () => {
 
     await expectPushState(pushService, { isRegistered: false });
   });
+});
+
+it('opens the message of the notification that launched the app', async () => {
+  const { ben, room, pushService, launchApp } = await createPushFixture();
+  const message = await sendMessage(ben, room, '@ada lunch?');
+  jest.spyOn(pushService, 'onNotification').mockImplementationOnce((callback) => {
+    callback({ id: message.id, title: 'Roomstead', body: 'Someone mentioned you', route: getMessageRoute(message) });
+    return () => {};
+  });
+
+  await launchApp();
+
+  expect(await screen.findByTestId('highlighted-message')).toHaveTextContent(/lunch/);
 });
 
 describe('with permission denied', () => {
