@@ -3,13 +3,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PRIORITY_BADGES } from '../../components/task-priorities';
 import { formatDate } from '../../lib/format-date';
 import type { OverlaidTask } from '../../sync/tasks/task-overlay';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { getDueTone } from './due-dates';
-import { PRIORITY_BADGES } from './task-priorities';
 
 /** A task's priority, due date and sync status. */
 export function TaskBadges({ task, isDone = false }: { task: OverlaidTask; isDone?: boolean }): ReactNode {

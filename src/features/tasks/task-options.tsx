@@ -1,10 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
 
+import { PRIORITY_BADGES, PRIORITY_ORDER } from '../../components/task-priorities';
 import type { TaskList, TaskPriority } from '../../types/tasks';
 import type { FilterOption } from '../../ui/filter-dropdown';
 import { IconTile } from '../../ui/icon-tile';
 import { StageDot } from './stage-dot';
-import { PRIORITY_BADGES, PRIORITY_ORDER } from './task-priorities';
 
 // The choices that the pickers and the filters share.
 

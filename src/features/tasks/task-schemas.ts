@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { PRIORITY_ORDER } from '../../components/task-priorities';
 import type { TaskFields } from '../../types/tasks';
-import { PRIORITY_ORDER } from './task-priorities';
 
 export const MAX_TITLE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 10_000;

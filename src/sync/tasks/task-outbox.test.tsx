@@ -4,7 +4,7 @@ import * as fixtures from '../../../test/fixtures/tasks';
 import { startHeadlessApp, waitUntilIdle } from '../../../test/jest/headless-app';
 import { dropRequests, dropResponses, holdResponses } from '../../../test/jest/request-faults';
 import { setUpServer } from '../../../test/jest/set-up-server';
-import { getTasksQuery } from '../../api/tasks/task-queries';
+import { getTaskListsQuery, getTasksQuery } from '../../api/tasks/task-queries';
 import { useOutboxStore } from '../../store/outbox-store';
 import { showToast } from '../../ui/toast';
 import { flushOutbox } from '../outbox/outbox-processor';
@@ -20,6 +20,7 @@ async function startWithTask() {
   const { ada, ben, room, list } = await fixtures.createBoard(server);
   const task = await fixtures.createTask(ada, list, { title: 'P' });
   const app = await startHeadlessApp(ada);
+  await app.queryClient.query(getTaskListsQuery(room.id));
   await app.queryClient.query(getTasksQuery(task));
 
   const { listId, description, assigneeIds, priority, stage, dueAt, sourceMessageId } = task;

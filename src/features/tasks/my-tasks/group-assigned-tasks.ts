@@ -1,6 +1,6 @@
+import { getPriorityRank } from '../../../components/task-priorities';
 import type { AssignedTask } from '../../../sync/tasks/use-tasks';
 import { DUE_GROUPS, getDueGroup } from '../due-dates';
-import { getPriorityRank } from '../task-priorities';
 
 export type MyTasksRow =
   | { kind: 'header'; key: string; title: string }

@@ -1,5 +1,5 @@
+import { getPriorityRank } from '../../../components/task-priorities';
 import type { Task, TaskList } from '../../../types/tasks';
-import { getPriorityRank } from '../task-priorities';
 
 export type SortColumn = 'title' | 'priority' | 'due' | 'assignee' | 'stage';
 

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PRIORITY_BADGES } from '../../../components/task-priorities';
 import { formatDate } from '../../../lib/format-date';
 import { getDoneStage } from '../../../lib/task-stages';
 import type { OverlaidTask } from '../../../sync/tasks/task-overlay';
@@ -16,7 +17,6 @@ import { getDueTone } from '../due-dates';
 import { StageDot } from '../stage-dot';
 import { openOrRetryTask, showTaskActions } from '../task-actions';
 import { SyncStatus } from '../task-badges';
-import { PRIORITY_BADGES } from '../task-priorities';
 import type { SortColumn } from './sort-tasks';
 import { TABLE_PADDING, TITLE_LINE_COUNT, type TableLayout } from './table-layout';
 

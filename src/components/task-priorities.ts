@@ -1,5 +1,5 @@
-import type { Tone } from '../../theme/tones';
-import type { TaskPriority } from '../../types/tasks';
+import type { Tone } from '../theme/tones';
+import type { TaskPriority } from '../types/tasks';
 
 /** Highest first. */
 export const PRIORITY_ORDER = ['urgent', 'high', 'medium', 'low'] as const satisfies TaskPriority[];
