@@ -15,4 +15,11 @@ export const previewPlugin = fastifyPlugin(async (app) => {
     const token = request.headers['sec-websocket-protocol']?.match(/^bearer,\s*(\S+)$/)?.[1];
     if (token) request.headers.authorization = `Bearer ${token}`;
   });
+
+  // The preview shows the document viewer in an iframe, where a phone has a WebView.
+  app.addHook('onSend', async (request, reply) => {
+    if (!request.url.startsWith('/viewer/')) return;
+    const policy = String(reply.getHeader('content-security-policy'));
+    reply.header('content-security-policy', policy.replace("frame-ancestors 'none'", 'frame-ancestors *'));
+  });
 });

@@ -42,6 +42,21 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_thread_parent: 'That thread no longer exists',
   too_many_reactions: "That message can't take any more reactions",
 
+  // Files
+  transfer_failed: 'The transfer was interrupted. Try again.',
+  file_too_large: 'This file is larger than the server allows',
+  storage_full: 'The server has run out of space. Tell your admin.',
+  file_name_taken: 'That folder already has a file with this name',
+  file_access_mismatch: 'A file with this name is already here, with different access',
+  allowed_user_not_member: 'One of those people is no longer in this room',
+  folder_name_taken: 'A folder with this name is already there',
+  folder_not_empty: "Move or delete this folder's contents first",
+  folder_cycle: "A folder can't move into itself",
+  unknown_folder: 'That folder no longer exists',
+  too_many_folders: "This room can't take any more folders",
+  invalid_attachment: 'An attached file is no longer available',
+  invalid_image: "That photo can't be used. Try a JPEG or PNG.",
+
   // Tasks
   stage_not_empty: "Move this stage's tasks first",
   stage_name_taken: 'Another stage has that name',

@@ -1,11 +1,15 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ComponentType } from 'react';
 
 import type { Connectivity } from './connectivity';
 import type { DatePicker } from './date-picker';
+import type { DocumentViewerProps } from './document-viewer';
+import type { FilePicker } from './file-picker';
+import type { FileTransfer } from './file-transfer';
 import type { PushService } from './push-service';
 import type { SecureStorage } from './secure-storage';
 import type { SocketFactory } from './socket';
 import type { SystemSettings } from './system-settings';
+import type { VideoViewerProps } from './video-viewer';
 
 export interface ConnectOptions {
   /** The initial value of Server Connect's address field. */
@@ -19,9 +23,13 @@ export interface Services {
   connectivity: Connectivity;
   createSocket: SocketFactory;
   datePicker: DatePicker;
+  DocumentViewer: ComponentType<DocumentViewerProps>;
+  filePicker: FilePicker;
+  fileTransfer: FileTransfer;
   pushService: PushService;
   secureStorage: SecureStorage;
   systemSettings: SystemSettings;
+  VideoViewer: ComponentType<VideoViewerProps>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -3,6 +3,7 @@ import { focusManager, type QueryClient } from '@tanstack/react-query';
 import type { Services } from '../services/services';
 import { restoreSession, useSessionStore } from '../store/session-store';
 import type { Session } from '../types/session';
+import { discardAllUploads } from './files/uploader';
 import { createCacheStorage } from './persistence/cache-storage';
 import { startSync } from './start-sync';
 
@@ -18,10 +19,14 @@ function startSessionTasks(queryClient: QueryClient, services: Services, session
   const stopSaving = startSaving();
   const stopSync = startSync(queryClient, services, session);
   return {
-    eraseCache,
+    eraseCache() {
+      eraseCache();
+      void services.fileTransfer.clearCache();
+    },
     stopTasks() {
       stopSync();
       stopSaving();
+      discardAllUploads(services.fileTransfer);
     },
   };
 }

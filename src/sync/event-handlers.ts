@@ -1,4 +1,5 @@
 import { automationEventHandlers } from './automations/automation-events';
+import { fileEventHandlers } from './files/file-events';
 import { collectionEventHandlers } from './messages/collection-events';
 import { messageEventHandlers } from './messages/message-events';
 import { typingEventHandlers } from './messages/typing-events';
@@ -18,6 +19,7 @@ export const EVENT_HANDLERS: EventHandlers[] = [
   typingEventHandlers,
   notificationEventHandlers,
   taskEventHandlers,
+  fileEventHandlers,
   searchEventHandlers,
   automationEventHandlers,
 ];

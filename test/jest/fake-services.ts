@@ -1,6 +1,7 @@
 import { createFakePushService } from '../../dev/push/fake-push-service';
 import type { SecureStorage } from '../../src/services/secure-storage';
 import type { Services } from '../../src/services/services';
+import { createFakeFileServices } from './fake-file-services';
 import type { FakeNetwork } from './fake-network';
 
 function createFakeSecureStorage(): SecureStorage {
@@ -14,6 +15,7 @@ function createFakeSecureStorage(): SecureStorage {
 
 export function createFakeServices(network: FakeNetwork): Services {
   return {
+    ...createFakeFileServices(),
     connectOptions: { defaultServerAddress: '', allowsPlainHttp: true },
     connectivity: network.connectivity,
     createSocket: network.createSocket,

@@ -1,6 +1,7 @@
 import type { Message } from '../../src/modules/messages/schemas.js';
 import type { User } from '../../src/modules/users/schemas.js';
 import type { SampleConversation } from './conversation.js';
+import type { SampleFiles } from './files.js';
 import type { SampleUsers } from './people.js';
 
 export type DesignMessages = Record<
@@ -34,6 +35,7 @@ async function seedOnboardingThread(
 export async function seedDesignMessages(
   conversation: SampleConversation,
   users: SampleUsers,
+  files: SampleFiles,
   requestApproval: (request: Message) => Promise<void>,
 ): Promise<DesignMessages> {
   const { maya, jonas, priya, tom, amara, lena } = users;
@@ -64,8 +66,13 @@ export async function seedDesignMessages(
     tom,
     'Two things before the review:\n- the empty state needs a picture\n- the contrast on *Save* is low',
   );
+  await conversation.sendFile(priya, 'How about this one?', files.emptyState);
   conversation.setMinutesAgo(45);
-  const onboardingReview = await conversation.sendText(jonas, 'The **onboarding flow** is ready for review.');
+  const onboardingReview = await conversation.sendFile(
+    jonas,
+    'The **onboarding flow** is ready for review.',
+    files.onboarding,
+  );
   await conversation.addReactions(onboardingReview, '👍', [maya, priya, tom]);
   await conversation.addReactions(onboardingReview, '🎉', [lena]);
   const welcomeTextReply = await seedOnboardingThread(conversation, users, onboardingReview);

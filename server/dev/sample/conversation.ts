@@ -1,7 +1,7 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/lib/clock.js';
 import { addReaction } from '../../src/modules/messages/reactions.js';
 import { advanceReadMarker } from '../../src/modules/messages/read-markers.js';
-import type { Message } from '../../src/modules/messages/schemas.js';
+import type { Message, SendMessageInput } from '../../src/modules/messages/schemas.js';
 import { sendMessage } from '../../src/modules/messages/send-message.js';
 import { listRoomMembers } from '../../src/modules/rooms/read-rooms.js';
 import type { Room } from '../../src/modules/rooms/schemas.js';
@@ -33,9 +33,21 @@ export class SampleConversation {
     this.#context.clock.setTime(time);
   }
 
-  async sendText(sender: User, text: string, threadParent?: Message): Promise<Message> {
-    const feed = { roomId: this.#room.id, threadParentId: threadParent?.id };
-    const { message } = await sendMessage(this.#context, sender, { ...feed, text, clientTempId: crypto.randomUUID() });
+  sendText(sender: User, text: string, threadParent?: Message): Promise<Message> {
+    return this.#sendMessage(sender, { text, threadParentId: threadParent?.id });
+  }
+
+  sendFile(sender: User, text: string, file: { id: string }): Promise<Message> {
+    return this.#sendMessage(sender, { text, attachmentIds: [file.id] });
+  }
+
+  async #sendMessage(sender: User, input: Omit<SendMessageInput, 'clientTempId'>): Promise<Message> {
+    const feed = { roomId: this.#room.id, threadParentId: input.threadParentId };
+    const { message } = await sendMessage(this.#context, sender, {
+      ...feed,
+      ...input,
+      clientTempId: crypto.randomUUID(),
+    });
     await advanceReadMarker(this.#context, sender, { ...feed, sequence: message.sequence });
     this.#context.clock.advanceTime(MESSAGE_INTERVAL_MS);
     return message;

@@ -13,6 +13,7 @@ import {
 } from './channel-messages.js';
 import type { SampleContext } from './context.js';
 import { SampleConversation } from './conversation.js';
+import { seedFiles } from './files.js';
 import type { SampleUsers } from './people.js';
 import {
   seedAmaraMessages,
@@ -50,7 +51,8 @@ export async function seedMessages(
   await seedLaunchMessages(openConversation(rooms.springLaunch), users);
   await seedEscalationMessages(openConversation(rooms.supportEscalations), users);
 
-  const designMessages = await seedDesignMessages(openConversation(rooms.design), users, (request) =>
+  const files = await seedFiles(context, users, rooms, seedTime);
+  const designMessages = await seedDesignMessages(openConversation(rooms.design), users, files, (request) =>
     seedPurchaseApproval(context, users, request),
   );
   await pinMessage(context, users.maya, designMessages.reviewSchedule.id);

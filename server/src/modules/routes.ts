@@ -11,6 +11,7 @@ import { avatarRoutes } from './files/avatar-routes.js';
 import { fileContentRoutes } from './files/content-routes.js';
 import { folderRoutes } from './files/folder-routes.js';
 import { fileRoutes } from './files/routes.js';
+import { viewerRoutes } from './files/viewer-routes.js';
 import { membershipRoutes } from './membership/routes.js';
 import { messageAnnotationRoutes } from './messages/annotation-routes.js';
 import { messageRoutes } from './messages/routes.js';
@@ -40,6 +41,7 @@ export const routePlugins: RoutePlugin[] = [
   fileContentRoutes,
   folderRoutes,
   avatarRoutes,
+  viewerRoutes,
   messageRoutes,
   messageAnnotationRoutes,
   taskListRoutes,

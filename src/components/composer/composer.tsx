@@ -1,6 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode, type RefObject } from 'react';
 import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
 
@@ -40,6 +41,8 @@ interface ComposerProps {
   getSuggestions: (word: string) => Suggestion[];
   onChangeText: (text: string) => void;
   onSubmit: () => void;
+  /** Adds the attach button. */
+  onAttach?: () => void;
   /** Shown inside the capsule, above the input. */
   children?: ReactNode;
 }
@@ -56,6 +59,7 @@ export function Composer({
   getSuggestions,
   onChangeText,
   onSubmit,
+  onAttach,
   children,
 }: ComposerProps): ReactNode {
   const styles = useStyles();
@@ -84,13 +88,14 @@ export function Composer({
       {children}
       <LengthCounter remainingCount={remainingCount} />
       <View style={styles.inputRow}>
+        {onAttach && <IconButton icon={Plus} label="Attach" onPress={onAttach} />}
         <TextInput
           ref={inputRef}
           multiline
           nativeID={inputNativeId}
           aria-label={placeholder}
           placeholder={placeholder}
-          style={[styles.input, { maxHeight: maxTextHeight + 2 * INPUT_PADDING }]}
+          style={[styles.input, !onAttach && styles.leadingInput, { maxHeight: maxTextHeight + 2 * INPUT_PADDING }]}
           {...editor.inputProps}
         />
         <IconButton
@@ -127,11 +132,12 @@ const useStyles = createStyles(({ colors }) => ({
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.xs,
     // iOS gives a multiline input its own top padding unless paddingTop is set.
     paddingTop: INPUT_PADDING,
     paddingBottom: INPUT_PADDING,
   },
+  leadingInput: { paddingLeft: spacing.lg },
   submitButton: { padding: (sizes.touchTarget - SUBMIT_CIRCLE_SIZE) / 2 },
   submitCircle: {
     width: SUBMIT_CIRCLE_SIZE,

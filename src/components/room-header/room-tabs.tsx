@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Folder from 'lucide-react-native/icons/folder';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 const ROOM_TABS = [
   { value: 'chat', label: 'Chat', icon: MessageCircle },
   { value: 'lists', label: 'Lists', icon: SquareKanban },
+  { value: 'files', label: 'Files', icon: Folder },
 ] as const;
 
 export type RoomTab = (typeof ROOM_TABS)[number]['value'];

@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
 import { PushPreviewsRow } from './push-previews-row';
+import { UploadLimitRow } from './upload-limit-row';
 
 export function PrivacySection(): ReactNode {
   return (
     <ListSection title="Privacy">
       <PushPreviewsRow />
+      <UploadLimitRow />
       <ListRow
         icon={ScrollText}
         tone="neutral"

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '../../api/users/user-queries';
-import { UserAvatar } from '../../components/user-avatar';
 import { EntityHeading } from '../../ui/entity-heading';
+import { AvatarButton } from './avatar-button';
 
 export function ProfileHeading(): ReactNode {
   const user = useCurrentUser();
   if (!user) return null;
   return (
     <EntityHeading
-      image={<UserAvatar userId={user.id} size={88} />}
+      image={<AvatarButton user={user} />}
       title={user.displayName}
       subtitle={`@${user.username} · ${user.email}`}
     />

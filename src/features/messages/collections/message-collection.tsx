@@ -29,7 +29,7 @@ export function MessageCollection({ queryDefinition, emptyState, getRemoveAction
           items={pages.flatMap((page) => page.items)}
           renderRow={(message) => (
             <MessagePreviewRow message={message} action={getRemoveAction?.(message)}>
-              {message.plainText}
+              {message.plainText || 'Sent a file'}
             </MessagePreviewRow>
           )}
           emptyState={<EmptyState {...emptyState} />}

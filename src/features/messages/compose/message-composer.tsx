@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { Composer } from '../../../components/composer/composer';
 import { useRoomName } from '../../../components/use-room-name';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
+import { AttachmentTray } from '../../files/attachments/attachment-tray';
 import { COMPOSER_NATIVE_ID } from '../keyboard-layout';
 import { EditingBar } from './editing-bar';
 import { useMentionSuggestions } from './use-mention-suggestions';
@@ -21,7 +22,7 @@ function formatPlaceholder({ room, threadParentId }: MessageComposerOptions, roo
 
 export function MessageComposer(options: MessageComposerOptions): ReactNode {
   const { room, editTarget, onChangeEditTarget } = options;
-  const { text, canSubmit, commandSuggestions, changeText, submitText } = useMessageComposer(options);
+  const { text, attachments, canSubmit, commandSuggestions, changeText, submitText } = useMessageComposer(options);
   const getMentionSuggestions = useMentionSuggestions(room);
   const roomName = useRoomName(room);
   const inputRef = useRef<TextInput>(null);
@@ -45,8 +46,10 @@ export function MessageComposer(options: MessageComposerOptions): ReactNode {
       getSuggestions={(word) => [...commandSuggestions, ...getMentionSuggestions(word)]}
       onChangeText={changeText}
       onSubmit={submitText}
+      onAttach={isEditing ? undefined : attachments.pickAttachments}
     >
       {isEditing && <EditingBar onCancel={() => onChangeEditTarget(undefined)} />}
+      {!isEditing && <AttachmentTray attachments={attachments} />}
     </Composer>
   );
 }

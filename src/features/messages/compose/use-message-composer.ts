@@ -6,6 +6,7 @@ import { saveDraft, useDraft } from '../../../store/drafts-store';
 import { sendMessage } from '../../../sync/messages/message-writes';
 import type { Room } from '../../../types/rooms';
 import { playImpactHaptic } from '../../../ui/haptics';
+import { useComposerAttachments, type ComposerAttachments } from '../../files/attachments/use-composer-attachments';
 import type { EditTarget } from '../conversation-context';
 import { getCommandSuggestions, runCommandText, useCommands } from './use-commands';
 import { useTypingAnnouncer } from './use-typing-announcer';
@@ -21,6 +22,7 @@ export interface MessageComposerOptions {
 
 interface MessageComposerState {
   text: string;
+  attachments: ComposerAttachments;
   canSubmit: boolean;
   commandSuggestions: Suggestion[];
   changeText: (text: string) => void;
@@ -37,6 +39,7 @@ export function useMessageComposer({
 }: MessageComposerOptions): MessageComposerState {
   const draftTarget = { roomId: room.id, threadParentId };
   const draft = useDraft(draftTarget);
+  const attachments = useComposerAttachments(draftTarget);
   const commands = useCommands(draftTarget);
   const reportTyping = useTypingAnnouncer(draftTarget);
   // The text stays until the outbox has stored it, and a second tap meanwhile must not send it again.
@@ -53,7 +56,8 @@ export function useMessageComposer({
     const outcome = await runCommandText(commands, draft);
     if (outcome === 'completed') saveDraft(draftTarget, '');
     if (outcome !== 'message') return;
-    await sendMessage({ ...draftTarget, text: draft.trim() });
+    await sendMessage({ ...draftTarget, text: draft.trim(), attachmentIds: attachments.attachmentIds });
+    attachments.clearAttachments();
     saveDraft(draftTarget, '');
     onSend();
   }
@@ -72,5 +76,7 @@ export function useMessageComposer({
   }
 
   const commandSuggestions = editTarget ? [] : getCommandSuggestions(commands, draft);
-  return { text, canSubmit: text.trim() !== '', commandSuggestions, changeText, submitText };
+  const hasText = text.trim() !== '';
+  const canSubmit = editTarget ? hasText : attachments.isReady && (hasText || attachments.uploads.length > 0);
+  return { text, attachments, canSubmit, commandSuggestions, changeText, submitText };
 }

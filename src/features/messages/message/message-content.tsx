@@ -6,6 +6,7 @@ import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
 import { spacing } from '../../../theme/metrics';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
+import { MessageAttachments } from '../../files/attachments/message-attachments';
 import { MessageAnnotations } from './message-annotations';
 import { MessageText } from './message-text';
 
@@ -29,11 +30,15 @@ export function MessageContent({ message, onLongPress }: MessageContentProps): R
 
   return (
     <>
-      <MessageText
-        text={message.text}
-        body={message.pendingEdit ? undefined : message.body}
-        onLongPress={onLongPress}
-      />
+      <MessageAttachments message={message} onLongPress={onLongPress}>
+        {message.text !== '' && (
+          <MessageText
+            text={message.text}
+            body={message.pendingEdit ? undefined : message.body}
+            onLongPress={onLongPress}
+          />
+        )}
+      </MessageAttachments>
       <MessageAnnotations message={message} />
     </>
   );

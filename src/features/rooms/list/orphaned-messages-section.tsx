@@ -43,7 +43,7 @@ export function OrphanedMessagesSection({ rooms }: { rooms: RoomListEntry[] }): 
           key={item.clientTempId}
           icon={CircleAlert}
           tone="danger"
-          title={item.payload.text}
+          title={item.payload.text || 'A file'}
           subtitle={isRoomLost(item) ? "You're no longer in that room" : 'The original message was deleted'}
           onPress={() => showMessageActions(item)}
         />

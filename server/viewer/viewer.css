@@ -1,0 +1,92 @@
+/* The app passes --background, --surface, --text and --accent, so the page follows its theme. */
+html {
+  background: var(--background);
+  color: var(--text, transparent);
+  font:
+    15px/1.45 system-ui,
+    sans-serif;
+  -webkit-text-size-adjust: 100%;
+}
+
+body {
+  margin: 0;
+}
+
+#content:not(:empty) {
+  padding: 16px 16px 64px;
+}
+
+#status {
+  margin: 0;
+  padding: 0 24px 24px;
+  text-align: center;
+}
+
+#content:empty + #status {
+  padding: 36vh 24px 0;
+}
+
+#status:empty {
+  display: none;
+}
+
+#retry:not([hidden]) {
+  display: block;
+  min-height: 44px;
+  margin: 0 auto;
+  padding: 0 24px;
+  border: 0;
+  background: none;
+  color: var(--accent);
+  font: inherit;
+  font-weight: 700;
+}
+
+#page-indicator {
+  position: fixed;
+  bottom: 20px;
+  left: 24px;
+  margin: 0;
+  padding: 4px 12px;
+  border-radius: 999px;
+  background: var(--surface);
+  box-shadow: 0 2px 10px rgb(0 0 0 / 14%);
+  font-size: 12px;
+  font-weight: 600;
+}
+
+pre {
+  margin: 0;
+  font:
+    14px/1.5 ui-monospace,
+    monospace;
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}
+
+.page {
+  position: relative;
+  margin-bottom: 12px;
+  overflow: hidden;
+  border-radius: 8px;
+  background: white;
+}
+
+.page canvas,
+.text-layer {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+}
+
+/* Invisible text over the canvas, for selection and screen readers. pdf.js sets the variables of each span. */
+.text-layer :is(span, br) {
+  position: absolute;
+  color: transparent;
+  font-size: calc(var(--total-scale-factor) * var(--min-font-size) * var(--font-height));
+  line-height: 1;
+  white-space: pre;
+  transform: rotate(var(--rotate, 0deg)) scaleX(var(--scale-x, 1)) scale(calc(1 / var(--min-font-size)));
+  transform-origin: 0 0;
+}

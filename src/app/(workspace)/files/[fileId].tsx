@@ -1,0 +1,1 @@
+export { FilePreviewScreen as default } from '../../../features/files/preview/file-preview-screen';

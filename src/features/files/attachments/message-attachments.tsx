@@ -1,0 +1,76 @@
+import { useQueries } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getAttachmentQuery } from '../../../api/files/file-queries';
+import { spacing } from '../../../theme/metrics';
+import type { Message } from '../../../types/messages';
+import { CardAttachment, PhotoAttachment } from './attachment-views';
+import { layOutPhotos, PHOTO_GAP } from './photo-layout';
+
+const BUBBLE_WIDTH_FRACTION = 0.8;
+const BUBBLE_PADDING = { horizontal: 14, vertical: 9 };
+/** The part of the bubble that stays visible around an attachment. */
+const FRAME_WIDTH = 6;
+const MAX_WIDTH = 360;
+
+interface MessageAttachmentsProps {
+  message: Pick<Message, 'roomId' | 'attachmentIds' | 'photoSizes'>;
+  onLongPress: () => void;
+  /** The message's text, or false if it has none. */
+  children: ReactNode;
+}
+
+/** Puts a message's photos above its text and its other files below. */
+export function MessageAttachments({ message, onLongPress, children }: MessageAttachmentsProps): ReactNode {
+  const { roomId, attachmentIds, photoSizes } = message;
+  const bubbleWidth = (useWindowDimensions().width - 2 * spacing.page) * BUBBLE_WIDTH_FRACTION;
+  const width = Math.min(Math.floor(bubbleWidth) - 2 * FRAME_WIDTH, MAX_WIDTH);
+  const photos = attachmentIds.flatMap((id) => photoSizes.filter(({ fileId }) => fileId === id));
+  const cardIds = attachmentIds.filter((id) => !photos.some(({ fileId }) => fileId === id));
+  const hasPhotos = photos.length > 0;
+  const hasCards = cardIds.length > 0;
+
+  return (
+    <>
+      {hasPhotos && (
+        <View style={[styles.group, styles.firstGroup, !children && !hasCards && styles.lastGroup]}>
+          {layOutPhotos(photos, width).map((row, rowIndex) => (
+            <View key={rowIndex} style={styles.photoRow}>
+              {row.map((photo) => (
+                <PhotoAttachment key={photo.fileId} roomId={roomId} onLongPress={onLongPress} {...photo} />
+              ))}
+            </View>
+          ))}
+        </View>
+      )}
+      {children}
+      {hasCards && (
+        <View style={[styles.group, styles.lastGroup, !children && !hasPhotos && styles.firstGroup]}>
+          {cardIds.map((fileId) => (
+            <CardAttachment key={fileId} roomId={roomId} fileId={fileId} width={width} onLongPress={onLongPress} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Returns what the server will store for a message that is still in the outbox, so that delivery moves nothing. */
+export function usePendingAttachments(
+  roomId: string,
+  attachmentIds: string[] = [],
+): MessageAttachmentsProps['message'] {
+  const queries = useQueries({ queries: attachmentIds.map((fileId) => getAttachmentQuery(roomId, fileId)) });
+  const photoSizes = queries.flatMap(({ data: file }) =>
+    typeof file === 'object' && file.imageSize && file.access === 'room' ? { fileId: file.id, ...file.imageSize } : [],
+  );
+  return { roomId, attachmentIds, photoSizes };
+}
+
+const styles = StyleSheet.create({
+  group: { gap: PHOTO_GAP, marginHorizontal: FRAME_WIDTH - BUBBLE_PADDING.horizontal },
+  firstGroup: { marginTop: FRAME_WIDTH - BUBBLE_PADDING.vertical },
+  lastGroup: { marginBottom: FRAME_WIDTH - BUBBLE_PADDING.vertical },
+  photoRow: { flexDirection: 'row', gap: PHOTO_GAP },
+});

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+
+import { useUser } from '../../../api/users/user-queries';
+import { FileTile } from '../../../components/files/file-tile';
+import { formatBytes } from '../../../lib/format-bytes';
+import { formatCount } from '../../../lib/format-count';
+import { useCurrentUserId } from '../../../store/session-store';
+import type { FileEntry } from '../../../types/files';
+import type { Room } from '../../../types/rooms';
+import { Badge } from '../../../ui/badge';
+import { Icon } from '../../../ui/icon';
+import { IconTile } from '../../../ui/icon-tile';
+import { ListRow } from '../../../ui/list-row';
+import { ACCESS_LABELS, getFilePermissions } from '../file-permissions';
+import { useFileActions } from '../use-file-actions';
+
+export function FileRow({ room, file }: { room: Room; file: FileEntry }): ReactNode {
+  const uploader = useUser(file.isLocked ? undefined : file.uploadedBy);
+  const showFileActions = useFileActions();
+  const { canEdit, canManage } = getFilePermissions(room, file, useCurrentUserId());
+  const rowProps = {
+    title: file.name,
+    onPress: () => router.navigate(`/files/${file.id}`),
+    onLongPress: canEdit || canManage ? () => showFileActions(room, file) : undefined,
+  };
+
+  if (file.isLocked) {
+    return (
+      <ListRow {...rowProps} subtitle={ACCESS_LABELS[file.access]} leading={<IconTile icon={Lock} tone="neutral" />} />
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={[formatBytes(file.sizeBytes), uploader?.displayName].filter(Boolean).join(' · ')}
+      leading={<FileTile file={file} />}
+      trailing={
+        <>
+          {file.access !== 'room' && (
+            <Icon icon={Lock} size={14} color="textTertiary" label={ACCESS_LABELS[file.access]} />
+          )}
+          <Badge label={formatCount(file.versionCount, 'version')} />
+        </>
+      }
+    />
+  );
+}
