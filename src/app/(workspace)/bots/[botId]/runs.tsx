@@ -1,0 +1,1 @@
+export { RunHistoryScreen as default } from '../../../../features/bots/history/run-history-screen';

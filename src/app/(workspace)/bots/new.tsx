@@ -1,0 +1,1 @@
+export { NewBotScreen as default } from '../../../features/bots/editor/bot-screen';

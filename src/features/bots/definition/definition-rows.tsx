@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { createStyles } from '../../../theme/create-styles';
+import { radii } from '../../../theme/metrics';
+import type { BotAction, BotTrigger } from '../../../types/bots';
+import { IconTile } from '../../../ui/icon-tile';
+import { ListRow, type ListRowProps } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { ACTION_KINDS } from './action-kinds';
+import { getValueLabel, splitTemplate } from './template-values';
+import { describeCondition, TRIGGER_KINDS } from './trigger-kinds';
+import { useRoomTitles, useUserNames } from './use-names';
+
+type RowProps = Omit<ListRowProps, 'title'>;
+
+// Nested text has no padding on iOS or Android, so narrow no-break spaces widen its background.
+const padText = (text: string) => `\u202F${text}\u202F`;
+
+export function TriggerRow({ trigger, ...rowProps }: RowProps & { trigger: BotTrigger }): ReactNode {
+  const styles = useStyles();
+  const { label, icon, tone } = TRIGGER_KINDS[trigger.kind];
+  const { text, literal } = describeCondition(trigger);
+  const literalText = literal && (
+    <Text variant="code" color="textSecondary" style={styles.literal}>
+      {padText(literal)}
+    </Text>
+  );
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={label}
+      subtitle={
+        <>
+          {text} {literalText}
+        </>
+      }
+      {...rowProps}
+    />
+  );
+}
+
+export function ActionRow({ action, index, ...rowProps }: RowProps & { action: BotAction; index: number }): ReactNode {
+  const { label, icon, tone } = ACTION_KINDS[action.kind];
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={`${index + 1}. ${label}`}
+      subtitle={<ActionSummary action={action} />}
+      {...rowProps}
+    />
+  );
+}
+
+function ActionSummary({ action }: { action: BotAction }): ReactNode {
+  const getRoomTitle = useRoomTitles();
+  const formatUserNames = useUserNames();
+  switch (action.kind) {
+    case 'postMessage':
+      return <TemplateText template={action.text || 'Write the message'} />;
+    case 'routeToRoom':
+      return action.roomId ? getRoomTitle(action.roomId) : 'Choose a room';
+    case 'createTask':
+      return <TemplateText template={action.title || 'Write the title'} />;
+    case 'requestApproval':
+      return formatUserNames(action.approverIds) || 'Choose who approves';
+  }
+}
+
+function TemplateText({ template }: { template: string }): ReactNode {
+  const styles = useStyles();
+  return splitTemplate(template.replace(/\s+/g, ' ')).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} variant="label" color="primary" style={styles.value}>
+        {padText(getValueLabel(part).replaceAll(' ', '\u00A0'))}
+      </Text>
+    ),
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  literal: { borderRadius: radii.code, backgroundColor: colors.surfaceMuted },
+  value: { borderRadius: radii.code, backgroundColor: colors.primaryContainer },
+}));
