@@ -1,20 +1,23 @@
-import { parseISO } from 'date-fns/parseISO';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import type { ReactNode } from 'react';
 
-import { formatIsoDate } from '../../src/lib/format-date';
 import type { CalendarProps, DatePicker } from '../../src/services/date-picker';
 import { useTheme } from '../../src/theme/theme';
 import { typography } from '../../src/theme/typography';
 
-function Calendar({ value, onChange }: CalendarProps): ReactNode {
+const INPUTS = { date: { label: 'Date', pattern: 'yyyy-MM-dd' }, time: { label: 'Time', pattern: 'HH:mm' } };
+
+function Calendar({ mode, value, onChange }: CalendarProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const { fontFamily, fontSize } = typography.title;
+  const { label, pattern } = INPUTS[mode];
   return (
     <input
-      type="date"
-      aria-label="Date"
-      defaultValue={formatIsoDate(value)}
-      onChange={({ target }) => target.value && onChange(parseISO(target.value))}
+      type={mode}
+      aria-label={label}
+      defaultValue={format(value, pattern)}
+      onChange={({ target }) => target.value && onChange(parse(target.value, pattern, value))}
       style={{ border: 0, background: 'none', color: colors.textPrimary, colorScheme, fontFamily, fontSize }}
     />
   );

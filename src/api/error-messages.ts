@@ -68,6 +68,18 @@ const ERROR_MESSAGES: Record<string, string> = {
   task_list_not_empty: "Delete this list's tasks first",
   last_task_list: 'A room keeps at least one list',
   too_many_task_lists: "This room can't take any more lists",
+
+  // Bots and approvals
+  invalid_pattern: "That pattern isn't valid. Check its brackets; look-arounds and back-references don't work.",
+  pattern_too_complex: 'That pattern is too complex. Shorten it, or use smaller repeat counts.',
+  invalid_schedule: 'Enter five fields, such as 30 9 * * 1-5',
+  schedule_never_runs: 'That date never comes. Check the day and the month.',
+  unknown_template_value: "One of the inserted values isn't available at this step",
+  unknown_room: "That room was deleted, or you're not in it",
+  nothing_to_route: 'A schedule has nothing to route. Post a message instead.',
+  invalid_sample_payload: "That sample isn't valid JSON",
+  approval_decided: 'Someone has already decided this',
+  approval_expired: 'This request has expired or was withdrawn',
 };
 
 export function getMessageForErrorCode(code: string): string {

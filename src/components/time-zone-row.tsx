@@ -17,6 +17,7 @@ export function TimeZoneRow({ timeZone, onChange }: TimeZoneRowProps): ReactNode
   return (
     <ListRow
       icon={Globe}
+      tone="neutral"
       title="Time zone"
       subtitle={timeZone.replaceAll('_', ' ')}
       control={<TextButton label="Use local time" onPress={() => onChange(deviceTimeZone)} />}

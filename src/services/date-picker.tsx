@@ -4,19 +4,23 @@ import { Platform } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 
+export type PickerMode = 'date' | 'time';
+
 export interface CalendarProps {
+  mode: PickerMode;
   value: Date;
   onChange: (date: Date) => void;
 }
 
-/** The system's date picker, which is a dialog on Android and a view on iOS. Screens use it through `useDatePicker`. */
+/** The system's picker: a dialog on Android and a view on iOS. Screens use `useDatePicker` and `useTimePicker`. */
 export type DatePicker =
-  | { kind: 'dialog'; openDialog(initialDate: Date): Promise<Date | undefined> }
+  | { kind: 'dialog'; openDialog(initialDate: Date, mode: PickerMode): Promise<Date | undefined> }
   | { kind: 'inline'; Calendar: ComponentType<CalendarProps> };
 
-function openDialog(initialDate: Date): Promise<Date | undefined> {
+function openDialog(initialDate: Date, mode: PickerMode): Promise<Date | undefined> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
+      mode,
       value: initialDate,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(undefined),
@@ -25,13 +29,13 @@ function openDialog(initialDate: Date): Promise<Date | undefined> {
   });
 }
 
-function Calendar({ value, onChange }: CalendarProps): ReactNode {
+function Calendar({ mode, value, onChange }: CalendarProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   return (
     <DateTimePicker
       testID="calendar"
-      mode="date"
-      display="inline"
+      mode={mode}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       value={value}
       accentColor={colors.primary}
       themeVariant={colorScheme}

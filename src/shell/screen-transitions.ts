@@ -18,6 +18,8 @@ const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
   'admin/invite': SLIDE_UP,
   'admin/teams/new': SLIDE_UP,
   'admin/teams/[teamId]': SLIDE_UP,
+  'bots/new': SLIDE_UP,
+  'bots/[botId]/index': SLIDE_UP,
   'profile/edit': SLIDE_UP,
   'profile/password': SLIDE_UP,
   'rooms/new': SLIDE_UP,

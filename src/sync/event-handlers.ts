@@ -1,4 +1,5 @@
 import { automationEventHandlers } from './automations/automation-events';
+import { approvalEventHandlers } from './bots/approval-events';
 import { fileEventHandlers } from './files/file-events';
 import { collectionEventHandlers } from './messages/collection-events';
 import { messageEventHandlers } from './messages/message-events';
@@ -22,4 +23,5 @@ export const EVENT_HANDLERS: EventHandlers[] = [
   fileEventHandlers,
   searchEventHandlers,
   automationEventHandlers,
+  approvalEventHandlers,
 ];

@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/create-styles';
 import { spacing } from '../theme/metrics';
@@ -42,8 +46,13 @@ export function ScrollScreen({ header, children }: ScreenProps): ReactNode {
   );
 }
 
+interface FormScreenProps extends ScreenProps {
+  footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** A ScrollScreen that keeps the focused field and `footer` above the keyboard. */
-export function FormScreen({ header, footer, children }: ScreenProps & { footer?: ReactNode }): ReactNode {
+export function FormScreen({ header, footer, scrollRef, children }: FormScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentStyle = useScrollContentStyle();
@@ -51,6 +60,7 @@ export function FormScreen({ header, footer, children }: ScreenProps & { footer?
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + FIELD_MESSAGE_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}

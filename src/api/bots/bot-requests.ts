@@ -15,7 +15,11 @@ export function createBot(queryClient: QueryClient, body: RequestBody<'post', '/
   return refreshBotsAfter(queryClient, api.post('/bots', { body }));
 }
 
-export function updateBot(queryClient: QueryClient, botId: string, body: RequestBody<'patch', '/bots/{id}'>): Promise<Bot> {
+export function updateBot(
+  queryClient: QueryClient,
+  botId: string,
+  body: RequestBody<'patch', '/bots/{id}'>,
+): Promise<Bot> {
   return refreshBotsAfter(queryClient, api.patch('/bots/{id}', { path: { id: botId }, body }));
 }
 
@@ -23,7 +27,12 @@ export function deleteBot(queryClient: QueryClient, botId: string): Promise<void
   return refreshBotsAfter(queryClient, api.delete('/bots/{id}', { path: { id: botId } }));
 }
 
-export function setBotAttached(queryClient: QueryClient, botId: string, roomId: string, isAttached: boolean): Promise<void> {
+export function setBotAttached(
+  queryClient: QueryClient,
+  botId: string,
+  roomId: string,
+  isAttached: boolean,
+): Promise<void> {
   const route = '/rooms/{id}/bots/{botId}';
   const path = { id: roomId, botId };
   return refreshBotsAfter(queryClient, isAttached ? api.put(route, { path }) : api.delete(route, { path }));

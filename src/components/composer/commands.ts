@@ -9,6 +9,8 @@ export interface ComposerCommand {
   description: string;
   icon: LucideIcon;
   tone?: Tone;
+  /** Without text after the name, the command stays in the composer with a hint. */
+  requiresArgument?: boolean;
   /**
    * Receives the text after the name. If it rejects, the error is shown and the text stays in the composer. A command
    * without it is sent as an ordinary message, for the server to act on.

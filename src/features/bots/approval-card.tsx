@@ -51,7 +51,10 @@ export function ApprovalCard({ message, approvalId, canWrite, onLongPress }: App
     }
     if (approval) return <ApprovalStatus approval={approval} />;
     if (isPaused) return <StatusBanner icon={CloudOff} message="This will load when you're back online" />;
-    if (error) return <StatusBanner message="Couldn't load this request" action={{ label: 'Retry', onPress: () => refetch() }} />;
+    if (error)
+      return (
+        <StatusBanner message="Couldn't load this request" action={{ label: 'Retry', onPress: () => refetch() }} />
+      );
     return (
       <Skeleton>
         <SkeletonBlock height={sizes.touchTarget} radius={radii.capsule} />
@@ -117,14 +120,16 @@ function ApprovalStatus({ approval }: { approval: Approval }): ReactNode {
 
   if (decidedBy && decidedAt) {
     const attribution = `by ${formatUserNames([decidedBy])} · ${formatListTimestamp(decidedAt)}`;
-    if (state === 'approved') return <StatusBanner tone="success" icon={CircleCheck} message={`Approved ${attribution}`} />;
+    if (state === 'approved')
+      return <StatusBanner tone="success" icon={CircleCheck} message={`Approved ${attribution}`} />;
     return <StatusBanner tone="danger" icon={CircleX} message={`Rejected ${attribution}`} />;
   }
   if (withdrawnAt) return <StatusBanner icon={Ban} message="Request withdrawn" />;
   if (state === 'expired') return <StatusBanner icon={TimerOff} message="Expired without a decision" />;
 
   const deciderNames = formatUserNames(listDeciderIds(approval));
-  if (!deciderNames) return <StatusBanner tone="warning" message="Needs another approver: no one approves their own request" />;
+  if (!deciderNames)
+    return <StatusBanner tone="warning" message="Needs another approver: no one approves their own request" />;
   return <StatusBanner tone="warning" icon={Hourglass} message={`Waiting for ${deciderNames}`} />;
 }
 

@@ -34,7 +34,9 @@ export function useRoomBots(roomId: string): AutomationSource {
       isAttached: bot.isAttached,
       badge: bot.status === 'active' ? undefined : STATUS_BADGES[bot.status],
       details: <BotDetails bot={bot} />,
-      actions: [isAdmin && { label: 'Open in Bot Builder', icon: Pencil, onPress: () => router.push(`/bots/${bot.id}`) }],
+      actions: [
+        isAdmin && { label: 'Open in Bot Builder', icon: Pencil, onPress: () => router.push(`/bots/${bot.id}`) },
+      ],
     })),
     setAttached: (botId, isAttached) => setBotAttached(queryClient, botId, roomId, isAttached),
   };
@@ -43,7 +45,9 @@ export function useRoomBots(roomId: string): AutomationSource {
 function BotDetails({ bot: { status, trigger, actions } }: { bot: RoomBot }): ReactNode {
   return (
     <>
-      {status === 'error' && <Banner tone="danger" message="It failed 5 times in a row. An admin can fix and resume it." />}
+      {status === 'error' && (
+        <Banner tone="danger" message="It failed 5 times in a row. An admin can fix and resume it." />
+      )}
       {status === 'paused' && <Banner tone="neutral" message="An admin has paused this bot." />}
       <ListSection>
         <TriggerRow trigger={trigger} />

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Bot from 'lucide-react-native/icons/bot';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Compass from 'lucide-react-native/icons/compass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -28,4 +29,7 @@ export const MEMBER_DRAWER_ITEMS: DrawerItem[] = [
   { label: 'Browse channels', icon: Compass, href: '/channels' },
 ];
 
-export const ADMIN_DRAWER_ITEMS: DrawerItem[] = [{ label: 'Admin Console', icon: Settings2, href: '/admin' }];
+export const ADMIN_DRAWER_ITEMS: DrawerItem[] = [
+  { label: 'Admin Console', icon: Settings2, href: '/admin' },
+  { label: 'Bots', icon: Bot, href: '/bots' },
+];

@@ -40,7 +40,13 @@ export function formatCron({ frequency, hour, minute, weekdays, dayOfMonth, cron
 export function parseCron(cron: string): ScheduleRule {
   const [, minute = '0', hour = '9', dayOfMonth = '1', weekdayField = '*'] =
     /^(\d+) (\d+) (?:(\d+|L)|\*) \* (\S+)$/.exec(cron) ?? [];
-  const fields = { hour: Number(hour), minute: Number(minute), weekdays: parseWeekdayField(weekdayField), dayOfMonth, cron };
+  const fields = {
+    hour: Number(hour),
+    minute: Number(minute),
+    weekdays: parseWeekdayField(weekdayField),
+    dayOfMonth,
+    cron,
+  };
   const presets = (['hourly', 'daily', 'monthly'] as const).map((frequency) => ({ ...fields, frequency }));
   return presets.find((rule) => formatCron(rule) === cron) ?? { ...fields, frequency: 'custom' };
 }

@@ -39,7 +39,8 @@ export function getValueLabel(name: string): string {
 }
 
 function findValueName(label: string): string | undefined {
-  if (label.startsWith(PAYLOAD_LABEL_PREFIX)) return label.replace(PAYLOAD_LABEL_PREFIX, PAYLOAD_NAME_PREFIX).replace(/\s/g, '');
+  if (label.startsWith(PAYLOAD_LABEL_PREFIX))
+    return label.replace(PAYLOAD_LABEL_PREFIX, PAYLOAD_NAME_PREFIX).replace(/\s/g, '');
   return [...VALUE_LABELS].find(([, knownLabel]) => knownLabel.toLowerCase() === label.trim().toLowerCase())?.[0];
 }
 

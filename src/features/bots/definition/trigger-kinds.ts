@@ -78,7 +78,11 @@ export function describeCondition(trigger: BotTrigger): { text: string; literal?
     return { text: describeCron(trigger.cron) + zoneSuffix };
   }
   if (!trigger.pattern) {
-    const texts = { messageMatched: 'Choose what to look for', fileUploaded: 'Any file', webhookReceived: 'Any webhook' };
+    const texts = {
+      messageMatched: 'Choose what to look for',
+      fileUploaded: 'Any file',
+      webhookReceived: 'Any webhook',
+    };
     return { text: texts[trigger.kind] };
   }
   const { mode, text } = parsePattern(trigger.pattern);

@@ -80,7 +80,9 @@ function ActionEditor({ form, index, onClose }: ActionEditorProps): ReactNode {
       <Button label="Done" onPress={finishEditing} />
       <View style={styles.secondaryButtons}>
         {index > 0 && <TextButton label="Move up" icon={ArrowUp} onPress={() => onClose('moveUp')} />}
-        {index < actions.length - 1 && <TextButton label="Move down" icon={ArrowDown} onPress={() => onClose('moveDown')} />}
+        {index < actions.length - 1 && (
+          <TextButton label="Move down" icon={ArrowDown} onPress={() => onClose('moveDown')} />
+        )}
         <TextButton label="Remove" icon={Trash} color="danger" onPress={() => onClose('remove')} />
       </View>
     </>

@@ -59,7 +59,13 @@ function MessageFields({ action, precedingSteps, getError, onChange }: ActionFie
   );
 }
 
-function RouteFields({ action, getError, onChange, roomIds, onChangeRooms }: ActionFieldProps<'routeToRoom'>): ReactNode {
+function RouteFields({
+  action,
+  getError,
+  onChange,
+  roomIds,
+  onChangeRooms,
+}: ActionFieldProps<'routeToRoom'>): ReactNode {
   const user = useCurrentUser();
   const rooms = useVisibleRooms().filter((room) => !room.archived);
   const [initialRoomIds] = useState(roomIds);
@@ -107,7 +113,13 @@ function TaskFields({ action, precedingSteps, getError, onChange }: ActionFieldP
           error={getError('assigneeIds')}
           onChange={(assigneeIds) => onChange({ ...action, assigneeIds })}
         />
-        <ListRow icon={Flag} title="Priority" trailing={<Badge {...PRIORITY_BADGES[selectedValue]} />} chevron onPress={selectPriority} />
+        <ListRow
+          icon={Flag}
+          title="Priority"
+          trailing={<Badge {...PRIORITY_BADGES[selectedValue]} />}
+          chevron
+          onPress={selectPriority}
+        />
       </ListSection>
     </>
   );

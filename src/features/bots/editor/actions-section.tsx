@@ -21,7 +21,9 @@ export function ActionsSection({ form }: { form: BotFormApi }): ReactNode {
 
   async function addAction(): Promise<void> {
     // A schedule has nothing to route.
-    const kinds = Object.values(ACTION_KINDS).filter((kind) => trigger.kind !== 'schedule' || kind !== ACTION_KINDS.routeToRoom);
+    const kinds = Object.values(ACTION_KINDS).filter(
+      (kind) => trigger.kind !== 'schedule' || kind !== ACTION_KINDS.routeToRoom,
+    );
     const action = await showSheet<BotAction>({
       title: 'Add action',
       renderContent: (selectAction) => (
@@ -56,7 +58,12 @@ export function ActionsSection({ form }: { form: BotFormApi }): ReactNode {
         </ActionRow>
       ))}
       {actions.length === 0 && (
-        <ListRow leading={<IconTile icon={Plus} />} title="Add action" subtitle="What should the bot do?" onPress={addAction}>
+        <ListRow
+          leading={<IconTile icon={Plus} />}
+          title="Add action"
+          subtitle="What should the bot do?"
+          onPress={addAction}
+        >
           <RowMessage error={getError('actions')} />
         </ListRow>
       )}

@@ -21,7 +21,12 @@ function formatDelay(minutes: number): string {
   return minutes % 60 === 0 ? formatCount(minutes / 60, 'hour') : formatCount(minutes, 'minute');
 }
 
-export function ApprovalFields({ action, precedingSteps, getError, onChange }: ActionFieldProps<'requestApproval'>): ReactNode {
+export function ApprovalFields({
+  action,
+  precedingSteps,
+  getError,
+  onChange,
+}: ActionFieldProps<'requestApproval'>): ReactNode {
   const setEscalation = (escalation?: Escalation) => onChange({ ...action, escalation });
   return (
     <>
@@ -59,9 +64,17 @@ interface EscalationRowsProps {
   onChange: (escalation: Escalation) => void;
 }
 
-function EscalationRows({ escalation: { afterMinutes, approverIds }, error, onChange }: EscalationRowsProps): ReactNode {
+function EscalationRows({
+  escalation: { afterMinutes, approverIds },
+  error,
+  onChange,
+}: EscalationRowsProps): ReactNode {
   async function selectDelay(): Promise<void> {
-    const minutes = await showOptionSheet({ title: 'Escalate after', options: DELAY_OPTIONS, selectedValue: afterMinutes });
+    const minutes = await showOptionSheet({
+      title: 'Escalate after',
+      options: DELAY_OPTIONS,
+      selectedValue: afterMinutes,
+    });
     if (minutes) onChange({ afterMinutes: minutes, approverIds });
   }
 

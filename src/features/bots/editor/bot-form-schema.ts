@@ -13,7 +13,11 @@ export type BotFormValues = Pick<Bot, 'name' | 'trigger' | 'actions' | 'roomIds'
 export type BotFormApi = UseFormReturn<BotFormValues>;
 
 const createTextSchema = (emptyMessage: string, maxLength: number) =>
-  z.string().trim().min(1, emptyMessage).max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`);
+  z
+    .string()
+    .trim()
+    .min(1, emptyMessage)
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`);
 
 function hasValidCommandName(pattern: string): boolean {
   const { mode, text } = parsePattern(pattern);

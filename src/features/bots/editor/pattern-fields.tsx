@@ -42,7 +42,9 @@ export function PatternFields({ trigger, error, onChange }: PatternFieldsProps):
   function changeRule(changes: Partial<PatternRule>): void {
     setRule({ ...rule, ...changes });
     const pattern = formatPattern({ ...rule, ...changes });
-    onChange(trigger.kind === 'messageMatched' ? { ...trigger, pattern } : { ...trigger, pattern: pattern || undefined });
+    onChange(
+      trigger.kind === 'messageMatched' ? { ...trigger, pattern } : { ...trigger, pattern: pattern || undefined },
+    );
   }
 
   return (

@@ -24,7 +24,13 @@ export function PeopleRow({ title, userIds, conjunction, error, onChange }: Peop
   }
 
   return (
-    <ListRow icon={Users} title={title} value={formatUserNames(userIds, conjunction) || 'No one'} chevron onPress={selectPeople}>
+    <ListRow
+      icon={Users}
+      title={title}
+      value={formatUserNames(userIds, conjunction) || 'No one'}
+      chevron
+      onPress={selectPeople}
+    >
       <RowMessage error={error} />
     </ListRow>
   );

@@ -33,7 +33,9 @@ export function RoomPicker({ rooms, role, selectedIds, onSelect }: RoomPickerPro
 
   return (
     <>
-      {rooms.length > INITIAL_ROW_COUNT && <SearchField label="Search rooms" value={searchText} onChangeText={setSearchText} />}
+      {rooms.length > INITIAL_ROW_COUNT && (
+        <SearchField label="Search rooms" value={searchText} onChangeText={setSearchText} />
+      )}
       <ListSection>
         {matches.slice(0, rowCount).map((room) => (
           <SelectableRow

@@ -15,7 +15,14 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 import { FieldMessage, TextField } from '../../../ui/text-field';
 import { useTimePicker } from '../../../ui/use-date-picker';
 import { formatRunTime } from '../definition/describe-activity';
-import { formatCron, formatDayOfMonth, formatTimeOfDay, parseCron, WEEKDAYS, type ScheduleRule } from '../definition/schedules';
+import {
+  formatCron,
+  formatDayOfMonth,
+  formatTimeOfDay,
+  parseCron,
+  WEEKDAYS,
+  type ScheduleRule,
+} from '../definition/schedules';
 
 const FREQUENCIES = [
   { value: 'hourly', label: 'Hourly' },
@@ -60,7 +67,11 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
 
   return (
     <>
-      <SegmentedControl segments={FREQUENCIES} value={frequency} onChange={(value) => changeRule({ frequency: value })} />
+      <SegmentedControl
+        segments={FREQUENCIES}
+        value={frequency}
+        onChange={(value) => changeRule({ frequency: value })}
+      />
       {frequency === 'daily' && (
         <View style={styles.weekdays}>
           {WEEKDAYS.map(({ name, value }) => (
@@ -89,11 +100,19 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
       )}
       <ListSection>
         {frequency === 'monthly' && (
-          <ListRow icon={Calendar} title="Day" value={formatDayOfMonth(dayOfMonth)} chevron onPress={selectDayOfMonth} />
+          <ListRow
+            icon={Calendar}
+            tone="neutral"
+            title="Day"
+            value={formatDayOfMonth(dayOfMonth)}
+            chevron
+            onPress={selectDayOfMonth}
+          />
         )}
         {(frequency === 'daily' || frequency === 'monthly') && (
           <ListRow
             icon={Clock}
+            tone="neutral"
             title="Time"
             value={formatTimeOfDay(rule)}
             chevron
@@ -102,7 +121,9 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
         )}
         <TimeZoneRow timeZone={trigger.timeZone} onChange={(timeZone) => onChange({ ...trigger, timeZone })} />
       </ListSection>
-      {!error && nextRunTimes.length > 0 && <FieldMessage hint={`Next: ${nextRunTimes.map(formatRunTime).join(' · ')}`} />}
+      {!error && nextRunTimes.length > 0 && (
+        <FieldMessage hint={`Next: ${nextRunTimes.map(formatRunTime).join(' · ')}`} />
+      )}
     </>
   );
 }

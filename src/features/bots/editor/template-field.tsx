@@ -27,7 +27,12 @@ interface TemplateFieldProps {
 }
 
 /** A text field with chips that insert, at the caret, values that the bot fills in when it runs. */
-export function TemplateField({ template, precedingSteps, onChangeTemplate, ...fieldProps }: TemplateFieldProps): ReactNode {
+export function TemplateField({
+  template,
+  precedingSteps,
+  onChangeTemplate,
+  ...fieldProps
+}: TemplateFieldProps): ReactNode {
   const { trigger, actions } = precedingSteps;
   const [text, setText] = useState(() => formatEditableText(template));
   const { state, applyEdit, inputProps } = useEditor(text, (nextText) => {
@@ -50,7 +55,14 @@ export function TemplateField({ template, precedingSteps, onChangeTemplate, ...f
       <View style={styles.chips}>
         <ChipRow>
           {insertions.map(({ label, edit }) => (
-            <Chip key={label} selected label={label} aria-label={`Insert ${label}`} trailingIcon={Plus} onPress={() => applyEdit(edit)} />
+            <Chip
+              key={label}
+              selected
+              label={label}
+              aria-label={`Insert ${label}`}
+              trailingIcon={Plus}
+              onPress={() => applyEdit(edit)}
+            />
           ))}
         </ChipRow>
       </View>

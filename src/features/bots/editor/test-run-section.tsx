@@ -35,7 +35,10 @@ export function TestRunSection({ definition, testRun, onOutcomeLayout }: TestRun
   const matchedMessages = result?.recentMatches?.messages ?? [];
 
   return (
-    <View style={styles.section} onLayout={(event) => (result || errorMessage) && onOutcomeLayout(event.nativeEvent.layout.y)}>
+    <View
+      style={styles.section}
+      onLayout={(event) => (result || errorMessage) && onOutcomeLayout(event.nativeEvent.layout.y)}
+    >
       <View>
         <SectionHeader title="Test run" />
         <Card>
@@ -55,7 +58,9 @@ export function TestRunSection({ definition, testRun, onOutcomeLayout }: TestRun
           {errorMessage && <OutcomeLine text={errorMessage} />}
           {result && <ResultLines definition={definition} result={result} />}
           <Text variant="caption" color="textTertiary">
-            {result ? `${describeRecentMatches(result)}Nothing was posted.` : 'Shows what the bot would do, and posts nothing.'}
+            {result
+              ? `${describeRecentMatches(result)}Nothing was posted.`
+              : 'Shows what the bot would do, and posts nothing.'}
           </Text>
         </Card>
       </View>

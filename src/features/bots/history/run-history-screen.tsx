@@ -93,7 +93,12 @@ function showRunDetails(run: BotRun): void {
         {failureReason && <Banner tone="danger" message={failureReason} />}
         <ListSection>
           {run.actions.map((action, index) => (
-            <ActionRow key={index} action={action} index={index} trailing={<Badge {...getActionStatus(run, index)} />} />
+            <ActionRow
+              key={index}
+              action={action}
+              index={index}
+              trailing={<Badge {...getActionStatus(run, index)} />}
+            />
           ))}
         </ListSection>
       </>

@@ -3,13 +3,15 @@ import type { Suggestion } from '../../../components/composer/suggestion-list';
 import type { DraftTarget } from '../../../store/drafts-store';
 import { showConfirmDialog } from '../../../ui/confirm-dialog';
 import { IconTile } from '../../../ui/icon-tile';
+import { showToast } from '../../../ui/toast';
+import { useBotCommands } from '../../bots/use-bot-commands';
 import { useTaskCommand } from '../../tasks/use-task-command';
 
 const ICON_SIZE = 28;
 
 /** Returns the commands of a room or thread. Of two with the same name, the earlier one is kept. */
 export function useCommands({ roomId }: DraftTarget): ComposerCommand[] {
-  const commands = [useTaskCommand(roomId)];
+  const commands = [useTaskCommand(roomId), ...useBotCommands(roomId)];
   return commands.filter((command, index) => commands.findIndex(({ name }) => name === command.name) === index);
 }
 
@@ -45,6 +47,10 @@ export async function runCommandText(
     return isConfirmed ? 'message' : 'cancelled';
   }
 
+  if (command.requiresArgument && invocation.argumentText === '') {
+    showToast(`Add the details after /${command.name}`);
+    return 'cancelled';
+  }
   if (!command.runCommand) return 'message';
   await command.runCommand(invocation.argumentText);
   return 'completed';

@@ -6,7 +6,9 @@ import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
 import { spacing } from '../../../theme/metrics';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
+import { ApprovalCard } from '../../bots/approval-card';
 import { MessageAttachments } from '../../files/attachments/message-attachments';
+import { useConversation } from '../conversation-context';
 import { MessageAnnotations } from './message-annotations';
 import { MessageText } from './message-text';
 
@@ -17,6 +19,8 @@ interface MessageContentProps {
 
 /** Everything inside the bubble or card of a delivered message. */
 export function MessageContent({ message, onLongPress }: MessageContentProps): ReactNode {
+  const { canWrite } = useConversation();
+
   if (message.deletedAt) {
     return (
       <View style={styles.deletedLine}>
@@ -25,6 +29,15 @@ export function MessageContent({ message, onLongPress }: MessageContentProps): R
           Message deleted
         </Text>
       </View>
+    );
+  }
+
+  if (message.approvalId) {
+    return (
+      <>
+        <ApprovalCard message={message} approvalId={message.approvalId} canWrite={canWrite} onLongPress={onLongPress} />
+        <MessageAnnotations message={message} />
+      </>
     );
   }
 

@@ -1,11 +1,11 @@
-import Globe from 'lucide-react-native/icons/globe';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
 
+import { TimeZoneRow } from '../../../components/time-zone-row';
+import { getDeviceTimeZone } from '../../../lib/time-zone';
 import type { QuietHours } from '../../../types/notifications';
-import { TextButton } from '../../../ui/button';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { SwitchRow } from '../../../ui/switch';
@@ -20,10 +20,6 @@ const BOUNDARIES = [
   { field: 'start', otherField: 'end', title: 'From', icon: Sunset, sheetTitle: 'Quiet from' },
   { field: 'end', otherField: 'start', title: 'Until', icon: Sunrise, sheetTitle: 'Quiet until' },
 ] as const;
-
-function getDeviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
 
 export function QuietHoursSection({ quietHours, onChange }: QuietHoursProps<QuietHours | null>): ReactNode {
   return (
@@ -43,8 +39,6 @@ export function QuietHoursSection({ quietHours, onChange }: QuietHoursProps<Quie
 }
 
 function ScheduleRows({ quietHours, onChange }: QuietHoursProps<QuietHours>): ReactNode {
-  const timeZone = getDeviceTimeZone();
-
   async function chooseHour({ field, otherField, sheetTitle }: (typeof BOUNDARIES)[number]) {
     const time = await showHourSheet({
       title: sheetTitle,
@@ -67,15 +61,7 @@ function ScheduleRows({ quietHours, onChange }: QuietHoursProps<QuietHours>): Re
           onPress={() => chooseHour(boundary)}
         />
       ))}
-      {quietHours.timeZone !== timeZone && (
-        <ListRow
-          icon={Globe}
-          tone="neutral"
-          title="Time zone"
-          subtitle={quietHours.timeZone.replaceAll('_', ' ')}
-          control={<TextButton label="Use local time" onPress={() => onChange({ ...quietHours, timeZone })} />}
-        />
-      )}
+      <TimeZoneRow timeZone={quietHours.timeZone} onChange={(timeZone) => onChange({ ...quietHours, timeZone })} />
     </>
   );
 }

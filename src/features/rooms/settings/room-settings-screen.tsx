@@ -7,6 +7,7 @@ import { getRoomPermissions } from '../../../components/room-permissions';
 import { SettingsHeader } from '../../../components/settings-header';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import { ScrollScreen } from '../../../ui/screen';
+import { AgentsAndBotsSection } from './agents-and-bots-section';
 import { LifecycleSection } from './lifecycle-section';
 import { MembersSection } from './members-section';
 import { PreferencesSection } from './preferences-section';
@@ -32,6 +33,7 @@ export function RoomSettingsScreen(): ReactNode {
             <PreferencesSection room={room} />
             <TeamSuggestionsSection room={room} />
             <MembersSection room={room} />
+            <AgentsAndBotsSection room={room} />
             <LifecycleSection room={room} />
           </>
         )}
