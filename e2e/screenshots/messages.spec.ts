@@ -61,6 +61,8 @@ test('Message actions', async ({ sampleUsers: { maya }, openApp }) => {
 
   await longPress(getFeedText(page, 'Looks great'));
   await tapButton(page, 'More reactions');
+  // The picker fills its grid in an idle callback, which a busy machine delays.
+  await page.getByText('😀').waitFor({ timeout: 30_000 });
   await captureWithText(page, '😀', 'message-emoji-picker');
   await page.getByPlaceholder('Search').fill('rocket');
   await captureWithText(page, '🚀', 'message-emoji-search');
