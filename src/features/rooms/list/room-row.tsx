@@ -22,10 +22,12 @@ import { Icon } from '../../../ui/icon';
 import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { RoomPreview } from './room-preview';
 
 export const RoomRow = memo(function RoomRow({ room }: { room: RoomListEntry }): ReactNode {
   const name = useRoomName(room);
+  const hasLargeText = useHasLargeText();
   const outboxItems = useRoomOutbox(room.id);
   const failedItems = outboxItems.filter(isFailedItem);
   const queuedSends = outboxItems.filter((item) => isItemOfKind(item, sendMessageHandler));
@@ -46,7 +48,7 @@ export const RoomRow = memo(function RoomRow({ room }: { room: RoomListEntry }):
       emphasized={unreadCount + room.mentionCount > 0}
       leading={<RoomIcon room={room} />}
       trailing={
-        <View style={styles.status}>
+        <View style={hasLargeText ? styles.stackedStatus : styles.status}>
           <Text variant="caption" color="textTertiary">
             {formatListTimestamp(getLastActivityTime(room))}
           </Text>
@@ -82,5 +84,6 @@ export const RoomRow = memo(function RoomRow({ room }: { room: RoomListEntry }):
 
 const styles = StyleSheet.create({
   status: { alignItems: 'flex-end', gap: spacing.xxs },
+  stackedStatus: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   indicators: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
