@@ -7,7 +7,7 @@ import { foldCase } from '../../lib/text.js';
 const MAX_PROGRAM_SIZE = 400;
 
 /** `/name` at the start, followed by the end or by something that can match whitespace. `/issues/\d+` is no command. */
-const COMMAND_PATTERN = /^\^?\\?\/([\p{L}\p{N}_-]+)(?=$|\$|\\b|(?:\((?:\?:)?)?(?: |\\s|\.))/u;
+const COMMAND_PATTERN = /^\^?\/([\p{L}\p{N}_-]+)(?=$|\$|\\b|(?:\((?:\?:)?)?(?: |\\s|\.))/u;
 
 export type PatternMatcher = (text: string) => string[] | null;
 

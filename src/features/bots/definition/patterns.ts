@@ -9,7 +9,8 @@ export interface PatternRule {
 const REQUIRED_REST = String.raw`\s+(.+)`;
 const OPTIONAL_REST = String.raw`\s*(.*)`;
 
-const escapeText = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+// An unescaped leading slash would make the pattern a command.
+const escapeText = (text: string) => text.replace(/^\/|[\\^$.*+?()[\]{}|]/g, '\\$&');
 const unescapeText = (pattern: string) => pattern.replace(/\\(.)/g, '$1');
 
 /** Returns an empty string for a rule without text. */

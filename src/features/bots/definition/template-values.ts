@@ -1,6 +1,5 @@
 import type { BotAction, BotTrigger } from '../../../types/bots';
 import { countGroups } from './patterns';
-import { TRIGGER_KINDS } from './trigger-kinds';
 
 const VALUE_LABELS = new Map([
   ['match.1', 'Matched text'],
@@ -18,6 +17,14 @@ const VALUE_LABELS = new Map([
   ...[2, 3, 4, 5, 6, 7, 8, 9].map((index) => [`match.${index}`, `Matched text ${index}`] as const),
 ]);
 
+const TRIGGER_VALUE_NAMES: Record<BotTrigger['kind'], string[]> = {
+  messageMatched: ['user.name', 'message.text', 'message.link'],
+  taskStageChanged: ['task.title', 'user.name', 'task.stage', 'task.previousStage'],
+  fileUploaded: ['file.name', 'user.name'],
+  webhookReceived: ['message.text', 'webhook.name', 'message.link'],
+  schedule: ['date'],
+};
+
 const PLACEHOLDER_PATTERN = /\{\{\s*([^{}\s]+)\s*\}\}/g;
 const PAYLOAD_NAME_PREFIX = 'payload.';
 export const PAYLOAD_LABEL_PREFIX = 'Field: ';
@@ -27,7 +34,7 @@ export function listAvailableValues(trigger: BotTrigger, previousActions: BotAct
   const groupCount = 'pattern' in trigger ? countGroups(trigger.pattern ?? '') : 0;
   return [
     ...Array.from({ length: groupCount }, (_value, index) => `match.${index + 1}`),
-    ...TRIGGER_KINDS[trigger.kind].valueNames,
+    ...TRIGGER_VALUE_NAMES[trigger.kind],
     ...(previousActions.some((action) => action.kind === 'requestApproval') ? ['approver.name'] : []),
     'room.name',
   ];

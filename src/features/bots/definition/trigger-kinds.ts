@@ -16,7 +16,6 @@ interface TriggerKind {
   description: string;
   icon: LucideIcon;
   tone: Tone;
-  valueNames: string[];
   createTrigger(): BotTrigger;
 }
 
@@ -26,7 +25,6 @@ export const TRIGGER_KINDS: Record<BotTrigger['kind'], TriggerKind> = {
     description: 'Certain words, or a /command',
     icon: MessageCircle,
     tone: 'info',
-    valueNames: ['user.name', 'message.text', 'message.link'],
     createTrigger: () => ({ kind: 'messageMatched', pattern: '' }),
   },
   taskStageChanged: {
@@ -34,7 +32,6 @@ export const TRIGGER_KINDS: Record<BotTrigger['kind'], TriggerKind> = {
     description: 'A card moves to another column',
     icon: SquareKanban,
     tone: 'success',
-    valueNames: ['task.title', 'user.name', 'task.stage', 'task.previousStage'],
     createTrigger: () => ({ kind: 'taskStageChanged' }),
   },
   fileUploaded: {
@@ -42,7 +39,6 @@ export const TRIGGER_KINDS: Record<BotTrigger['kind'], TriggerKind> = {
     description: 'In Files or in the chat',
     icon: FileUp,
     tone: 'primary',
-    valueNames: ['file.name', 'user.name'],
     createTrigger: () => ({ kind: 'fileUploaded' }),
   },
   webhookReceived: {
@@ -50,7 +46,6 @@ export const TRIGGER_KINDS: Record<BotTrigger['kind'], TriggerKind> = {
     description: 'An outside tool posts in the room',
     icon: Webhook,
     tone: 'pink',
-    valueNames: ['message.text', 'webhook.name', 'message.link'],
     createTrigger: () => ({ kind: 'webhookReceived' }),
   },
   schedule: {
@@ -58,7 +53,6 @@ export const TRIGGER_KINDS: Record<BotTrigger['kind'], TriggerKind> = {
     description: 'Hourly, on certain days, or monthly',
     icon: CalendarClock,
     tone: 'warning',
-    valueNames: ['date'],
     createTrigger: () => ({ kind: 'schedule', cron: '30 9 * * 1-5', timeZone: getDeviceTimeZone() }),
   },
 };

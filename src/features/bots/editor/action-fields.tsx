@@ -12,7 +12,6 @@ import { ListSection } from '../../../ui/list-section';
 import { showOptionSheet } from '../../../ui/option-sheet';
 import { SwitchRow } from '../../../ui/switch';
 import { FieldMessage } from '../../../ui/text-field';
-import { TRIGGER_KINDS } from '../definition/trigger-kinds';
 import { useVisibleRooms } from '../definition/use-names';
 import type { ActionFieldProps } from './action-field-props';
 import { ApprovalFields } from './approval-fields';
@@ -34,7 +33,7 @@ export function ActionFields({ action, ...props }: ActionFieldProps): ReactNode 
 }
 
 function MessageFields({ action, precedingSteps, getError, onChange }: ActionFieldProps<'postMessage'>): ReactNode {
-  const hasSourceMessage = TRIGGER_KINDS[precedingSteps.trigger.kind].valueNames.includes('message.text');
+  const hasSourceMessage = ['messageMatched', 'webhookReceived'].includes(precedingSteps.trigger.kind);
   return (
     <>
       <TemplateField
