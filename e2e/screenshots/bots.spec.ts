@@ -58,7 +58,10 @@ test('A stopped bot and its run history', async ({ sampleUsers: { maya }, openAp
   await captureWithText(page, 'It failed 5 times', 'bot-builder-error');
   await tapButton(page, 'See why');
   await captureWithText(page, "The bot isn't in the room", 'bot-run-history');
-  await page.getByRole('button', { name: /^Failed/ }).first().tap();
+  await page
+    .getByRole('button', { name: /^Failed/ })
+    .first()
+    .tap();
   await captureWithText(page, 'Open the room', 'bot-run-details');
 });
 
@@ -83,7 +86,8 @@ test('An approval in Activity, in its room and offline', async ({ sampleUsers: {
 
 test('Approval outcomes', async ({ server, openApp }) => {
   const { ada, ben, room, route } = await createBotFixture(server);
-  for (const item of ['Monitor, €310', 'Espresso machine, €2,400', 'Desk lamp']) await sendMessage(ben, room, `/purchase ${item}`);
+  for (const item of ['Monitor, €310', 'Espresso machine, €2,400', 'Desk lamp'])
+    await sendMessage(ben, room, `/purchase ${item}`);
   await expect.poll(() => listApprovals(ada, room)).toHaveLength(3);
   const [, rejectedApproval, approvedApproval] = await listApprovals(ada, room);
   await ada.api.post(`/approvals/${approvedApproval?.id}/decision`, { state: 'approved' });

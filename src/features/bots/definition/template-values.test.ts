@@ -19,5 +19,7 @@ it('offers the approver only after an approval', () => {
   const trigger = { kind: 'taskStageChanged' } as const;
 
   expect(listAvailableValues(trigger, [])).not.toContain('approver.name');
-  expect(listAvailableValues(trigger, [{ kind: 'requestApproval', text: 'OK?', approverIds: [] }])).toContain('approver.name');
+  expect(listAvailableValues(trigger, [{ kind: 'requestApproval', text: 'OK?', approverIds: [] }])).toContain(
+    'approver.name',
+  );
 });

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useCurrentUser } from '../../../api/users/user-queries';
 import { canManageAutomations } from '../../../components/automations/automation-source';
-import { PRIORITY_BADGES, PRIORITY_ORDER } from '../../tasks/task-priorities';
+import { PRIORITY_BADGES, PRIORITY_ORDER } from '../../../components/task-priorities';
 import type { Room } from '../../../types/rooms';
 import { Badge } from '../../../ui/badge';
 import { ListRow } from '../../../ui/list-row';

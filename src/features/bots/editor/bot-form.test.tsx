@@ -95,7 +95,9 @@ describe('the trigger', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: /That pattern isn't valid/ })).toHaveTextContent(/A message matches/);
+    expect(await screen.findByRole('button', { name: /That pattern isn't valid/ })).toHaveTextContent(
+      /A message matches/,
+    );
   });
 
   it('saves the days and the time of a schedule', async () => {
