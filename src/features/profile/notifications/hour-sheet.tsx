@@ -38,5 +38,5 @@ export function showHourSheet({ title, selectedTime, disabledTime }: HourSheetOp
   });
 }
 
-// Four to a row.
-const styles = StyleSheet.create({ hour: { flexGrow: 1, flexBasis: '22%' } });
+// Four to a row, or fewer with large text.
+const styles = StyleSheet.create({ hour: { flexGrow: 1, minWidth: '22%' } });
