@@ -27,7 +27,7 @@ export function NotificationPermissionBanner({ style }: { style?: StyleProp<View
   return (
     <Banner
       icon={BellOff}
-      message="Notifications are off on this phone. Badges in the app still work."
+      message="Notifications are off. Badges in the app still work."
       action={{ label: 'Settings', onPress: () => systemSettings.openAppSettings() }}
       style={style}
     />

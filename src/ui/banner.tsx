@@ -34,11 +34,14 @@ export function Banner({ message, tone = 'warning', icon = CircleAlert, action, 
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radii.bubble,
     borderCurve: 'continuous',
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  // With large text, the minimum width moves the action to a line of its own.
+  message: { flex: 1, minWidth: '55%', paddingVertical: spacing.sm },
 });
