@@ -52,7 +52,10 @@ test('a file without a preview downloads under its own name', async ({ server, o
   const file = await uploadFile(ada, room, 'a%20b.xlsx', { content });
   const page = await openApp({ user: ada, route: `/files/${file.id}` });
 
-  const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Download' }).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Download' }).click(),
+  ]);
 
   expect(download.suggestedFilename()).toBe('a%20b.xlsx');
   expect(await readFile(await download.path())).toEqual(content);
@@ -91,7 +94,10 @@ test('text typed during a slow photo upload arrives below that photo', async ({ 
 
 test('a photo has its true aspect ratio before and after it loads', async ({ server, openApp }) => {
   const { ada, ben, room } = await createSharedRoom(server);
-  const photo = await uploadFile(ada, room, 'banner.png', { content: readSampleAsset('hero-banner.png'), purpose: 'attachment' });
+  const photo = await uploadFile(ada, room, 'banner.png', {
+    content: readSampleAsset('hero-banner.png'),
+    purpose: 'attachment',
+  });
   const page = await openApp({ user: ben, route: `/rooms/${room.id}` });
   // The request stays pending until the route is removed.
   await page.route(`${server.url}/files/${photo.id}`, () => {});
@@ -102,6 +108,9 @@ test('a photo has its true aspect ratio before and after it loads', async ({ ser
 
   const loadedPhoto = page.getByRole('button', { name: 'banner.png' });
   await expect(loadedPhoto.locator('img')).toBeVisible();
-  expect(await loadedPhoto.boundingBox()).toMatchObject({ width: placeholderBox?.width, height: placeholderBox?.height });
+  expect(await loadedPhoto.boundingBox()).toMatchObject({
+    width: placeholderBox?.width,
+    height: placeholderBox?.height,
+  });
   expect(Number(placeholderBox?.width) / Number(placeholderBox?.height)).toBeCloseTo(1500 / 900);
 });

@@ -71,7 +71,11 @@ test('File Preview by type', async ({ sampleUsers: { maya }, openApp }) => {
 test('upload states', async ({ server, openApp }) => {
   const { ada, room } = await createSharedRoom(server);
   await (await createAdmin(server)).api.patch('/workspace', { maxUploadBytes: 5 * 1024 * 1024 });
-  const createVideo = (name: string, sizeBytes: number) => ({ name, mimeType: 'video/mp4', buffer: Buffer.alloc(sizeBytes) });
+  const createVideo = (name: string, sizeBytes: number) => ({
+    name,
+    mimeType: 'video/mp4',
+    buffer: Buffer.alloc(sizeBytes),
+  });
   const page = await openApp({ user: ada, route: `/rooms/${room.id}/files` });
   await captureAfterText(page, 'No files yet', 'files-empty');
 
@@ -90,10 +94,17 @@ test('upload states', async ({ server, openApp }) => {
   await page.route(`${server.url}/files`, (route) => route.abort(), { times: 1 });
   await pickFiles(page, 'Upload', [createPickedAsset('agency-contract.pdf', 'application/pdf')]);
   await expect(page.getByRole('button', { name: 'Retry agency-contract.pdf' })).toBeVisible();
-  await uploadFile(ada, room, 'план 計画 – minutes of the quarterly planning meeting, with every action item.txt', { access: 'owners' });
+  await uploadFile(ada, room, 'план 計画 – minutes of the quarterly planning meeting, with every action item.txt', {
+    access: 'owners',
+  });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Network.enable');
-  await devTools.send('Network.emulateNetworkConditions', { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 200_000 });
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 200_000,
+  });
   await pickFiles(page, 'Upload', [createVideo('walkthrough.mp4', 4_000_000)]);
   await captureAfterText(page, /Uploading · [2-9]\d%/, 'files-uploading');
 
@@ -105,13 +116,16 @@ test('upload states', async ({ server, openApp }) => {
 
 test('attachments', async ({ sampleUsers: { maya, tom }, openApp }) => {
   const room = await getRoomByName(maya, 'Hiring panel');
-  const attachAsset = (name: string) => uploadFile(tom, room, name, { content: readSampleAsset(name), purpose: 'attachment' });
+  const attachAsset = (name: string) =>
+    uploadFile(tom, room, name, { content: readSampleAsset(name), purpose: 'attachment' });
   const [sheet, deletedFile] = [await attachAsset('timeline.xlsx'), await attachAsset('interview-notes.txt')];
   await sendMessage(tom, room, 'Here is the plan.', { attachmentIds: [sheet.id, deletedFile.id] });
   await tom.api.delete(`/files/${deletedFile.id}`);
   const page = await openApp({ user: maya, route: `/rooms/${room.id}` });
 
-  const photos = ['hero-banner.png', 'empty-state.png', 'palette.png'].map((name) => createPickedAsset(name, 'image/png'));
+  const photos = ['hero-banner.png', 'empty-state.png', 'palette.png'].map((name) =>
+    createPickedAsset(name, 'image/png'),
+  );
   await pickFiles(page, 'Attach', photos, 'Choose photos or videos');
   await page.getByRole('textbox').fill('From her portfolio');
   await expect(page.getByRole('button', { name: 'Send' })).toBeEnabled();

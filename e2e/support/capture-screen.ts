@@ -18,12 +18,13 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
 }
 
 /** Saves screenshots/<name>-dark.png and -light.png once animations end. Wait for the screen's content first. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(page: Page, name: string, waitForReload?: () => Promise<void>): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     // The media query's listeners run in the next frame, and React renders after it.
     await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    await waitForReload?.();
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`), await captureStableFrame(page));
   }
 }

@@ -13,7 +13,12 @@ export function createPickedAsset(assetName: string, mimeType: string, name = as
 }
 
 /** Presses `buttonName`, then `sourceName` in its sheet, and answers the picker with `files`. */
-export async function pickFiles(page: Page, buttonName: string, files: PickedFile[], sourceName = 'Choose files'): Promise<void> {
+export async function pickFiles(
+  page: Page,
+  buttonName: string,
+  files: PickedFile[],
+  sourceName = 'Choose files',
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   await page.getByRole('button', { name: sourceName }).click();

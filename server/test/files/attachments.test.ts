@@ -1,7 +1,14 @@
 import { expect, it } from 'vitest';
 
 import { DAY_MS } from '../../src/lib/clock.js';
-import { createFileFixture, createJpeg, createTestFolder, fetchFiles, listStoredObjects, uploadTestFile } from '../support/files.js';
+import {
+  createFileFixture,
+  createJpeg,
+  createTestFolder,
+  fetchFiles,
+  listStoredObjects,
+  uploadTestFile,
+} from '../support/files.js';
 import { runCronJob } from '../support/jobs.js';
 import { sendTestMessage } from '../support/messages.js';
 import { createTestRoom } from '../support/rooms.js';

@@ -20,11 +20,18 @@ it.each([
   ['bytes=-2', 'bytes 8-9/10', '89'],
   ['bytes=8-500', 'bytes 8-9/10', '89'],
 ])('answers the range %s with 206 and %s', async (range, contentRange, body) => {
-  expect(await downloadDigits({ range })).toMatchObject({ statusCode: 206, headers: { 'content-range': contentRange }, body });
+  expect(await downloadDigits({ range })).toMatchObject({
+    statusCode: 206,
+    headers: { 'content-range': contentRange },
+    body,
+  });
 });
 
 it.each(['bytes=10-', 'bytes=5-2', 'bytes=-0'])('answers the range %s with 416 and the size', async (range) => {
-  expect(await downloadDigits({ range })).toMatchObject({ statusCode: 416, headers: { 'content-range': 'bytes */10' } });
+  expect(await downloadDigits({ range })).toMatchObject({
+    statusCode: 416,
+    headers: { 'content-range': 'bytes */10' },
+  });
 });
 
 it.each([{ range: 'bytes=0-1,4-5' }, { range: 'lines=1-2' }, { range: 'bytes=5-', 'if-range': '"outdated"' }])(
@@ -41,14 +48,17 @@ it('sends the version that the query names', async () => {
   expect((await member.get(`/files/${file.id}/download`, { version: '1' })).body).toBe('first');
 });
 
-it.each(['план 計画.txt', 'a%20b.txt', 'say "hi".txt'])('keeps the name %s in the list and on download', async (name) => {
-  const { room, member, file } = await createFileFixture(server, { name });
+it.each(['план 計画.txt', 'a%20b.txt', 'say "hi".txt'])(
+  'keeps the name %s in the list and on download',
+  async (name) => {
+    const { room, member, file } = await createFileFixture(server, { name });
 
-  const { headers } = await member.get(`/files/${file.id}/download`);
+    const { headers } = await member.get(`/files/${file.id}/download`);
 
-  expect(await fetchFiles(member, room)).toMatchObject([{ name }]);
-  expect(parseContentDisposition(headers['content-disposition']).parameters.filename).toBe(name);
-});
+    expect(await fetchFiles(member, room)).toMatchObject([{ name }]);
+    expect(parseContentDisposition(headers['content-disposition']).parameters.filename).toBe(name);
+  },
+);
 
 it.each([
   ['page.html', '<!doctype html><p>Hello</p>'],
@@ -74,7 +84,9 @@ it('aborts the response if a later segment is corrupt', async () => {
   const { member, file } = await createFileFixture(server, { content: Buffer.alloc(500_000) });
   await truncate((await listStoredObjects())[0], 400_000);
 
-  const download = fetch(`${server.url}/files/${file.id}/download`, { headers: { authorization: `Bearer ${member.token}` } });
+  const download = fetch(`${server.url}/files/${file.id}/download`, {
+    headers: { authorization: `Bearer ${member.token}` },
+  });
 
   await expect(download.then((response) => response.arrayBuffer())).rejects.toThrow();
 });

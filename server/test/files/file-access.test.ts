@@ -105,7 +105,10 @@ it('refuses a new version of a file that the uploader may not open', async () =>
 it('returns 409 for an upload that asks for other access than the existing file has', async () => {
   const { room, owner } = await createFileFixture(server);
 
-  expect((await postFile(owner, room, { access: 'owners' })).json()).toMatchObject({ status: 409, code: 'file_access_mismatch' });
+  expect((await postFile(owner, room, { access: 'owners' })).json()).toMatchObject({
+    status: 409,
+    code: 'file_access_mismatch',
+  });
 });
 
 it('refuses allowedUserIds outside the room', async () => {

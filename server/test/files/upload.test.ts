@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { createFileFixture, createTestFolder, fetchFiles, listStoredObjects, postFile, uploadTestFile } from '../support/files.js';
+import {
+  createFileFixture,
+  createTestFolder,
+  fetchFiles,
+  listStoredObjects,
+  postFile,
+  uploadTestFile,
+} from '../support/files.js';
 import { createRoomFixture } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';

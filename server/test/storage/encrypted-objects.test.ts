@@ -14,7 +14,9 @@ const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 200 };
 const createOffsetArbitrary = (segmentBytes: number) =>
   fc.oneof(
     fc.nat(4 * segmentBytes),
-    fc.tuple(fc.nat(4), fc.integer({ min: -2, max: 2 })).map(([index, delta]) => Math.max(index * segmentBytes + delta, 0)),
+    fc
+      .tuple(fc.nat(4), fc.integer({ min: -2, max: 2 }))
+      .map(([index, delta]) => Math.max(index * segmentBytes + delta, 0)),
   );
 const plainOffsets = createOffsetArbitrary(SEGMENT_BYTES);
 const encryptedOffsets = createOffsetArbitrary(ENCRYPTED_SEGMENT_BYTES);

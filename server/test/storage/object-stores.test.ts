@@ -24,7 +24,8 @@ describe.each([
   describe.skipIf(!environment)('the object store', () => {
     const server = useTestServer({ environment });
 
-    const readCiphertext = ({ objectKey }) => buffer(server.context.objectStore.readObject(objectKey, { start: 0, end: 99 }));
+    const readCiphertext = ({ objectKey }) =>
+      buffer(server.context.objectStore.readObject(objectKey, { start: 0, end: 99 }));
     const getReadError = (object) => readCiphertext(object).then(() => 'no error', String);
 
     it.each([0, 1, LARGE_CONTENT.length])('returns a file of %i bytes unchanged', async (sizeBytes) => {
@@ -40,7 +41,10 @@ describe.each([
     it('returns a range that spans segments', async () => {
       const { member, file } = await createFileFixture(server, { content: LARGE_CONTENT.subarray(0, 300_000) });
 
-      const response = await member.request({ url: `/files/${file.id}/download`, headers: { range: 'bytes=70000-199999' } });
+      const response = await member.request({
+        url: `/files/${file.id}/download`,
+        headers: { range: 'bytes=70000-199999' },
+      });
 
       expect(response.rawPayload.equals(LARGE_CONTENT.subarray(70_000, 200_000))).toBe(true);
     });

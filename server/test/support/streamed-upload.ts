@@ -17,7 +17,9 @@ export async function startStreamedUpload(server: TestServer, { token }: { token
   request.on('error', () => {});
   onTestFinished(() => void request.destroy());
 
-  const statusCode = new Promise((resolve) => request.on('response', (response) => resolve(response.resume().statusCode)));
+  const statusCode = new Promise((resolve) =>
+    request.on('response', (response) => resolve(response.resume().statusCode)),
+  );
   const splitOffset = Math.floor(body.length / 2);
   request.write(body.subarray(0, splitOffset));
   return {
