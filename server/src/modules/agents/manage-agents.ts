@@ -1,0 +1,50 @@
+import { eq } from 'drizzle-orm';
+
+import { getSingleRow } from '../../db/rows.js';
+import { agents } from '../../db/schema/agents.js';
+import { detachFromAllRooms } from '../automations/detach-from-rooms.js';
+import { writeAutomation } from '../automations/write-automation.js';
+import { setAutomationAttached } from '../automations/write-room-automations.js';
+import type { Actor, ServerContext } from '../context.js';
+import { getAgent, requireAgent } from './read-agents.js';
+import type { Agent, CreateAgentInput, UpdateAgentInput } from './schemas.js';
+
+export async function createAgent(context: ServerContext, actor: Actor, input: CreateAgentInput): Promise<Agent> {
+  const fields = { ...input, createdAt: context.clock.getCurrentTime() };
+  const agentId = await writeAutomation(context, actor, { kind: 'agent', action: 'agent.created' }, async (database) =>
+    getSingleRow(await database.insert(agents).values(fields).returning()),
+  );
+  return getAgent(context, actor, agentId);
+}
+
+export async function updateAgent(
+  context: ServerContext,
+  actor: Actor,
+  { agentId, ...changes }: UpdateAgentInput & { agentId: string },
+): Promise<Agent> {
+  await writeAutomation(context, actor, { kind: 'agent', action: 'agent.updated' }, async (database) => {
+    const agent = { ...(await requireAgent(database, agentId)), ...changes };
+    await database.update(agents).set(agent).where(eq(agents.id, agentId));
+    return agent;
+  });
+  return getAgent(context, actor, agentId);
+}
+
+/** Its answers stay. Detaching it cancels its active runs. */
+export async function deleteAgent(context: ServerContext, actor: Actor, agentId: string): Promise<void> {
+  const agent = await requireAgent(context.database, agentId);
+  await detachFromAllRooms(context, { kind: 'agent', id: agentId });
+  await writeAutomation(context, actor, { kind: 'agent', action: 'agent.deleted' }, async (database) => {
+    await database.delete(agents).where(eq(agents.id, agentId));
+    return agent;
+  });
+}
+
+export async function setAgentAttached(
+  context: ServerContext,
+  actor: Actor,
+  { roomId, agentId, isAttached }: { roomId: string; agentId: string; isAttached: boolean },
+): Promise<void> {
+  await requireAgent(context.database, agentId);
+  await setAutomationAttached(context, actor, { roomId, kind: 'agent', id: agentId, isAttached });
+}

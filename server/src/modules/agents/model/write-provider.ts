@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { agents, modelProviders } from '../../../db/schema/agents.js';
+import { defineJob, enqueueJob } from '../../../jobs/queue.js';
+import { encryptSecret } from '../../../lib/encryption.js';
+import { recordAuditEvent } from '../../audit/record-audit-event.js';
+import { announceAutomationChange } from '../../automations/write-room-automations.js';
+import type { Actor, ServerContext } from '../../context.js';
+import { getModelProvider, resolveApiKey } from './read-provider.js';
+import { DEFAULT_CONTEXT_TOKENS, type ModelProvider, type SaveModelProviderInput } from './schemas.js';
+
+export const testSavedProviderJob = defineJob({
+  name: 'test_saved_model_provider',
+  payloadSchema: z.object({ actorId: z.uuid() }),
+  maxAttempts: 3,
+});
+
+export async function saveModelProvider(
+  context: ServerContext,
+  actor: Actor,
+  input: SaveModelProviderInput,
+): Promise<ModelProvider> {
+  const { baseUrl, maxContextTokens = DEFAULT_CONTEXT_TOKENS } = input;
+  const apiKey = await resolveApiKey(context, input);
+  const encryptedApiKey = apiKey ? encryptSecret(context.config.encryptionKey, apiKey) : null;
+  const fields = { baseUrl, encryptedApiKey, maxContextTokens };
+
+  await context.database.transaction(async (database) => {
+    await database.insert(modelProviders).values(fields).onConflictDoUpdate({ target: modelProviders.id, set: fields });
+    await recordAuditEvent(context, database, { action: 'modelProvider.updated', actorId: actor.id, targetName: baseUrl });
+    // The test that creates the default agent is a job, because loading a model can take minutes.
+    if ((await database.$count(agents)) === 0) await enqueueJob(database, testSavedProviderJob, { actorId: actor.id });
+  });
+  announceAutomationChange(context, 'agent');
+  return getModelProvider(context);
+}
+
+/** Agents stay in their rooms, and cannot be asked until a provider is saved again. */
+export async function deleteModelProvider(context: ServerContext, actor: Actor): Promise<void> {
+  await context.database.transaction(async (database) => {
+    const [provider] = await database.delete(modelProviders).returning();
+    if (!provider) return;
+    await recordAuditEvent(context, database, { action: 'modelProvider.deleted', actorId: actor.id, targetName: provider.baseUrl });
+  });
+  announceAutomationChange(context, 'agent');
+}
