@@ -1,3 +1,6 @@
+CREATE TYPE "public"."agent_capability" AS ENUM('generate', 'summarise', 'answer', 'automate');--> statement-breakpoint
+CREATE TYPE "public"."agent_failure_reason" AS ENUM('timeout', 'unreachable', 'unauthorized', 'notFound', 'contextExceeded', 'emptyAnswer', 'modelError', 'sourceDeleted');--> statement-breakpoint
+CREATE TYPE "public"."agent_run_status" AS ENUM('queued', 'running', 'done', 'failed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."approval_state" AS ENUM('pending', 'approved', 'rejected', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."bot_run_status" AS ENUM('running', 'waiting', 'succeeded', 'failed', 'rejected', 'expired', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."bot_status" AS ENUM('active', 'paused', 'error');--> statement-breakpoint
@@ -13,6 +16,43 @@ CREATE TYPE "public"."sign_in_method" AS ENUM('password', 'magicLink', 'invitati
 CREATE TYPE "public"."account_attempt_kind" AS ENUM('password', 'magicLink');--> statement-breakpoint
 CREATE TYPE "public"."task_priority" AS ENUM('low', 'medium', 'high', 'urgent');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'admin');--> statement-breakpoint
+CREATE TABLE "agent_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"thread_parent_id" uuid,
+	"requested_by" uuid NOT NULL,
+	"requester_kind" text NOT NULL,
+	"requester_name" text NOT NULL,
+	"source_message_id" uuid,
+	"prompt" text NOT NULL,
+	"capability" "agent_capability",
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"status" "agent_run_status" DEFAULT 'queued' NOT NULL,
+	"result_message_id" uuid,
+	"failure_reason" "agent_failure_reason",
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "agents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"system_prompt" text NOT NULL,
+	"model" text NOT NULL,
+	"capabilities" "agent_capability"[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "model_providers" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"base_url" text NOT NULL,
+	"encrypted_api_key" text,
+	"max_context_tokens" integer NOT NULL,
+	"has_passed_test" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"action" text NOT NULL,
@@ -176,6 +216,7 @@ CREATE TABLE "messages" (
 	"attachment_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"photo_sizes" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"approval_id" uuid,
+	"agent_answer" jsonb,
 	"reply_count" integer DEFAULT 0 NOT NULL,
 	"replier_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"last_reply_at" timestamp (3) with time zone,
@@ -380,6 +421,8 @@ CREATE TABLE "workspaces" (
 	"key_check_value" text NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "agent_runs" ADD CONSTRAINT "agent_runs_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_runs" ADD CONSTRAINT "agent_runs_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_automations" ADD CONSTRAINT "room_automations_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -426,6 +469,8 @@ ALTER TABLE "task_lists" ADD CONSTRAINT "task_lists_room_id_rooms_id_fk" FOREIGN
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_list_id_task_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."task_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "agent_runs_requester_index" ON "agent_runs" USING btree ("room_id","requested_by","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "agent_runs_active_unique" ON "agent_runs" USING btree ("room_id","requested_by") WHERE status in ('queued', 'running') and requester_kind = 'user';--> statement-breakpoint
 CREATE INDEX "room_automations_automation_index" ON "room_automations" USING btree ("automation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "approvals_message_unique" ON "approvals" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "approvals_room_index" ON "approvals" USING btree ("room_id","sequence");--> statement-breakpoint

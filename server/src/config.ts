@@ -26,6 +26,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().includes('@', 'expected an email address').optional(),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
   AUTH_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(60),
+  AGENT_RUN_TIMEOUT_SECONDS: positiveIntegerSchema.max(3600).default(60),
 });
 
 const configSchema = environmentSchema
@@ -44,6 +45,7 @@ const configSchema = environmentSchema
     smtp: variables.SMTP_URL && variables.MAIL_FROM ? { url: variables.SMTP_URL, from: variables.MAIL_FROM } : null,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     authRateLimitPerMinute: variables.AUTH_RATE_LIMIT_PER_MINUTE,
+    agentRunTimeoutSeconds: variables.AGENT_RUN_TIMEOUT_SECONDS,
   }));
 
 export type Config = z.output<typeof configSchema>;

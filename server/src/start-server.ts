@@ -26,13 +26,17 @@ export async function startServer(context: ServerContext, entryPlugins?: Fastify
   await startServerContext(context);
   const app = await buildApp(context, entryPlugins);
   const url = await startListening(app, context.config);
-  const jobRunner = startJobRunner(context, createJobHandlers(context));
+  const handlers = createJobHandlers(context);
+  const jobRunners = [
+    handlers.filter((handler) => !handler.isLongRunning),
+    handlers.filter((handler) => handler.isLongRunning),
+  ].map((poolHandlers) => startJobRunner(context, poolHandlers));
 
   return {
     url,
     context,
     async stop() {
-      await Promise.all([app.close(), jobRunner.stop()]);
+      await Promise.all([app.close(), ...jobRunners.map((runner) => runner.stop())]);
       await stopServerContext(context);
     },
   };

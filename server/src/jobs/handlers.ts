@@ -19,6 +19,8 @@ interface JobSchedule {
 export interface JobHandler {
   name: string;
   schedule?: JobSchedule;
+  /** Runs in a separate worker pool, so that waiting for minutes delays no other job. */
+  isLongRunning?: boolean;
   run(payload: unknown, attempt: JobAttempt): Promise<unknown>;
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { connectionEventSchemas } from '../realtime/event-schemas.js';
+import { agentEventSchemas } from './agents/events.js';
 import { automationEventSchemas } from './automations/events.js';
 import { botEventSchemas } from './bots/events.js';
 import { fileEventSchemas } from './files/events.js';
@@ -27,6 +28,7 @@ export const realtimeEventSchema = z
     ...taskEventSchemas,
     ...membershipEventSchemas,
     ...automationEventSchemas,
+    ...agentEventSchemas,
     ...botEventSchemas,
   ])
   .meta({ id: 'RealtimeEvent', description: 'One frame of the WebSocket at `GET /realtime`' });

@@ -1,4 +1,5 @@
 import type { JobHandler } from '../jobs/handlers.js';
+import { createAgentJobHandlers } from './agents/jobs.js';
 import { createAuthJobHandlers } from './auth/jobs.js';
 import { createBotJobHandlers } from './bots/jobs.js';
 import type { ServerContext } from './context.js';
@@ -13,6 +14,7 @@ export function createJobHandlers(context: ServerContext): JobHandler[] {
     ...createRoomJobHandlers(context),
     ...createNotificationJobHandlers(context),
     ...createFileJobHandlers(context),
+    ...createAgentJobHandlers(context),
     ...createBotJobHandlers(context),
   ];
 }

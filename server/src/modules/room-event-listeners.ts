@@ -1,3 +1,4 @@
+import { cancelRevokedAgentRuns } from './agents/runs/finish-runs.js';
 import { cancelRunsOfDetachedBot } from './bots/cancel-runs.js';
 import { triggerBots } from './bots/trigger-bots.js';
 import type { RoomEventListener } from './rooms/change-room.js';
@@ -5,6 +6,7 @@ import type { RoomEventListener } from './rooms/change-room.js';
 /** How a module reacts to the events of earlier modules, typically by enqueuing a job. */
 export const roomEventListeners: RoomEventListener[] = [
   // In module order.
+  cancelRevokedAgentRuns,
   triggerBots,
   cancelRunsOfDetachedBot,
 ];

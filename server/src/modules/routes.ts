@@ -1,4 +1,7 @@
 import { adminRoutes } from './admin/routes.js';
+import { modelProviderRoutes } from './agents/model/routes.js';
+import { agentRoutes } from './agents/routes.js';
+import { agentRunRoutes } from './agents/runs/routes.js';
 import { auditRoutes } from './audit/routes.js';
 import { invitationRoutes } from './auth/invitation-routes.js';
 import { sessionRoutes } from './auth/session-routes.js';
@@ -48,6 +51,9 @@ export const routePlugins: RoutePlugin[] = [
   taskRoutes,
   membershipRoutes,
   searchRoutes,
+  modelProviderRoutes,
+  agentRoutes,
+  agentRunRoutes,
   botRoutes,
   roomBotRoutes,
   approvalRoutes,

@@ -19,18 +19,15 @@ export const agentFailureReason = pgEnum('agent_failure_reason', [
   'sourceDeleted',
 ]);
 
-export const modelProviders = pgTable(
-  'model_providers',
-  {
-    /** Always true, which allows one row. */
-    id: boolean().primaryKey().default(true),
-    baseUrl: text().notNull(),
-    encryptedApiKey: text(),
-    maxContextTokens: integer().notNull(),
-    /** Set by the first successful connection test, which also creates the default agent. */
-    hasPassedTest: boolean().notNull().default(false),
-  },
-);
+export const modelProviders = pgTable('model_providers', {
+  /** Always true, which allows one row. */
+  id: boolean().primaryKey().default(true),
+  baseUrl: text().notNull(),
+  encryptedApiKey: text(),
+  maxContextTokens: integer().notNull(),
+  /** Set by the first successful connection test, which also creates the default agent. */
+  hasPassedTest: boolean().notNull().default(false),
+});
 
 export const agents = pgTable('agents', {
   id: idColumn(),

@@ -64,6 +64,7 @@ export const messages = pgTable(
     photoSizes: jsonb().$type<PhotoSize[]>().notNull().default([]),
     /** No foreign key: the approval refers to its message. */
     approvalId: uuid(),
+    agentAnswer: jsonb(),
     replyCount: integer().notNull().default(0),
     replierIds: uuid().array().notNull().default([]),
     lastReplyAt: timestampColumn(),

@@ -10,11 +10,15 @@ import { executeAgentRunJob, expireAgentRunJob } from './runs/start-run.js';
 export function createAgentJobHandlers(context: ServerContext): JobHandler[] {
   const modelHandlers = [
     createJobHandler(executeAgentRunJob, ({ runId }, { signal }) => executeAgentRun(context, runId, signal)),
-    createJobHandler(testSavedProviderJob, ({ actorId }, { signal }) => testSavedProvider(context, { id: actorId }, signal)),
+    createJobHandler(testSavedProviderJob, ({ actorId }, { signal }) =>
+      testSavedProvider(context, { id: actorId }, signal),
+    ),
   ];
   return [
     ...modelHandlers.map((handler) => ({ ...handler, isLongRunning: true })),
     createJobHandler(expireAgentRunJob, ({ runId }) => expireAgentRun(context, runId)),
-    createCronHandler('delete_old_agent_runs', { cron: '20 * * * *', backfillPeriodMs: HOUR_MS }, () => deleteOldAgentRuns(context)),
+    createCronHandler('delete_old_agent_runs', { cron: '20 * * * *', backfillPeriodMs: HOUR_MS }, () =>
+      deleteOldAgentRuns(context),
+    ),
   ];
 }

@@ -4,10 +4,11 @@ import { changeMessageAs, isSentBy, updateMessage } from './change-message.js';
 import { eraseMessageContent } from './erase-message-content.js';
 import { refreshThreadSummary } from './refresh-thread-summary.js';
 
-/** The sender or a room owner may delete a message. Deleting it again changes nothing. */
+/** The sender, the requester of an agent's answer or a room owner may delete a message. It is idempotent. */
 export function deleteMessage(context: ServerContext, actor: Actor, messageId: string): Promise<void> {
   return changeMessageAs(context, actor, messageId, async (transaction, message, { role }) => {
-    if (!isSentBy(message, actor) && role !== 'owner') throw new ForbiddenError();
+    const isOwnMessage = isSentBy(message, actor) || message.agentAnswer?.requestedBy === actor.id;
+    if (!isOwnMessage && role !== 'owner') throw new ForbiddenError();
     if (message.deletedAt) return;
 
     await eraseMessageContent(transaction, [messageId]);

@@ -6,6 +6,7 @@ import { overwriteLoggedEntities } from '../../realtime/event-log.js';
 import { deleteMessageAttachments } from '../files/attachments.js';
 import { deleteNotifications } from '../notifications/write-notifications.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
+import { eraseAgentRuns } from './erase-agent-runs.js';
 import { eraseBotCopies } from './erase-bot-copies.js';
 import type { Message } from './schemas.js';
 
@@ -17,6 +18,7 @@ const ERASED_FIELDS = {
   mentionsAll: false,
   attachmentIds: [],
   photoSizes: [],
+  agentAnswer: null,
   pinnedBy: null,
   pinnedAt: null,
 } satisfies Partial<Message>;
@@ -40,6 +42,7 @@ export async function eraseMessageContent(transaction: RoomTransaction, messageI
     await database.delete(table).where(inArray(table.messageId, erasedIds));
   }
   await deleteNotifications(transaction, inArray(notifications.messageId, erasedIds));
+  await eraseAgentRuns(transaction, erasedIds);
   await eraseBotCopies(transaction, erasedIds);
   await overwriteLoggedEntities(
     database,

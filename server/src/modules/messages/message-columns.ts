@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
 import { messages, reactions } from '../../db/schema/messages.js';
+import type { AgentAnswer } from './agent-answer-schema.js';
 import type { MessageBody } from './markdown/body-schema.js';
 import type { Message, Reaction } from './schemas.js';
 
@@ -32,6 +33,7 @@ export const messageColumns = {
   attachmentIds: messages.attachmentIds,
   photoSizes: messages.photoSizes,
   approvalId: messages.approvalId,
+  agentAnswer: sql<AgentAnswer | null>`${messages.agentAnswer}`,
   reactions: sql<Reaction[]>`(
     select coalesce(json_agg(json_build_object('emoji', emoji, 'userIds', user_ids) order by first_sequence), '[]')
     from (${reactionsByEmoji}) as reactions_by_emoji

@@ -8,6 +8,7 @@ import { announceUpload } from '../files/upload-file.js';
 import { notifyAboutNewMessage } from '../notifications/message-notifications.js';
 import { requireUnarchivedRoom } from '../rooms/access.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
+import type { AgentAnswer } from './agent-answer-schema.js';
 import { insertMentions } from './insert-mentions.js';
 import { messageColumns, serializeMessage } from './message-columns.js';
 import type { MessageContent } from './message-content.js';
@@ -26,6 +27,7 @@ export interface NewMessage {
   threadParentId?: string | null;
   attachmentIds?: string[];
   approvalId?: string;
+  agentAnswer?: AgentAnswer;
   /** Unique per sender and room; a repeated value violates `CLIENT_TEMP_ID_INDEX`. */
   clientTempId?: string;
 }
@@ -51,6 +53,8 @@ const getInsertStatement = definePreparedStatement((database) =>
       attachmentIds: sql.placeholder('attachmentIds'),
       photoSizes: sql.placeholder('photoSizes'),
       approvalId: sql.placeholder('approvalId'),
+      // A bare placeholder would store null as the JSON value null.
+      agentAnswer: sql`${sql.placeholder('agentAnswer')}`,
       createdAt: sql.placeholder('createdAt'),
     })
     .returning(messageColumns)
@@ -79,6 +83,7 @@ export async function postMessage(transaction: RoomTransaction, newMessage: NewM
     attachmentIds,
     photoSizes,
     approvalId: newMessage.approvalId ?? null,
+    agentAnswer: newMessage.agentAnswer ?? null,
     createdAt: transaction.currentTime,
   });
   const message = serializeMessage(getSingleRow(rows));

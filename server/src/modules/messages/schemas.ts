@@ -4,6 +4,7 @@ import { senderKind } from '../../db/schema/messages.js';
 import { createListSchema, idParamsSchema, idSchema, integerCursorSchema, timestampSchema } from '../../lib/schemas.js';
 import { createTextSchema } from '../../lib/text.js';
 import { imageSizeSchema } from '../files/schemas.js';
+import { agentAnswerSchema } from './agent-answer-schema.js';
 import { isEmoji, normalizeEmoji } from './emoji.js';
 import { messageBodySchema } from './markdown/body-schema.js';
 
@@ -33,6 +34,7 @@ export const messageSchema = z
       .array(imageSizeSchema.extend({ fileId: z.uuid() }))
       .describe('The attached images as they were when sent, so that a client can lay them out before they load'),
     approvalId: z.uuid().nullable().describe('The approval that a bot requests with this message'),
+    agentAnswer: agentAnswerSchema.nullable(),
     reactions: z.array(reactionSchema).describe('In order of first use'),
     replyCount: z.int().describe('Counts undeleted replies'),
     replierIds: z.array(z.uuid()).describe('The last three users who replied, latest first'),

@@ -24,6 +24,8 @@ export async function findMessageAlerts(
         isConversationMessage,
         gt(messages.sequence, roomMembers.lastReadSequence),
         ne(messages.senderId, roomMembers.userId),
+        // A model's output notifies no one.
+        ne(messages.senderKind, 'agent'),
         createdUntil && lte(messages.createdAt, createdUntil),
       ),
     )

@@ -5,6 +5,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import Mail from 'lucide-react-native/icons/mail';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 
 import type { Tone } from '../../../theme/tones';
@@ -28,6 +29,7 @@ const ALERT: Category = { icon: ShieldAlert, tone: 'danger' };
 const ACCESS: Category = { icon: KeyRound, tone: 'warning' };
 const INVITATION: Category = { icon: Mail, tone: 'pink' };
 const TEAM: Category = { icon: Users, tone: 'info' };
+const AGENT: Category = { icon: Sparkles, tone: 'agent' };
 const BOT: Category = { icon: Bot, tone: 'info' };
 const SETTINGS: Category = { icon: Settings2, tone: 'neutral' };
 
@@ -54,6 +56,11 @@ const DESCRIPTIONS: Record<AuditEvent['action'], Description> = {
     ({ actor, target }) => `${actor} changed how long ${formatRoomName(target)} keeps messages`,
   ],
   'room.deleted': [ALERT, ({ actor, target }) => `${actor} deleted ${formatRoomName(target)}`],
+  'modelProvider.updated': [AGENT, ({ actor, target }) => `${actor} connected the model at ${target}`],
+  'modelProvider.deleted': [AGENT, ({ actor, target }) => `${actor} disconnected the model at ${target}`],
+  'agent.created': [AGENT, ({ actor, target }) => `${actor} created the agent ${target}`],
+  'agent.updated': [AGENT, ({ actor, target }) => `${actor} changed the agent ${target}`],
+  'agent.deleted': [AGENT, ({ actor, target }) => `${actor} deleted the agent ${target}`],
   'bot.created': [BOT, ({ actor, target }) => `${actor} created the bot ${target}`],
   'bot.updated': [BOT, ({ actor, target }) => `${actor} changed the bot ${target}`],
   'bot.deleted': [BOT, ({ actor, target }) => `${actor} deleted the bot ${target}`],

@@ -45,11 +45,22 @@ const fetchWithoutRedirects: typeof fetch = (input, options) => fetch(input, { .
 
 // Given a model's name as a string, the AI SDK would call a hosted gateway.
 function createModel({ baseUrl, apiKey }: ModelConnection, model: string) {
-  const provider = createOpenAICompatible({ name: 'workspace', baseURL: baseUrl, apiKey, fetch: fetchWithoutRedirects });
+  const provider = createOpenAICompatible({
+    name: 'workspace',
+    baseURL: baseUrl,
+    apiKey,
+    fetch: fetchWithoutRedirects,
+  });
   return wrapLanguageModel({ model: provider(model), middleware: extractReasoningMiddleware({ tagName: 'think' }) });
 }
 
-async function readCompletion({ connection, model, signal, onText, ...options }: CompletionRequest): Promise<Completion> {
+async function readCompletion({
+  connection,
+  model,
+  signal,
+  onText,
+  ...options
+}: CompletionRequest): Promise<Completion> {
   const { fullStream } = streamText({
     ...options,
     model: createModel(connection, model),

@@ -36,7 +36,10 @@ export async function getModelProvider(context: ServerContext): Promise<ModelPro
 }
 
 /** Falls back to the saved key for its own origin only; otherwise an admin could read it at a server of their own. */
-export async function resolveApiKey(context: ServerContext, { baseUrl, apiKey }: ModelConnection): Promise<string | undefined> {
+export async function resolveApiKey(
+  context: ServerContext,
+  { baseUrl, apiKey }: ModelConnection,
+): Promise<string | undefined> {
   if (apiKey !== undefined) return apiKey;
   const settings = await findProviderSettings(context);
   return settings && new URL(settings.baseUrl).origin === new URL(baseUrl).origin ? settings.apiKey : undefined;

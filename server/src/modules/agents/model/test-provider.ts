@@ -16,7 +16,11 @@ import { runWithTimeout } from './run-with-timeout.js';
 const MODEL_LOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** Skips the models that refuse a chat request, such as embedding models. */
-async function findRespondingModel(connection: ModelConnection, models: string[], signal: AbortSignal): Promise<string> {
+async function findRespondingModel(
+  connection: ModelConnection,
+  models: string[],
+  signal: AbortSignal,
+): Promise<string> {
   let lastError: unknown = new ModelError('emptyAnswer');
   for (const model of models) {
     try {

@@ -27,7 +27,11 @@ export async function saveModelProvider(
 
   await context.database.transaction(async (database) => {
     await database.insert(modelProviders).values(fields).onConflictDoUpdate({ target: modelProviders.id, set: fields });
-    await recordAuditEvent(context, database, { action: 'modelProvider.updated', actorId: actor.id, targetName: baseUrl });
+    await recordAuditEvent(context, database, {
+      action: 'modelProvider.updated',
+      actorId: actor.id,
+      targetName: baseUrl,
+    });
     // The test that creates the default agent is a job, because loading a model can take minutes.
     if ((await database.$count(agents)) === 0) await enqueueJob(database, testSavedProviderJob, { actorId: actor.id });
   });
@@ -40,7 +44,11 @@ export async function deleteModelProvider(context: ServerContext, actor: Actor):
   await context.database.transaction(async (database) => {
     const [provider] = await database.delete(modelProviders).returning();
     if (!provider) return;
-    await recordAuditEvent(context, database, { action: 'modelProvider.deleted', actorId: actor.id, targetName: provider.baseUrl });
+    await recordAuditEvent(context, database, {
+      action: 'modelProvider.deleted',
+      actorId: actor.id,
+      targetName: provider.baseUrl,
+    });
   });
   announceAutomationChange(context, 'agent');
 }

@@ -33,10 +33,20 @@ async function applyChange(
   if (change.kind === 'createTask') {
     const assigneeIds = change.assigneeId ? [change.assigneeId] : [];
     const sourceMessageId = change.sourceMessageId ?? messageId;
-    await insertTask(transaction, actor, { id: taskId, listId, title, assigneeIds, dueAt: change.dueAt, sourceMessageId });
+    await insertTask(transaction, actor, {
+      id: taskId,
+      listId,
+      title,
+      assigneeIds,
+      dueAt: change.dueAt,
+      sourceMessageId,
+    });
   } else if (change.kind === 'assignTask') {
     const { assigneeIds } = await requireTaskRow(transaction.database, taskId, transaction.room.id);
-    await applyTaskChange(transaction, actor, { taskId, assigneeIds: [...new Set([...assigneeIds, change.assigneeId])] });
+    await applyTaskChange(transaction, actor, {
+      taskId,
+      assigneeIds: [...new Set([...assigneeIds, change.assigneeId])],
+    });
   } else {
     await applyTaskChange(transaction, actor, { taskId, stage: change.stage });
   }
@@ -60,11 +70,17 @@ export function applyProposal(
     for (const index of changeIndexes) {
       const change = changes[index];
       if (!change) {
-        throw new ValidationError('changeIndexes', 'unknown_change', `index is ${index}, expected less than ${changes.length}`);
+        throw new ValidationError(
+          'changeIndexes',
+          'unknown_change',
+          `index is ${index}, expected less than ${changes.length}`,
+        );
       }
       await applyChange(transaction, actor, change, { listId: list.id, messageId }).catch((error: unknown) => {
         // The field names the change, so that the requester knows which one to leave out.
-        throw error instanceof HttpError ? new ValidationError(`changes.${index}`, 'change_outdated', error.message) : error;
+        throw error instanceof HttpError
+          ? new ValidationError(`changes.${index}`, 'change_outdated', error.message)
+          : error;
       });
     }
 

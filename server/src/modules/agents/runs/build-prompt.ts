@@ -25,7 +25,11 @@ function estimateTokenCount(text: string): number {
 }
 
 /** Returns the longest prefix of `items` that fits `tokenBudget`. */
-function takeWithinBudget<Item>(items: Item[], tokenBudget: number, countTokens: (item: Item, index: number) => number): Item[] {
+function takeWithinBudget<Item>(
+  items: Item[],
+  tokenBudget: number,
+  countTokens: (item: Item, index: number) => number,
+): Item[] {
   let remainingTokens = tokenBudget;
   const overflowIndex = items.findIndex((item, index) => (remainingTokens -= countTokens(item, index)) < 0);
   return overflowIndex === -1 ? items : items.slice(0, overflowIndex);
@@ -41,7 +45,11 @@ function formatMember({ username, displayName }: ContextMember): string {
   return `@${username} ${JSON.stringify(displayName)}`;
 }
 
-function formatTask({ title, stage, stages, assigneeIds, dueAt }: ContextTask, index: number, members: ContextMember[]): string {
+function formatTask(
+  { title, stage, stages, assigneeIds, dueAt }: ContextTask,
+  index: number,
+  members: ContextMember[],
+): string {
   const assignees = members.filter(({ id }) => assigneeIds.includes(id)).map(({ username }) => ` @${username}`);
   const dueDate = dueAt ? ` due ${dueAt}` : '';
   return `T${index + 1} ${JSON.stringify(title)} in ${JSON.stringify(stage)} of ${JSON.stringify(stages)}${assignees.join('')}${dueDate}`;
@@ -62,14 +70,21 @@ function formatMessages(messages: ContextMessage[], dateFormat: Intl.DateTimeFor
 /** Drops the oldest messages. A very long one is shortened, so that it cannot displace all others. */
 function trimMessages(messages: ContextMessage[], tokenBudget: number): ContextMessage[] {
   const maxTextLength = Math.floor(tokenBudget / 2);
-  const newestFirst = messages.map((message) => ({ ...message, text: truncateText(message.text, maxTextLength) })).reverse();
+  const newestFirst = messages
+    .map((message) => ({ ...message, text: truncateText(message.text, maxTextLength) }))
+    .reverse();
   const countTokens = ({ senderName, text }: ContextMessage) =>
     estimateTokenCount(JSON.stringify(senderName + text)) + MESSAGE_OVERHEAD_TOKENS;
   return takeWithinBudget(newestFirst, tokenBudget, countTokens).reverse();
 }
 
 /** Builds a prompt that leaves room for the answer within `maxContextTokens`, which Ollama would exceed silently. */
-export function buildPrompt(agent: AgentRow, run: AgentRunRow, room: RoomContext, maxContextTokens: number): ModelPrompt {
+export function buildPrompt(
+  agent: AgentRow,
+  run: AgentRunRow,
+  room: RoomContext,
+  maxContextTokens: number,
+): ModelPrompt {
   const dateFormat = new Intl.DateTimeFormat('en-GB', { timeZone: run.timeZone, dateStyle: 'full' });
   const system = createAnswerInstructions(agent, run.capability);
   const request = [
@@ -78,15 +93,24 @@ export function buildPrompt(agent: AgentRow, run: AgentRunRow, room: RoomContext
     run.prompt || DEFAULT_SUMMARY_PROMPT,
   ].join('\n');
   const maxOutputTokens = Math.min(MAX_OUTPUT_TOKENS, Math.floor(maxContextTokens / 4));
-  const tokenBudget = maxContextTokens - maxOutputTokens - REQUEST_OVERHEAD_TOKENS - estimateTokenCount(system + request);
+  const tokenBudget =
+    maxContextTokens - maxOutputTokens - REQUEST_OVERHEAD_TOKENS - estimateTokenCount(system + request);
   if (tokenBudget <= 0) throw new ModelError('contextExceeded');
 
   const formatRoomTask = (task: ContextTask, index: number) => formatTask(task, index, room.members);
   const members = takeWithinBudget(room.members, tokenBudget / 8, (member) => estimateTokenCount(formatMember(member)));
-  const tasks = takeWithinBudget(room.tasks, tokenBudget / 4, (task, index) => estimateTokenCount(formatRoomTask(task, index)));
-  const taskSections = formatSection('members', members.map(formatMember)) + formatSection('open_tasks', tasks.map(formatRoomTask));
+  const tasks = takeWithinBudget(room.tasks, tokenBudget / 4, (task, index) =>
+    estimateTokenCount(formatRoomTask(task, index)),
+  );
+  const taskSections =
+    formatSection('members', members.map(formatMember)) + formatSection('open_tasks', tasks.map(formatRoomTask));
 
   const messages = trimMessages(room.messages, tokenBudget - estimateTokenCount(taskSections));
   const messageSection = formatSection('messages', formatMessages(messages, dateFormat, run.timeZone));
-  return { system, prompt: taskSections + messageSection + request, maxOutputTokens, sources: { messages, members, tasks } };
+  return {
+    system,
+    prompt: taskSections + messageSection + request,
+    maxOutputTokens,
+    sources: { messages, members, tasks },
+  };
 }

@@ -28,18 +28,29 @@ async function waitUntilRunEnds(context: ServerContext, runId: string, signal: A
 async function completeRun(transaction: RoomTransaction, run: AgentRunRow, answer: GeneratedAnswer): Promise<void> {
   const { context, database } = transaction;
   // The row lock orders this against a concurrent cancellation, so a cancelled run never has an answer.
-  const lockedRuns = await database.select({ id: agentRuns.id }).from(agentRuns).where(matchUnexpiredRun(context, run.id)).for('update');
+  const lockedRuns = await database
+    .select({ id: agentRuns.id })
+    .from(agentRuns)
+    .where(matchUnexpiredRun(context, run.id))
+    .for('update');
   if (lockedRuns.length === 0) throw new ModelError('timeout');
 
   // The answer could quote a message that was deleted while the model was writing.
-  const sourceCount = await database.$count(messages, and(inArray(messages.id, answer.sourceIds), isNull(messages.deletedAt)));
+  const sourceCount = await database.$count(
+    messages,
+    and(inArray(messages.id, answer.sourceIds), isNull(messages.deletedAt)),
+  );
   if (sourceCount < answer.sourceIds.length) throw new ModelError('sourceDeleted');
 
   const message = await postAnswer(transaction, run, answer);
   await finishRoomRuns(transaction, eq(agentRuns.id, run.id), { status: 'done', resultMessageId: message.id });
 }
 
-export async function executeAgentRun(context: ServerContext, runId: string, shutdownSignal: AbortSignal): Promise<void> {
+export async function executeAgentRun(
+  context: ServerContext,
+  runId: string,
+  shutdownSignal: AbortSignal,
+): Promise<void> {
   const [run] = await context.database
     .update(agentRuns)
     .set({ status: 'running' })

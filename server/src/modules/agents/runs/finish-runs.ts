@@ -58,8 +58,8 @@ export function expireAgentRun(context: ServerContext, runId: string): Promise<v
 
 function matchRunsRevokedBy(event: RoomEvent): SQL | undefined {
   if (event.type === 'room.automation.detached') {
- return or(eq(agentRuns.agentId, event.data.id), eq(agentRuns.requestedBy, event.data.id));
-}
+    return or(eq(agentRuns.agentId, event.data.id), eq(agentRuns.requestedBy, event.data.id));
+  }
   if (event.type === 'room.member.removed') return eq(agentRuns.requestedBy, event.data.userId);
   if (event.type === 'room.updated' && event.data.archived) return sql`true`;
   return undefined;
@@ -72,5 +72,7 @@ export const cancelRevokedAgentRuns: RoomEventListener = async (transaction, eve
 };
 
 export async function deleteOldAgentRuns({ database, clock }: ServerContext): Promise<void> {
-  await database.delete(agentRuns).where(lt(agentRuns.createdAt, addMilliseconds(clock.getCurrentTime(), -RUN_LIFETIME_MS)));
+  await database
+    .delete(agentRuns)
+    .where(lt(agentRuns.createdAt, addMilliseconds(clock.getCurrentTime(), -RUN_LIFETIME_MS)));
 }

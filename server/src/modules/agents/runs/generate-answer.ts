@@ -27,11 +27,20 @@ export interface GeneratedAnswer {
 }
 
 function canProposeChanges(agent: AgentRow, { requesterKind, capability }: AgentRunRow): boolean {
-  return requesterKind === 'user' && agent.capabilities.includes('automate') && capability !== 'answer' && capability !== 'generate';
+  return (
+    requesterKind === 'user' &&
+    agent.capabilities.includes('automate') &&
+    capability !== 'answer' &&
+    capability !== 'generate'
+  );
 }
 
 /** A request of its own, because a model that calls tools tends to write no text, and some servers refuse tools. */
-async function requestToolCalls({ clock, logger }: ServerContext, run: AgentRunRow, request: CompletionRequest): Promise<ToolCall[]> {
+async function requestToolCalls(
+  { clock, logger }: ServerContext,
+  run: AgentRunRow,
+  request: CompletionRequest,
+): Promise<ToolCall[]> {
   const timeoutMs = run.expiresAt.getTime() - clock.getCurrentTime().getTime() - POSTING_MARGIN_MS;
   try {
     const { toolCalls } = await runWithTimeout(timeoutMs, request.signal, (signal) =>
@@ -45,8 +54,15 @@ async function requestToolCalls({ clock, logger }: ServerContext, run: AgentRunR
 }
 
 /** Asks the model, and streams its text to the requester. Writes nothing. */
-export async function generateAnswer(context: ServerContext, run: AgentRunRow, signal: AbortSignal): Promise<GeneratedAnswer> {
-  const [agent, settings] = await Promise.all([requireAgent(context.database, run.agentId), requireProviderSettings(context)]);
+export async function generateAnswer(
+  context: ServerContext,
+  run: AgentRunRow,
+  signal: AbortSignal,
+): Promise<GeneratedAnswer> {
+  const [agent, settings] = await Promise.all([
+    requireAgent(context.database, run.agentId),
+    requireProviderSettings(context),
+  ]);
   const room = await readRoomContext(context.database, run, { includesTasks: agent.capabilities.includes('automate') });
   const { sources, ...prompt } = buildPrompt(agent, run, room, settings.maxContextTokens);
   const sourceIds = sources.messages.map((message) => message.id);

@@ -17,7 +17,11 @@ async function createProposal(transaction: RoomTransaction, changes: ProposedCha
   return { listId: list.id, listName: list.name, changes, appliedIndexes: [], appliedAt: null };
 }
 
-export async function postAnswer(transaction: RoomTransaction, run: AnsweredRun, answer: GeneratedAnswer): Promise<Message> {
+export async function postAnswer(
+  transaction: RoomTransaction,
+  run: AnsweredRun,
+  answer: GeneratedAnswer,
+): Promise<Message> {
   return postMessage(transaction, {
     sender: { kind: 'agent', id: run.agentId, name: answer.agentName },
     content: answer.content,

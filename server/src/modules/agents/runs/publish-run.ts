@@ -7,7 +7,11 @@ const MAX_DELTA_LENGTH = 1000;
 
 export function publishRunState({ realtime }: ServerContext, run: AgentRunRow): void {
   if (run.requesterKind === 'bot') return;
-  realtime.publishToUser(run.requestedBy, { type: 'agent.run.updated', roomId: run.roomId, data: serializeRunState(run) });
+  realtime.publishToUser(run.requestedBy, {
+    type: 'agent.run.updated',
+    roomId: run.roomId,
+    data: serializeRunState(run),
+  });
 }
 
 /** Returns a function that streams the next piece of the answer to the requester's devices. */

@@ -31,7 +31,9 @@ export const latestAgentRunSchema = z.object({ run: agentRunSchema.nullable() })
 export const startAgentRunSchema = z
   .object({
     roomId: idSchema,
-    prompt: createTextSchema({ min: 0, max: MAX_PROMPT_LENGTH }).describe('May be empty if `capability` is `summarise`'),
+    prompt: createTextSchema({ min: 0, max: MAX_PROMPT_LENGTH }).describe(
+      'May be empty if `capability` is `summarise`',
+    ),
     capability: capabilitySchema.nullish().describe('Without it, the agent uses whichever of its own fits the prompt'),
     threadParentId: idSchema.nullish().describe('Limits the run to this thread, where the answer is also posted'),
     timeZone: timeZoneSchema.optional().describe('What "today" means in the prompt; UTC by default'),

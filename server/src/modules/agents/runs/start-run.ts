@@ -32,7 +32,10 @@ interface NewAgentRun extends Omit<StartAgentRunInput, 'roomId'> {
   sourceMessageId?: string | null;
 }
 
-async function requireRunnableAgent({ context, database, room }: RoomTransaction, { agentId, capability }: NewAgentRun) {
+async function requireRunnableAgent(
+  { context, database, room }: RoomTransaction,
+  { agentId, capability }: NewAgentRun,
+) {
   const { capabilities } = await requireAgent(database, agentId);
   if (!(await isAutomationAttached(database, agentId, room.id))) {
     throw new ConflictError('agent_not_in_room', `Agent "${agentId}" is not attached to room "${room.id}"`);
@@ -82,7 +85,10 @@ export function startAgentRun(
   return changeRoomAs(context, actor, { roomId, permission: 'write' }, async (transaction) => {
     const { database, currentTime } = transaction;
     // An overdue run must not block its requester while the expiry job is late.
-    await finishRoomRuns(transaction, lte(agentRuns.expiresAt, currentTime), { status: 'failed', failureReason: 'timeout' });
+    await finishRoomRuns(transaction, lte(agentRuns.expiresAt, currentTime), {
+      status: 'failed',
+      failureReason: 'timeout',
+    });
     if ((await database.$count(agentRuns, and(matchRequesterRuns(roomId, actor.id), isActiveAgentRun))) > 0) {
       throw new ConflictError('agent_run_in_progress', `The caller already has an active run in room "${roomId}"`);
     }

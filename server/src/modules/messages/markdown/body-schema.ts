@@ -12,6 +12,7 @@ const inlineSchema = z
     z.object({ type: z.literal('text'), ...inlineFields }),
     z.object({ type: z.literal('link'), ...inlineFields, href: z.string().describe('An http, https or mailto URL') }),
     z.object({ type: z.literal('mention'), ...inlineFields, userId: z.uuid().nullable().describe('null for @all') }),
+    z.object({ type: z.literal('citation'), ...inlineFields, messageId: z.uuid().describe("An agent's source") }),
   ])
   .meta({ id: 'RichTextInline' });
 
