@@ -100,6 +100,27 @@ test('Archived board with long content', async ({ server, openApp }) => {
   await captureScreen(page, 'board-archived');
 });
 
+test('Loading, failed and deleted states', async ({ server, openApp }) => {
+  const { ada, room, list } = await createBoard(server);
+  const task = await createTask(ada, list);
+  const page = await openApp({ user: ada, route: `/rooms/${room.id}` });
+  let reportSkeletonCaptured = () => {};
+  const skeletonCaptured = new Promise<void>((resolve) => (reportSkeletonCaptured = resolve));
+  await page.route('**/lists/*/tasks', (route) => skeletonCaptured.then(() => route.abort()));
+  await page.getByRole('tab', { name: 'Lists' }).tap();
+  await page.getByRole('tab', { name: 'Board' }).waitFor();
+  await captureScreen(page, 'board-loading');
+
+  reportSkeletonCaptured();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'board-failed');
+
+  await ada.api.delete(`/tasks/${task.id}`);
+  await page.goto(`/tasks/${task.id}`);
+  await page.getByText('This task was deleted').waitFor();
+  await captureScreen(page, 'task-deleted');
+});
+
 test('My tasks', async ({ sampleUsers, openApp }) => {
   const page = await openApp({ user: sampleUsers.maya, route: '/my-tasks' });
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import DropDownPicker from 'react-native-dropdown-picker';
 
 import { matchesSearchText } from '../lib/match-search-text';
@@ -13,7 +13,7 @@ import { Footnote } from './footnote';
 import { ListRow } from './list-row';
 import { ListSection } from './list-section';
 import { SearchField } from './search-field';
-import { showSheet } from './show-sheet';
+import { Sheet } from './sheet';
 
 // The list is not virtualized, so a longer one is reached by searching.
 const MAX_ROW_COUNT = 40;
@@ -42,26 +42,45 @@ export function FilterDropdown<Value extends string>({
   value,
   onChange,
 }: FilterDropdownProps<Value>): ReactNode {
-  async function chooseOption(): Promise<void> {
-    const chosenValue = await showSheet<Value>({
-      title: label,
-      renderContent: (close) => <OptionList options={options} onSelect={close} />,
-    });
-    if (chosenValue !== undefined) onChange(chosenValue);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const chosenValueRef = useRef<Value>(undefined);
+  const valueLabel = options.find((option) => option.value === value)?.label ?? label;
+
+  function chooseValue(chosenValue: Value): void {
+    chosenValueRef.current = chosenValue;
+    setIsSheetVisible(false);
   }
 
-  if (value === undefined) {
-    return <Chip label={label} aria-label={`${label} filter`} trailingIcon={ChevronDown} onPress={chooseOption} />;
+  // `onChange` waits until the sheet has closed, so that it may open a picker.
+  function handleClose(): void {
+    setIsSheetVisible(false);
+    if (chosenValueRef.current !== undefined) onChange(chosenValueRef.current);
+    chosenValueRef.current = undefined;
   }
-  const valueLabel = options.find((option) => option.value === value)?.label ?? label;
+
   return (
-    <Chip
-      selected
-      label={valueLabel}
-      aria-label={`Clear ${label} filter, ${valueLabel}`}
-      trailingIcon={X}
-      onPress={() => onChange(undefined)}
-    />
+    <>
+      {value === undefined ? (
+        <Chip
+          label={label}
+          aria-label={`${label} filter`}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      ) : (
+        <Chip
+          selected
+          label={valueLabel}
+          aria-label={`Clear ${label} filter, ${valueLabel}`}
+          trailingIcon={X}
+          onPress={() => onChange(undefined)}
+        />
+      )}
+      {/* Rendered here and not through showSheet, so that it shows options that load after it opens. */}
+      <Sheet title={label} visible={isSheetVisible} onClose={handleClose}>
+        <OptionList options={options} onSelect={chooseValue} />
+      </Sheet>
+    </>
   );
 }
 

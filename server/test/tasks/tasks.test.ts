@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
+import { MAX_TASKS_PER_LIST } from '../../src/modules/tasks/create-task.js';
 import { sendTestMessage } from '../support/messages.js';
 import { createRoomFixture, createTestRoom } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
@@ -71,6 +73,19 @@ describe('creating a task', () => {
     const response = await owner.post(`/lists/${list.id}/tasks`, { title: 'Valid', [field]: value });
 
     expect(response.json()).toMatchObject({ status: 400, errors: [{ field }] });
+  });
+
+  it('refuses a task past the limit of its list', async () => {
+    const { owner, list } = await createTaskFixture(server, ['First']);
+    await server.database.execute(sql`
+      insert into tasks
+      select copy.* from tasks, generate_series(2, ${MAX_TASKS_PER_LIST}::int) as number,
+        jsonb_populate_record(tasks, jsonb_build_object('id', gen_random_uuid(), 'position', number)) as copy
+    `);
+
+    const response = await owner.post(`/lists/${list.id}/tasks`, { title: 'One too many' });
+
+    expect(response.json()).toMatchObject({ status: 409, code: 'task_list_full' });
   });
 
   it('refuses a source message from another room', async () => {

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 
 import { getTaskSearchQuery } from '../../api/search/search-queries';
 import { useRoomTitle } from '../../components/room-header/use-room-title';
-import { formatDate } from '../../lib/format-date';
 import { useRoom } from '../../sync/rooms/use-rooms';
 import type { TaskSearchResult } from '../../types/search';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
 import { HighlightedText } from './highlighted-text';
 import type { SearchResultsProps } from './search-filters';
 import { SearchResultList } from './search-result-list';
@@ -24,14 +24,19 @@ export function TaskResults({ query, filters: { roomId }, onClearFilters }: Sear
 }
 
 function TaskResultRow({ task }: { task: TaskSearchResult }): ReactNode {
-  const location = `${useRoomTitle(useRoom(task.roomId).data)} · ${task.stage}`;
+  const roomTitle = useRoomTitle(useRoom(task.roomId).data);
+  const snippet = <HighlightedText text={task.snippet} highlights={task.highlights} />;
+  const isTitleSnippet = task.snippet === task.title;
   return (
     <ListRow
       leading={<IconTile icon={CircleCheckBig} tone="success" size={36} />}
-      title={<HighlightedText text={task.snippet} highlights={task.highlights} />}
-      subtitle={task.dueAt === null ? location : `${location} · Due ${formatDate(task.dueAt)}`}
-      numberOfLines={3}
+      title={isTitleSnippet ? snippet : task.title}
+      subtitle={!isTitleSnippet && snippet}
       onPress={() => router.push(`/tasks/${task.id}`)}
-    />
+    >
+      <Text variant="caption" color="primary" numberOfLines={1}>
+        {roomTitle} · {task.stage}
+      </Text>
+    </ListRow>
   );
 }

@@ -1,15 +1,21 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { tasks } from '../../db/schema/tasks.js';
+import { tasks, type TaskRow } from '../../db/schema/tasks.js';
 import { formatTimeCursor, matchRowsAfterCursor, orderNewestFirst } from '../../db/time-order.js';
 import { createPage, type List } from '../../lib/schemas.js';
-import { createSnippet } from '../../lib/search/create-snippet.js';
-import { formatSearchQuery } from '../../lib/search/search-terms.js';
+import { createSnippet, type Snippet } from '../../lib/search/create-snippet.js';
+import { formatSearchQuery, type SearchTerm } from '../../lib/search/search-terms.js';
 import type { Actor, ServerContext } from '../context.js';
 import { matchVisibleRooms } from '../rooms/access.js';
-import { getSearchableText, serializeTask, taskColumns } from '../tasks/task-columns.js';
+import { serializeTask, taskColumns } from '../tasks/task-columns.js';
 import { runSearch } from './run-search.js';
 import { SEARCH_PAGE_SIZE, type TaskSearchQuery, type TaskSearchResult } from './schemas.js';
+
+/** Quotes the title if any term matches it, and otherwise the description. */
+function createTaskSnippet({ title, description }: TaskRow, terms: SearchTerm[]): Snippet {
+  const titleSnippet = createSnippet(title, terms);
+  return titleSnippet.highlights.length > 0 ? titleSnippet : createSnippet(description, terms);
+}
 
 /** Finds tasks by title and description in the rooms that `actor` may read, newest first. */
 export function searchTasks(
@@ -34,7 +40,7 @@ export function searchTasks(
 
     const { items, nextCursor } = createPage(rows, SEARCH_PAGE_SIZE, formatTimeCursor);
     return {
-      items: items.map((row) => ({ ...serializeTask(row), ...createSnippet(getSearchableText(row), terms) })),
+      items: items.map((row) => ({ ...serializeTask(row), ...createTaskSnippet(row, terms) })),
       nextCursor,
     };
   });

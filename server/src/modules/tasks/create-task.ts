@@ -5,7 +5,6 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/connection.js';
 import { deletedTasks, TASK_FIELDS, tasks } from '../../db/schema/tasks.js';
 import { ConflictError } from '../../lib/errors.js';
-import { createSearchVector } from '../../lib/search/tokenize-text.js';
 import type { Actor, ServerContext } from '../context.js';
 import { requireUnarchivedRoom } from '../rooms/access.js';
 import { changeRoomAs, type RoomTransaction } from '../rooms/change-room.js';
@@ -14,7 +13,7 @@ import { notifyAssignees } from './notify-assignees.js';
 import { requireRoomTaskList, requireTaskList } from './read-task-lists.js';
 import { findTaskRow } from './read-tasks.js';
 import type { CreateTaskInput, Task } from './schemas.js';
-import { getSearchableText, serializeTask, taskColumns } from './task-columns.js';
+import { createTaskSearchVector, serializeTask, taskColumns } from './task-columns.js';
 import { calculateTaskPosition, findPositionRange } from './task-positions.js';
 import { requireAssignees, requireSourceMessage, requireStage } from './validate-task.js';
 
@@ -55,7 +54,7 @@ export async function insertTask(
       updatedBy: actor.id,
       updatedAt: currentTime,
       fieldTimestamps: Object.fromEntries(TASK_FIELDS.map((field) => [field, changeTime])),
-      searchVector: createSearchVector(getSearchableText(fields)),
+      searchVector: createTaskSearchVector(fields),
       sequence: transaction.getNextSequence(),
       updatedSequence: transaction.getNextSequence(),
     })

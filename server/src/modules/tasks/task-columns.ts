@@ -1,6 +1,7 @@
 import { getTableColumns } from 'drizzle-orm';
 
 import { tasks, type TaskRow } from '../../db/schema/tasks.js';
+import { createSearchVector } from '../../lib/search/tokenize-text.js';
 import type { Task, TaskFields } from './schemas.js';
 
 // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Named only to leave it out of the rest.
@@ -9,8 +10,8 @@ const { searchVector, ...rowColumns } = getTableColumns(tasks);
 /** Selects a `TaskRow`. */
 export const taskColumns = rowColumns;
 
-export function getSearchableText({ title, description }: TaskFields): string {
-  return description ? `${title} – ${description}` : title;
+export function createTaskSearchVector({ title, description }: TaskFields): string {
+  return createSearchVector(`${title}\n${description ?? ''}`);
 }
 
 export function serializeTask(row: TaskRow): Task {

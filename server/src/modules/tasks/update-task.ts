@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 
 import { getSingleRow } from '../../db/rows.js';
 import { tasks } from '../../db/schema/tasks.js';
-import { createSearchVector } from '../../lib/search/tokenize-text.js';
 import type { Actor, ServerContext } from '../context.js';
 import { changeRoomAs, type RoomTransaction } from '../rooms/change-room.js';
 import { clampChangeTime, isStaleChange, mergeTaskFields } from './merge-task-fields.js';
@@ -10,7 +9,7 @@ import { notifyAssignees } from './notify-assignees.js';
 import { requireRoomTaskList } from './read-task-lists.js';
 import { requireTaskRow } from './read-tasks.js';
 import type { ChangedTask, TaskFields } from './schemas.js';
-import { getSearchableText, serializeTask, taskColumns } from './task-columns.js';
+import { createTaskSearchVector, serializeTask, taskColumns } from './task-columns.js';
 import {
   calculateTaskPosition,
   findPositionRange,
@@ -57,7 +56,7 @@ export async function applyTaskChange(
     .set({
       ...changes,
       position: range && calculateTaskPosition(range),
-      searchVector: createSearchVector(getSearchableText(changedRow)),
+      searchVector: createTaskSearchVector(changedRow),
       fieldTimestamps,
       updatedBy: actor.id,
       updatedAt: new Date(Math.max(row.updatedAt.getTime(), changeTime)),

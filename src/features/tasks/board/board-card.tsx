@@ -21,7 +21,7 @@ export interface BoardCardProps {
   cardIndex: number;
   /** The card's offset in its column, with the lifted card left out. */
   top: number;
-  /** The room that the lifted card needs, or 0 while there is none. */
+  /** The height of the gap for the lifted card, or 0 while there is none. */
   gapHeight: number;
   isLifted: boolean;
   canWrite: boolean;

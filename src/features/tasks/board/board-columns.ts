@@ -6,7 +6,7 @@ export interface BoardColumn {
   tasks: OverlaidTask[];
 }
 
-/** Names the visible cards around the place before `cardIndex`, leaving out the moved task itself. */
+/** Names the visible cards on each side of the insertion index `cardIndex`, leaving out the moved task itself. */
 export function getDestination({ stage, tasks }: BoardColumn, cardIndex: number, taskId: string): TaskDestination {
   const isOtherTask = (task: OverlaidTask) => task.id !== taskId;
   return {

@@ -43,7 +43,7 @@ export function calculateBoardGeometry(boardWidth: number, columnCount: number):
   };
 }
 
-/** Stands in until the card has been measured. */
+/** Is used until the card has been measured. */
 export function estimateCardHeight(title: string, cardWidth: number, fontScale: number): number {
   const textWidth = title.length * AVERAGE_CHARACTER_WIDTH * fontScale;
   const lineCount = Math.min(Math.ceil(textWidth / (cardWidth - 2 * CARD_PADDING)), MAX_TITLE_LINE_COUNT);

@@ -83,5 +83,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.xs,
   },
   name: { flexShrink: 1 },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, flexShrink: 0, paddingRight: spacing.md },
 }));

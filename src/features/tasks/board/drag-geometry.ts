@@ -72,7 +72,7 @@ export function findCardAt(point: Point, geometry: BoardGeometry, measurements: 
   return isInsideColumn && top !== undefined ? { columnIndex, cardIndex, top } : null;
 }
 
-/** The pointer chooses the column, and the lifted card's top edge the place within it. */
+/** The pointer chooses the column, and the lifted card's top edge the index within it. */
 export function findDropTarget(
   pointer: Point,
   cardTop: number,
@@ -90,7 +90,7 @@ export function findDropTarget(
   return { columnIndex, cardIndex, top: offsets[cardIndex] ?? 0, isChip };
 }
 
-/** Returns the index before which the column leaves room for the lifted card, or Infinity if it leaves none. */
+/** Returns the index before which the column opens a gap for the lifted card, or Infinity if it opens none. */
 export function getGapIndex(target: DropTarget | null, columnIndex: number): number {
   'worklet';
   return target?.columnIndex === columnIndex && !target.isChip ? target.cardIndex : Infinity;

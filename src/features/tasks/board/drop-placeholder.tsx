@@ -13,7 +13,7 @@ interface DropPlaceholderProps extends Pick<DragValues, 'target'> {
   gapHeight: number;
 }
 
-/** Outlines the place in this column where the lifted card would land. */
+/** Outlines the slot of this column into which the lifted card would be dropped. */
 export function DropPlaceholder({ columnIndex, cardOffsets, gapHeight, target }: DropPlaceholderProps): ReactNode {
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => {

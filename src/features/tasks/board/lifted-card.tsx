@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
 import type { OverlaidTask } from '../../../sync/tasks/task-overlay';
-import { liftedShadow, radii } from '../../../theme/metrics';
+import { createStyles } from '../../../theme/create-styles';
+import { liftedShadow, radii, sizes } from '../../../theme/metrics';
 import type { TaskList } from '../../../types/tasks';
 import type { BoardGeometry } from './board-layout';
 import { getSlotOrigin } from './drag-geometry';
@@ -24,6 +24,7 @@ interface LiftedCardProps {
 
 /** The copy of a card that follows the finger. It is outside the columns, which would clip it. */
 export function LiftedCard({ task, list, geometry, drag }: LiftedCardProps): ReactNode {
+  const styles = useStyles();
   const { pointer, grabOffset, target, liftProgress, measurements } = drag;
   const chipHoverProgress = useDerivedValue(() => withSpring<number>(target.get()?.isChip ? 1 : 0, DRAG_SPRING));
 
@@ -54,6 +55,15 @@ export function LiftedCard({ task, list, geometry, drag }: LiftedCardProps): Rea
   );
 }
 
-const styles = StyleSheet.create({
-  card: { position: 'absolute', pointerEvents: 'none', borderRadius: radii.taskCard, boxShadow: liftedShadow },
-});
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    borderRadius: radii.taskCard,
+    boxShadow: liftedShadow,
+    // In the dark theme, the shadow alone does not separate it from the cards below.
+    outlineWidth: sizes.divider,
+    outlineStyle: 'solid',
+    outlineColor: colors.control,
+  },
+}));

@@ -31,7 +31,7 @@ export function useCardHandlers(content: BoardContent): CardHandlers {
 
   const handleDrop = useCallback((result: DragResult) => {
     if (result === 'unmoved') showCardActions(contentRef.current, liftedTaskIdRef.current);
-    // The move enters the outbox synchronously, so the card never shows again in its old place.
+    // The move enters the outbox synchronously, so the card never shows again at its previous index.
     else if (result !== 'cancelled') dropCard(contentRef.current, liftedTaskIdRef.current, result);
     setLiftedTask(undefined);
   }, []);

@@ -35,20 +35,24 @@ export function TaskPropertyRows({ control, list, canWrite }: TaskPropertyRowsPr
   const { field: priority } = useController({ control, name: 'priority' });
   const { field: dueAt } = useController({ control, name: 'dueAt' });
   const currentUserId = useCurrentUserId();
-  const { data: members } = useQuery(getRoomMembersQuery(list.roomId));
+  const { data: members, isPaused, refetch } = useQuery(getRoomMembersQuery(list.roomId));
   const pickDueDate = useDueDatePicker();
 
   const pickStage = () =>
     showOptionSheet({ title: 'Stage', options: getStageOptions(list), selectedValue: stage.value });
   const pickPriority = () =>
     showOptionSheet({ title: 'Priority', options: PRIORITY_OPTIONS, selectedValue: priority.value });
-  const pickAssignees = () =>
-    showMemberPicker({
+
+  async function pickAssignees(): Promise<string[] | undefined> {
+    const loadedMembers = members || isPaused ? members : (await refetch({ cancelRefetch: false })).data;
+    return showMemberPicker({
       title: 'Assignees',
       confirmLabel: 'Done',
-      candidateIds: members?.map((member) => member.userId) ?? [currentUserId],
+      candidateIds: loadedMembers?.map((member) => member.userId) ?? [currentUserId],
       initialIds: assigneeIds.value,
+      note: loadedMembers ? undefined : "Connect to see the room's other members",
     });
+  }
 
   function getPickerProps(
     pickValue: () => Promise<unknown>,

@@ -27,6 +27,13 @@ async function chooseOption(rowName: RegExp, option: string) {
   fireEvent.press(await screen.findByRole('radio', { name: option }));
 }
 
+async function assignBen() {
+  await pressButton(/^Assignees/);
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Ben Okri/ }));
+  await pressDialogButton('Assignees', 'Done');
+  await screen.findByLabelText('Assigned to Ben Okri');
+}
+
 it('saves every field', async () => {
   const { ben, waitForSavedFields } = await renderTask();
 
@@ -34,9 +41,7 @@ it('saves every field', async () => {
   await fillField('Description', 'One page');
   await chooseOption(/^Stage/, 'Done');
   await chooseOption(/^Priority/, 'Urgent');
-  await pressButton(/^Assignees/);
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Ben Okri/ }));
-  await pressDialogButton('Assignees', 'Done');
+  await assignBen();
   await pressButton(/^Due date/);
   await pressButton('Remove due date');
   await screen.findByText('None');
@@ -88,6 +93,27 @@ it("shows a colleague's edit without losing what the user is typing", async () =
   await pressButton('Save');
 
   await waitForSavedFields({ title: "Ada's title", description: "Ben's description" });
+});
+
+it("keeps the user's choice of assignees when a colleague's edit arrives", async () => {
+  const { ben, task, waitForSavedFields } = await renderTask();
+  await assignBen();
+
+  await updateTask(ben, task, { title: "Ben's title" });
+  await screen.findByDisplayValue("Ben's title");
+  await pressButton('Save');
+
+  await waitForSavedFields({ title: "Ben's title", assigneeIds: [ben.id] });
+});
+
+it('closes without asking when only a colleague has changed the task', async () => {
+  const { ben, task } = await renderTask();
+  await updateTask(ben, task, { title: "Ben's title", assigneeIds: [ben.id] });
+  await screen.findByDisplayValue("Ben's title");
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('tab', { name: 'Board' })).toBeVisible();
 });
 
 it('asks before closing with unsaved changes', async () => {

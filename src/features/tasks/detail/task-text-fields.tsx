@@ -22,7 +22,7 @@ export function TaskTextFields({ control, canWrite, autoFocus }: TaskTextFieldsP
   const description = useController({ control, name: 'description' });
 
   return (
-    <View>
+    <View style={styles.fields}>
       <TextInput
         multiline
         autoFocus={autoFocus}
@@ -53,7 +53,8 @@ export function TaskTextFields({ control, canWrite, autoFocus }: TaskTextFieldsP
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  input: { minHeight: sizes.touchTarget, marginHorizontal: spacing.sm, textAlignVertical: 'top' },
+  fields: { gap: spacing.xxs, paddingHorizontal: spacing.xs },
+  input: { minHeight: sizes.touchTarget, marginHorizontal: spacing.xs, textAlignVertical: 'top' },
   title: { ...typography.title, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   description: { ...typography.body, paddingTop: 0, color: colors.textSecondary },
 }));

@@ -17,6 +17,7 @@ import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { showPromptDialog } from '../../../ui/prompt-dialog';
 import { SelectableRow } from '../../../ui/selectable-row';
+import { showToast } from '../../../ui/toast';
 import { selectList } from '../selected-list';
 import { openStageEditor } from '../task-routes';
 
@@ -68,11 +69,9 @@ export function useListMenu({ list, hasTasks, canWrite, onShowFilters }: ListMen
     canWrite &&
       lists.length > 1 && {
         label: 'Delete list',
-        description: hasTasks ? getMessageForErrorCode('task_list_not_empty') : undefined,
         icon: Trash,
         destructive: true,
-        disabled: hasTasks,
-        onPress: confirmAndDeleteList,
+        onPress: hasTasks ? () => showToast(getMessageForErrorCode('task_list_not_empty')) : confirmAndDeleteList,
       },
   ];
 

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createBoard, createTask } from '../../../../test/fixtures/tasks';
-import { pressButton, pressDialogButton } from '../../../../test/jest/interactions';
+import { pressButton } from '../../../../test/jest/interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 
@@ -28,7 +28,7 @@ async function renderTable() {
 
 async function chooseFilter(label: string, option: string) {
   await pressButton(`${label} filter`);
-  await pressDialogButton(label, option);
+  fireEvent.press(await within(await screen.findByLabelText(label)).findByRole('button', { name: option }));
 }
 
 it.each([
