@@ -1,0 +1,44 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
+import { HttpError } from '../../../lib/errors.js';
+
+export interface IncomingRequest {
+  headers: IncomingHttpHeaders;
+  /** The bytes as received, which is what a signature covers. */
+  rawBody: Buffer;
+}
+
+// Serializing recurses once per level, so a much deeper payload would overflow the stack.
+const MAX_PAYLOAD_DEPTH = 64;
+
+/** Returns an empty string for an absent header. */
+export function getHeader({ headers }: IncomingRequest, name: string): string {
+  return String(headers[name] ?? '');
+}
+
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
+}
+
+function parseJson(text: string): unknown {
+  let payload: unknown;
+  try {
+    payload = JSON.parse(text);
+  } catch {
+    throw new HttpError(400, 'invalid_payload', 'The payload is not valid JSON, expected for example {"text":"Hello"}');
+  }
+  if (isWithinDepth(payload, MAX_PAYLOAD_DEPTH)) return payload;
+  throw new HttpError(400, 'invalid_payload', `The payload is nested more than ${MAX_PAYLOAD_DEPTH} levels deep`);
+}
+
+/** Reads JSON, a form whose `payload` field holds JSON, or a form's own fields. */
+export function parsePayload(request: IncomingRequest): unknown {
+  const text = request.rawBody.toString().trim();
+  const isForm = getHeader(request, 'content-type').toLowerCase().startsWith('application/x-www-form-urlencoded');
+  // `curl --data` labels JSON as a form.
+  if (!isForm || text === '' || /^[{[]/.test(text)) return parseJson(text);
+
+  const fields = Object.fromEntries(new URLSearchParams(text));
+  return fields.payload === undefined ? fields : parseJson(fields.payload);
+}

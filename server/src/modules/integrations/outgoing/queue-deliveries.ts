@@ -1,0 +1,93 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Queryable } from '../../../db/connection.js';
+import { definePreparedStatement } from '../../../db/prepared-statement.js';
+import { getSingleRow } from '../../../db/rows.js';
+import { files, fileVersions } from '../../../db/schema/files.js';
+import {
+  WEBHOOK_EVENT_TYPES,
+  webhookDeliveries,
+  webhooks,
+  type WebhookDeliveryRow,
+} from '../../../db/schema/webhooks.js';
+import type { RoomEvent } from '../../events.js';
+import { isCurrentVersion, serializeFile } from '../../files/read-files.js';
+import type { RoomFile } from '../../files/schemas.js';
+import { eraseDeliveryPayloads } from '../../messages/erase-delivery-payloads.js';
+import type { RoomEventListener, RoomTransaction } from '../../rooms/change-room.js';
+import { isAttachedWebhook } from '../webhooks/read-webhooks.js';
+import { enqueueAttempt } from './attempt-delivery.js';
+
+const SUBSCRIBABLE_TYPES = new Set<RoomEvent['type']>(WEBHOOK_EVENT_TYPES);
+
+/** The request body of a delivery. */
+interface DeliveryEvent {
+  type: WebhookDeliveryRow['eventType'];
+  timestamp: Date;
+  roomId: string;
+  data: object;
+}
+
+const getSubscribersStatement = definePreparedStatement((database) =>
+  database
+    .select({ id: webhooks.id })
+    .from(webhooks)
+    .where(
+      and(
+        eq(webhooks.roomId, sql.placeholder('roomId')),
+        eq(webhooks.enabled, true),
+        sql`${sql.placeholder('type')} = any(${webhooks.events})`,
+        isAttachedWebhook,
+      ),
+    )
+    .prepare('get_subscribed_webhooks'),
+);
+
+export async function insertDelivery(
+  database: Queryable,
+  references: { webhookId: string; entityId?: string },
+  event: DeliveryEvent,
+): Promise<WebhookDeliveryRow> {
+  const values = { ...references, eventType: event.type, payload: JSON.stringify(event), createdAt: event.timestamp };
+  return getSingleRow(await database.insert(webhookDeliveries).values(values).returning());
+}
+
+/** A restricted file never reaches a webhook. */
+async function findUnrestrictedFile(database: Queryable, fileId: string): Promise<RoomFile | undefined> {
+  const [row] = await database
+    .select({ file: files, version: fileVersions })
+    .from(files)
+    .innerJoin(fileVersions, isCurrentVersion)
+    .where(and(eq(files.id, fileId), eq(files.access, 'room')));
+  return row && serializeFile(row);
+}
+
+/** Stores a delivery for each subscribed webhook, in the event's transaction. A room without webhooks costs no query. */
+export const queueWebhookDeliveries: RoomEventListener = async ({ database, room, currentTime }, event) => {
+  if (!room.automationKinds.includes('webhook') || !SUBSCRIBABLE_TYPES.has(event.type)) return;
+  const subscribers = await getSubscribersStatement(database).execute({ roomId: room.id, type: event.type });
+  if (subscribers.length === 0) return;
+  const data = event.type === 'file.uploaded' ? await findUnrestrictedFile(database, event.data.id) : event.data;
+  if (!data) return;
+
+  const deliveryEvent = { type: event.type, timestamp: currentTime, roomId: room.id, data };
+  const entityId = 'id' in data ? data.id : undefined;
+  for (const { id: webhookId } of subscribers) {
+    const delivery = await insertDelivery(database, { webhookId, entityId }, deliveryEvent);
+    await enqueueAttempt(database, delivery);
+  }
+};
+
+async function eraseRestrictedFile(transaction: RoomTransaction, fileId: string): Promise<void> {
+  if (!(await findUnrestrictedFile(transaction.database, fileId))) await eraseDeliveryPayloads(transaction, [fileId]);
+}
+
+/** Removes from delivery logs what a webhook may no longer send. `eraseMessageContent` does this for messages. */
+export const pruneDeliveryLogs: RoomEventListener = async (transaction, { type, data }) => {
+  if (!transaction.room.automationKinds.includes('webhook')) return;
+  if (type === 'task.deleted' || type === 'file.deleted') await eraseDeliveryPayloads(transaction, [data.id]);
+  if (type === 'file.updated') await eraseRestrictedFile(transaction, data.id);
+  if (type === 'room.automation.detached' && data.kind === 'webhook') {
+    await transaction.database.delete(webhookDeliveries).where(eq(webhookDeliveries.webhookId, data.id));
+  }
+};
