@@ -24,6 +24,16 @@ const environmentSchema = z.object({
   ...storageVariablesSchema.shape,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp or smtps URL' }).optional(),
   MAIL_FROM: z.string().includes('@', 'expected an email address').optional(),
+  WEBHOOK_ALLOWED_HOSTS: commaSeparatedSchema
+    .pipe(
+      z.array(
+        z.union(
+          [z.hostname().toLowerCase(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'expected host names, IP addresses or CIDR ranges',
+        ),
+      ),
+    )
+    .default([]),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
   AUTH_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(60),
   AGENT_RUN_TIMEOUT_SECONDS: positiveIntegerSchema.max(3600).default(60),
@@ -43,6 +53,7 @@ const configSchema = environmentSchema
     trustedProxies: variables.TRUST_PROXY,
     storage: createStorageConfig(variables),
     smtp: variables.SMTP_URL && variables.MAIL_FROM ? { url: variables.SMTP_URL, from: variables.MAIL_FROM } : null,
+    webhookAllowedHosts: variables.WEBHOOK_ALLOWED_HOSTS,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     authRateLimitPerMinute: variables.AUTH_RATE_LIMIT_PER_MINUTE,
     agentRunTimeoutSeconds: variables.AGENT_RUN_TIMEOUT_SECONDS,

@@ -80,6 +80,14 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_sample_payload: "That sample isn't valid JSON",
   approval_decided: 'Someone has already decided this',
   approval_expired: 'This request has expired or was withdrawn',
+
+  // Integrations
+  invalid_target: 'Enter a full address, like https://example.com/hook',
+  target_has_credentials: 'Leave out the user name and password. Requests are signed instead.',
+  private_target:
+    'That address is on a private network. Whoever runs your server can allow it in WEBHOOK_ALLOWED_HOSTS.',
+  content_erased: "Its content was deleted, so it can't be sent again",
+  too_many_api_tokens: "You have 20 tokens, which is the most. Revoke one you don't use.",
 };
 
 export function getMessageForErrorCode(code: string): string {

@@ -9,3 +9,8 @@ export function generateToken(): string {
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
+
+/** Returns the part of a token or secret that is stored in clear, by which its owner tells it from others. */
+export function getSecretSuffix(secret: string): string {
+  return secret.slice(-4);
+}

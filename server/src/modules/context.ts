@@ -30,6 +30,8 @@ export interface ServerContext {
 /** On whose behalf a service function runs: a route's `request.actor`, or any user that a job or command acts for. */
 export interface Actor {
   id: string;
+  /** Set if `id` names a service account, which reaches only the rooms that it was added to and posts as a bot. */
+  serviceAccountName?: string;
 }
 
 /** The type of a module's `routes.ts` export. */

@@ -4,6 +4,7 @@ import { createAuthJobHandlers } from './auth/jobs.js';
 import { createBotJobHandlers } from './bots/jobs.js';
 import type { ServerContext } from './context.js';
 import { createFileJobHandlers } from './files/jobs.js';
+import { createIntegrationJobHandlers } from './integrations/jobs.js';
 import { createNotificationJobHandlers } from './notifications/jobs.js';
 import { createRoomJobHandlers } from './rooms/jobs.js';
 
@@ -16,5 +17,6 @@ export function createJobHandlers(context: ServerContext): JobHandler[] {
     ...createFileJobHandlers(context),
     ...createAgentJobHandlers(context),
     ...createBotJobHandlers(context),
+    ...createIntegrationJobHandlers(context),
   ];
 }

@@ -3,6 +3,7 @@ import { modelProviderRoutes } from './agents/model/routes.js';
 import { agentRoutes } from './agents/routes.js';
 import { agentRunRoutes } from './agents/runs/routes.js';
 import { auditRoutes } from './audit/routes.js';
+import { apiTokenRoutes } from './auth/api-token-routes.js';
 import { invitationRoutes } from './auth/invitation-routes.js';
 import { sessionRoutes } from './auth/session-routes.js';
 import { signInRoutes } from './auth/sign-in-routes.js';
@@ -15,6 +16,12 @@ import { fileContentRoutes } from './files/content-routes.js';
 import { folderRoutes } from './files/folder-routes.js';
 import { fileRoutes } from './files/routes.js';
 import { viewerRoutes } from './files/viewer-routes.js';
+import { incomingPayloadRoutes } from './integrations/incoming/routes.js';
+import { mcpRoutes } from './integrations/mcp/routes.js';
+import { webhookDeliveryRoutes } from './integrations/outgoing/routes.js';
+import { roomIntegrationRoutes } from './integrations/room-routes.js';
+import { serviceAccountRoutes } from './integrations/service-accounts/routes.js';
+import { webhookRoutes } from './integrations/webhooks/routes.js';
 import { membershipRoutes } from './membership/routes.js';
 import { messageAnnotationRoutes } from './messages/annotation-routes.js';
 import { messageRoutes } from './messages/routes.js';
@@ -36,6 +43,7 @@ export const routePlugins: RoutePlugin[] = [
   userRoutes,
   signInRoutes,
   sessionRoutes,
+  apiTokenRoutes,
   invitationRoutes,
   teamRoutes,
   roomRoutes,
@@ -57,5 +65,11 @@ export const routePlugins: RoutePlugin[] = [
   botRoutes,
   roomBotRoutes,
   approvalRoutes,
+  webhookRoutes,
+  webhookDeliveryRoutes,
+  incomingPayloadRoutes,
+  serviceAccountRoutes,
+  roomIntegrationRoutes,
+  mcpRoutes,
   adminRoutes,
 ];

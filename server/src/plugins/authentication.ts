@@ -2,12 +2,17 @@ import fastifyPlugin from 'fastify-plugin';
 
 import type { UserRole } from '../db/schema/users.js';
 import { ForbiddenError, UnauthorizedError } from '../lib/errors.js';
+import { isOperationGranted, type ApiTokenGrant } from './api-token-policy.js';
 
 /** The caller of a route, as identified by its Bearer token. */
 export interface AuthenticatedActor {
   id: string;
   role: UserRole;
-  sessionId: string;
+  /** The id of the session or the API token. */
+  credentialId: string;
+  /** What an API token is limited to. Not set for a session. */
+  grant?: ApiTokenGrant;
+  serviceAccountName?: string;
 }
 
 declare module 'fastify' {
@@ -39,6 +44,8 @@ export const authenticationPlugin = fastifyPlugin<AuthenticationOptions>(async (
     const actor = token && (await findActor(token));
     if (!actor) throw new UnauthorizedError();
     if (access === 'admin' && actor.role !== 'admin') throw new ForbiddenError();
+    const operationId = request.routeOptions.schema?.operationId;
+    if (actor.grant && !isOperationGranted(actor.grant, request.method, operationId)) throw new ForbiddenError();
     request.actor = actor;
   });
 });

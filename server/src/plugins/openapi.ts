@@ -3,6 +3,7 @@ import fastifyPlugin from 'fastify-plugin';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 
 import { SERVER_VERSION } from '../lib/version.js';
+import { listAcceptedTokenKinds } from './api-token-policy.js';
 import { PROBLEM_CONTENT_TYPE, problemSchema } from './errors.js';
 
 const problemResponse = { description: 'Failure', content: { [PROBLEM_CONTENT_TYPE]: { schema: problemSchema } } };
@@ -15,6 +16,7 @@ const transformRoute: SwaggerTransform = (document) => {
     response: Object.assign({ default: problemResponse }, document.schema?.response),
     security: access === 'public' ? [] : undefined,
     'x-access': access,
+    'x-api-tokens': listAcceptedTokenKinds(document.schema?.operationId),
   };
   return jsonSchemaTransform({ ...document, schema });
 };

@@ -24,6 +24,6 @@ export const socketPlugin = fastifyPlugin<SocketPluginOptions>(async (app, { rea
   await app.register(websocket, { options: SOCKET_SERVER_OPTIONS });
 
   app.get('/realtime', { websocket: true }, (webSocket, { actor, socket }) =>
-    realtime.registerSocket({ webSocket, stream: socket, userId: actor.id, sessionId: actor.sessionId }),
+    realtime.registerSocket({ webSocket, stream: socket, userId: actor.id, sessionId: actor.credentialId }),
   );
 });

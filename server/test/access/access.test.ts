@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
+import { ALLOW_LOOPBACK_TARGETS } from '../support/integrations.js';
 import { useTestServer } from '../support/server.js';
 import { createAdmin, createUser } from '../support/users.js';
 import { createRouteFixture, operations, routeCases, routes, sendRequest, type RouteFixture } from './route-cases.js';
 
-const server = useTestServer();
+const server = useTestServer(ALLOW_LOOPBACK_TARGETS);
 
 const FORBIDDEN_BODY = {
   title: 'Forbidden',
@@ -33,9 +34,10 @@ describe.each(routes)('$operationId', (route) => {
 
   // Without this control, a request that is refused for another reason would satisfy the tests below.
   it('succeeds for a permitted caller', async () => {
-    const { owner, sendAs } = await createRequestFixture();
+    const fixture = await createRequestFixture();
+    const caller = (await route.createCaller?.(fixture)) ?? fixture.owner;
 
-    const response = await sendAs(route.access === 'public' ? server.anonymous : owner);
+    const response = await fixture.sendAs(route.access === 'public' ? server.anonymous : caller);
 
     expect(response.statusCode, response.body).toBeLessThan(300);
     if (route.access === 'filtered') expect(response.json().items).not.toHaveLength(0);

@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 
+import { ALLOW_LOOPBACK_TARGETS } from '../support/integrations.js';
 import { useTestServer } from '../support/server.js';
 import { createRouteFixture, openApiDocument, routes, sendRequest } from './route-cases.js';
 
-const server = useTestServer();
+const server = useTestServer(ALLOW_LOOPBACK_TARGETS);
 
 const UNKNOWN_ID = '7d444840-9dc0-41d1-b245-5ffdce74fad2';
 

@@ -26,6 +26,8 @@ export interface RouteCase {
   access: 'public' | 'user' | 'admin' | 'room' | 'filtered';
   /** Returns a request that succeeds for the fixture's `owner`. A route without input needs none. */
   createRequest?(fixture: RouteFixture): RouteRequest | Promise<RouteRequest>;
+  /** For a route that no user may call: returns the caller for whom the request succeeds. */
+  createCaller?(fixture: RouteFixture): Promise<TestClient>;
 }
 
 /** By operationId. Each file in `cases/` exports one of these as `cases`. */

@@ -63,9 +63,8 @@ export const files = pgTable(
     versionCount: integer().notNull().default(1),
     access: fileAccess().notNull().default('room'),
     allowedUserIds: uuid().array().notNull().default([]),
-    createdBy: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** No foreign key: it names a user or a service account, as does a version's `uploadedBy`. */
+    createdBy: uuid().notNull(),
   },
   (table) => [
     uniqueIndex(FILE_NAME_INDEX)
@@ -99,9 +98,7 @@ export const fileVersions = pgTable(
     mime: text().notNull(),
     thumbnail: jsonb().$type<Thumbnail>(),
     clientTempId: text(),
-    uploadedBy: uuid()
-      .notNull()
-      .references(() => users.id),
+    uploadedBy: uuid().notNull(),
     createdAt: timestampColumn().notNull(),
   },
   (table) => [

@@ -104,9 +104,8 @@ export const reactions = pgTable(
       .notNull()
       .references(() => messages.id, { onDelete: 'cascade' }),
     emoji: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** No foreign key: it names a user or a service account. */
+    userId: uuid().notNull(),
     /** The room event that added the reaction; orders a message's reactions. */
     sequence: bigint({ mode: 'number' }).notNull(),
   },

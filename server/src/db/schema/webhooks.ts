@@ -85,5 +85,4 @@ export const webhookDeliveries = pgTable(
 );
 
 export type WebhookRow = typeof webhooks.$inferSelect;
-export type WebhookEventType = (typeof WEBHOOK_EVENT_TYPES)[number];
 export type WebhookDeliveryRow = typeof webhookDeliveries.$inferSelect;

@@ -27,7 +27,7 @@ export async function changePassword(
     .select({ signInMethod: sessions.signInMethod, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, actor.sessionId));
+    .where(eq(sessions.id, actor.credentialId));
   if (!session) throw new UnauthorizedError();
   // A magic link proves control of the mailbox, and is how a forgotten password is reset.
   if (session.signInMethod !== 'magicLink') await requireCurrentPassword(context, session.user, input.currentPassword);
@@ -35,7 +35,7 @@ export async function changePassword(
   const passwordHash = await hashPassword(input.newPassword);
   await context.database.transaction(async (transaction) => {
     await transaction.update(users).set({ passwordHash }).where(eq(users.id, actor.id));
-    await transaction.delete(sessions).where(and(eq(sessions.userId, actor.id), ne(sessions.id, actor.sessionId)));
+    await transaction.delete(sessions).where(and(eq(sessions.userId, actor.id), ne(sessions.id, actor.credentialId)));
     await resetAccountAttempts(transaction, 'password', session.user.email);
     await recordAuditEvent(context, transaction, { action: 'user.passwordChanged', actorId: actor.id });
   });

@@ -5,13 +5,16 @@ import { users } from '../../db/schema/users.js';
 import { hashToken } from '../../lib/tokens.js';
 import type { AuthenticatedActor } from '../../plugins/authentication.js';
 import type { ServerContext } from '../context.js';
+import { findApiTokenActor } from './find-api-token-actor.js';
+import { API_TOKEN_PREFIX } from './generate-api-token.js';
 
 type ActorFinder = (token: string) => Promise<AuthenticatedActor | undefined>;
 
 /** Returns the lookup behind every request. It is never cached, so a revocation applies at once in every process. */
-export function createActorFinder({ database, clock }: ServerContext): ActorFinder {
+export function createActorFinder(context: ServerContext): ActorFinder {
+  const { database, clock } = context;
   const statement = database
-    .select({ id: users.id, role: users.role, sessionId: sessions.id })
+    .select({ id: users.id, role: users.role, credentialId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
@@ -24,6 +27,7 @@ export function createActorFinder({ database, clock }: ServerContext): ActorFind
     .prepare('find_session_actor');
 
   return async (token) => {
+    if (token.startsWith(API_TOKEN_PREFIX)) return findApiTokenActor(context, token);
     const [actor] = await statement.execute({ tokenHash: hashToken(token), currentTime: clock.getCurrentTime() });
     return actor;
   };

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/connection.js';
+import { apiTokens } from '../../db/schema/api-tokens.js';
 import { sessions } from '../../db/schema/sessions.js';
 import { magicCodes } from '../../db/schema/sign-in.js';
 import { recordAuditEvent } from '../audit/record-audit-event.js';
@@ -12,6 +13,7 @@ export async function deleteCredentials(transaction: Transaction, userId: string
   // Codes go first: this waits for a redemption in progress, whose new session the next statement then deletes.
   await transaction.delete(magicCodes).where(eq(magicCodes.userId, userId));
   await transaction.delete(sessions).where(eq(sessions.userId, userId));
+  await transaction.delete(apiTokens).where(eq(apiTokens.userId, userId));
 }
 
 /** Signs one user out on every device. */
@@ -34,6 +36,8 @@ export async function revokeAllSessions(context: ServerContext): Promise<number>
   const deletedSessions = await context.database.transaction(async (transaction) => {
     await recordAuditEvent(context, transaction, { action: 'workspace.sessionsRevoked', actorId: null });
     await transaction.delete(magicCodes);
+    // A stolen session could have created a personal token.
+    await transaction.delete(apiTokens).where(isNotNull(apiTokens.userId));
     return transaction.delete(sessions).returning({ userId: sessions.userId });
   });
   await context.realtime.reconcileUsers([...new Set(deletedSessions.map((session) => session.userId))]);

@@ -24,7 +24,7 @@ export const sessionRoutes: RoutePlugin = async (app, { context }) => {
     '/auth/logout',
     { schema: { tags, operationId: 'logOut', summary: 'End the current session', response: { 204: noContentSchema } } },
     async (request, reply) => {
-      await revokeSession(context, request.actor, request.actor.sessionId);
+      await revokeSession(context, request.actor, request.actor.credentialId);
       return reply.code(204).send();
     },
   );

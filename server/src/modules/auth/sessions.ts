@@ -9,14 +9,15 @@ import { SESSION_LIFETIME_MS } from './insert-session.js';
 import type { Session } from './schemas.js';
 
 export interface SessionActor extends Actor {
-  sessionId: string;
+  /** The session's id. */
+  credentialId: string;
 }
 
 /** Extends the session and keeps its token, so that a lost response cannot sign the device out. */
 export async function refreshSession(context: ServerContext, actor: SessionActor): Promise<{ expiresAt: string }> {
   const refreshedAt = context.clock.getCurrentTime();
   const expiresAt = addMilliseconds(refreshedAt, SESSION_LIFETIME_MS);
-  await context.database.update(sessions).set({ refreshedAt, expiresAt }).where(eq(sessions.id, actor.sessionId));
+  await context.database.update(sessions).set({ refreshedAt, expiresAt }).where(eq(sessions.id, actor.credentialId));
   return { expiresAt: expiresAt.toISOString() };
 }
 
@@ -25,14 +26,14 @@ export async function listSessions(context: ServerContext, actor: SessionActor):
     .select()
     .from(sessions)
     .where(and(eq(sessions.userId, actor.id), gt(sessions.expiresAt, context.clock.getCurrentTime())))
-    .orderBy(desc(eq(sessions.id, actor.sessionId)), desc(sessions.refreshedAt));
+    .orderBy(desc(eq(sessions.id, actor.credentialId)), desc(sessions.refreshedAt));
   const items = rows.map((row) => ({
     id: row.id,
     deviceName: row.deviceName,
     signInMethod: row.signInMethod,
     createdAt: row.createdAt.toISOString(),
     lastActiveAt: row.refreshedAt.toISOString(),
-    isCurrent: row.id === actor.sessionId,
+    isCurrent: row.id === actor.credentialId,
   }));
   return { items, nextCursor: null };
 }

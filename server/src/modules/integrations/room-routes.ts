@@ -36,7 +36,11 @@ export const roomIntegrationRoutes: RoutePlugin = async (app, { context }) => {
       },
     },
     async ({ actor, params }, reply) => {
-      await setServiceAccountAttached(context, actor, { roomId: params.id, id: params.serviceAccountId, isAttached: true });
+      await setServiceAccountAttached(context, actor, {
+        roomId: params.id,
+        id: params.serviceAccountId,
+        isAttached: true,
+      });
       return reply.code(204).send();
     },
   );
@@ -53,7 +57,11 @@ export const roomIntegrationRoutes: RoutePlugin = async (app, { context }) => {
       },
     },
     async ({ actor, params }, reply) => {
-      await setServiceAccountAttached(context, actor, { roomId: params.id, id: params.serviceAccountId, isAttached: false });
+      await setServiceAccountAttached(context, actor, {
+        roomId: params.id,
+        id: params.serviceAccountId,
+        isAttached: false,
+      });
       return reply.code(204).send();
     },
   );

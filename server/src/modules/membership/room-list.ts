@@ -10,6 +10,7 @@ import type { Actor, ServerContext } from '../context.js';
 import { requireRoomAccess } from '../rooms/access.js';
 import { serializeRoom } from '../rooms/read-rooms.js';
 import { MAX_BADGE_COUNT, MAX_PREVIEW_LENGTH, type RoomListEntry } from './schemas.js';
+import { listServiceAccountRooms } from './service-account-rooms.js';
 
 // The ordering keeps PostgreSQL on the partial index even where one room holds most of the messages.
 const unreadMessages = sql`
@@ -106,8 +107,9 @@ function serializeEntry(row: Awaited<ReturnType<typeof selectEntries>>[number]):
 }
 
 /** Lists every room that `actor` has joined, including archived ones, most recently active first. */
-export async function listJoinedRooms({ database }: ServerContext, actor: Actor): Promise<List<RoomListEntry>> {
-  const rows = await getListStatement(database).execute({ userId: actor.id });
+export async function listJoinedRooms(context: ServerContext, actor: Actor): Promise<List<RoomListEntry>> {
+  if (actor.serviceAccountName) return listServiceAccountRooms(context, actor);
+  const rows = await getListStatement(context.database).execute({ userId: actor.id });
   return { items: rows.map(serializeEntry), nextCursor: null };
 }
 

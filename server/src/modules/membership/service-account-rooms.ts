@@ -11,19 +11,17 @@ export async function listServiceAccountRooms(
   actor: Actor,
 ): Promise<List<RoomListEntry>> {
   const rows = await database.select().from(rooms).where(matchVisibleRooms(rooms.id, actor)).orderBy(rooms.name);
-  const items = rows.map(
-    (room): RoomListEntry => ({
-      ...serializeRoom(room),
-      role: 'member',
-      muted: false,
-      unreadCount: 0,
-      mentionCount: 0,
-      threadMentionCount: 0,
-      lastMessage: null,
-      lastSequence: room.lastSequence,
-      lastReadSequence: room.lastSequence,
-      lastReadAt: clock.getCurrentTime().toISOString(),
-    }),
-  );
+  const items = rows.map((room): RoomListEntry => ({
+    ...serializeRoom(room),
+    role: 'member',
+    muted: false,
+    unreadCount: 0,
+    mentionCount: 0,
+    threadMentionCount: 0,
+    lastMessage: null,
+    lastSequence: room.lastSequence,
+    lastReadSequence: room.lastSequence,
+    lastReadAt: clock.getCurrentTime().toISOString(),
+  }));
   return { items, nextCursor: null };
 }

@@ -8,6 +8,7 @@ import { deleteNotifications } from '../notifications/write-notifications.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
 import { eraseAgentRuns } from './erase-agent-runs.js';
 import { eraseBotCopies } from './erase-bot-copies.js';
+import { eraseDeliveryPayloads } from './erase-delivery-payloads.js';
 import type { Message } from './schemas.js';
 
 const ERASED_FIELDS = {
@@ -44,6 +45,7 @@ export async function eraseMessageContent(transaction: RoomTransaction, messageI
   await deleteNotifications(transaction, inArray(notifications.messageId, erasedIds));
   await eraseAgentRuns(transaction, erasedIds);
   await eraseBotCopies(transaction, erasedIds);
+  await eraseDeliveryPayloads(transaction, erasedIds);
   await overwriteLoggedEntities(
     database,
     { roomId: room.id, entityIds: erasedIds, fromSequence: Math.min(...erasedRows.map((row) => row.sequence)) },

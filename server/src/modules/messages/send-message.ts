@@ -7,8 +7,12 @@ import type { Actor, ServerContext } from '../context.js';
 import { changeRoomAs } from '../rooms/change-room.js';
 import { messageColumns, serializeMessage } from './message-columns.js';
 import { parseContentWithMentions } from './message-content.js';
-import { postMessage } from './post-message.js';
+import { postMessage, type MessageSender } from './post-message.js';
 import type { Message, SendMessageInput } from './schemas.js';
+
+function getSender({ id, serviceAccountName }: Actor): MessageSender {
+  return serviceAccountName ? { kind: 'bot', id, name: serviceAccountName } : { kind: 'user', id };
+}
 
 /** Posts `actor`'s message, or returns the one that an earlier request with the same `clientTempId` posted. */
 export async function sendMessage(
@@ -21,7 +25,7 @@ export async function sendMessage(
   try {
     const message = await changeRoomAs(context, actor, { roomId, permission: 'write' }, (transaction) =>
       postMessage(transaction, {
-        sender: { kind: 'user', id: actor.id },
+        sender: getSender(actor),
         content,
         threadParentId,
         attachmentIds,

@@ -2,6 +2,7 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/connection.js';
 import { definePreparedStatement } from '../../db/prepared-statement.js';
+import { roomAutomations } from '../../db/schema/automations.js';
 import { roomMembers, rooms, type RoomRole, type RoomType } from '../../db/schema/rooms.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../lib/errors.js';
 import type { Actor } from '../context.js';
@@ -23,18 +24,31 @@ export interface RoomAccess {
   role: RoomRole | null;
 }
 
-const getAccessStatement = definePreparedStatement((database) =>
+const accessColumns = { roomType: rooms.type, archived: rooms.archived, lastSequence: rooms.lastSequence };
+
+const getUserAccessStatement = definePreparedStatement((database) =>
   database
-    .select({
-      roomType: rooms.type,
-      archived: rooms.archived,
-      lastSequence: rooms.lastSequence,
-      role: roomMembers.role,
-    })
+    .select({ ...accessColumns, role: roomMembers.role })
     .from(rooms)
-    .leftJoin(roomMembers, matchRoomMember(rooms.id, sql.placeholder('userId')))
+    .leftJoin(roomMembers, matchRoomMember(rooms.id, sql.placeholder('actorId')))
     .where(eq(rooms.id, sql.placeholder('roomId')))
     .prepare('get_room_access'),
+);
+
+/** A service account counts as a member of the rooms that it was added to. */
+const getServiceAccountAccessStatement = definePreparedStatement((database) =>
+  database
+    .select({
+      ...accessColumns,
+      role: sql<RoomRole | null>`case when ${roomAutomations.roomId} is not null then 'member' end`,
+    })
+    .from(rooms)
+    .leftJoin(
+      roomAutomations,
+      and(eq(roomAutomations.roomId, rooms.id), eq(roomAutomations.automationId, sql.placeholder('actorId'))),
+    )
+    .where(eq(rooms.id, sql.placeholder('roomId')))
+    .prepare('get_service_account_room_access'),
 );
 
 export function matchRoomMember(roomId: string | SQLWrapper, userId: string | SQLWrapper): SQL | undefined {
@@ -43,6 +57,10 @@ export function matchRoomMember(roomId: string | SQLWrapper, userId: string | SQ
 
 /** The SQL form of the `read` permission: true where `roomIdColumn` names a room that `actor` may read. */
 export function matchVisibleRooms(roomIdColumn: SQLWrapper, actor: Actor): SQL {
+  if (actor.serviceAccountName) {
+    const { roomId, automationId } = roomAutomations;
+    return sql`${roomIdColumn} in (select ${roomId} from ${roomAutomations} where ${automationId} = ${actor.id})`;
+  }
   return sql`${roomIdColumn} in (
     select ${rooms.id} from ${rooms} where ${rooms.type} = 'channel'
     union all
@@ -50,9 +68,9 @@ export function matchVisibleRooms(roomIdColumn: SQLWrapper, actor: Actor): SQL {
   )`;
 }
 
-function hasPermission({ roomType, role }: RoomAccess, permission: RoomPermission): boolean {
+function hasPermission(actor: Actor, { roomType, role }: RoomAccess, permission: RoomPermission): boolean {
   if (permission === 'owner' || permission === 'manage') return role === 'owner';
-  return role !== null || (permission === 'read' && roomType === 'channel');
+  return role !== null || (permission === 'read' && roomType === 'channel' && !actor.serviceAccountName);
 }
 
 export function requireUnarchivedRoom(room: { id: string; archived: boolean }): void {
@@ -66,9 +84,10 @@ export async function requireRoomAccess(
   roomId: string,
   permission: RoomPermission,
 ): Promise<RoomAccess> {
-  const [access] = await getAccessStatement(database).execute({ roomId, userId: actor.id });
+  const getStatement = actor.serviceAccountName ? getServiceAccountAccessStatement : getUserAccessStatement;
+  const [access] = await getStatement(database).execute({ roomId, actorId: actor.id });
   if (!access) throw new NotFoundError('Room', roomId);
-  if (!hasPermission(access, permission)) throw new ForbiddenError();
+  if (!hasPermission(actor, access, permission)) throw new ForbiddenError();
   if (permission === 'write' || permission === 'manage')
     requireUnarchivedRoom({ id: roomId, archived: access.archived });
   return access;

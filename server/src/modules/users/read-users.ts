@@ -1,9 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../db/connection.js';
+import { roomAutomations } from '../../db/schema/automations.js';
+import { roomMembers } from '../../db/schema/rooms.js';
 import { users, type UserRow } from '../../db/schema/users.js';
 import { NotFoundError } from '../../lib/errors.js';
 import type { List } from '../../lib/schemas.js';
+import type { Actor } from '../context.js';
 import type { User } from './schemas.js';
 
 const nameCollator = new Intl.Collator('en');
@@ -28,9 +31,18 @@ export async function lockUser(transaction: Transaction, userId: string): Promis
   return row;
 }
 
+/** A user sees everyone. A service account sees only the members of its rooms. */
+export function matchVisibleUsers(actor: Actor): SQL | undefined {
+  if (!actor.serviceAccountName) return undefined;
+  return sql`${users.id} in (
+    select ${roomMembers.userId} from ${roomMembers} join ${roomAutomations} using (room_id)
+    where ${roomAutomations.automationId} = ${actor.id}
+  )`;
+}
+
 /** Returns the whole directory in one page. It includes deactivated users, whose messages still show their names. */
-export async function listUsers(database: Queryable): Promise<List<User>> {
-  const rows = await database.select().from(users).orderBy(users.normalizedUsername);
+export async function listUsers(database: Queryable, condition?: SQL): Promise<List<User>> {
+  const rows = await database.select().from(users).where(condition).orderBy(users.normalizedUsername);
   // Sorted here because the cluster's collation may be C, which puts "Åsa" and "bo" after "Zoe".
   rows.sort((first, second) => nameCollator.compare(first.displayName, second.displayName));
   return { items: rows.map(serializeUser), nextCursor: null };

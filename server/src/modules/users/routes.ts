@@ -1,6 +1,6 @@
 import { createListSchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
-import { getUser, listUsers } from './read-users.js';
+import { getUser, listUsers, matchVisibleUsers } from './read-users.js';
 import { updateProfileSchema, userSchema } from './schemas.js';
 import { updateProfile } from './update-profile.js';
 
@@ -37,6 +37,6 @@ export const userRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: createListSchema(userSchema) },
       },
     },
-    () => listUsers(context.database),
+    ({ actor }) => listUsers(context.database, matchVisibleUsers(actor)),
   );
 };

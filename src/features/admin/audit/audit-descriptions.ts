@@ -3,6 +3,7 @@ import Bot from 'lucide-react-native/icons/bot';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Mail from 'lucide-react-native/icons/mail';
+import Plug from 'lucide-react-native/icons/plug';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -31,6 +32,7 @@ const INVITATION: Category = { icon: Mail, tone: 'pink' };
 const TEAM: Category = { icon: Users, tone: 'info' };
 const AGENT: Category = { icon: Sparkles, tone: 'agent' };
 const BOT: Category = { icon: Bot, tone: 'info' };
+const INTEGRATION: Category = { icon: Plug, tone: 'pink' };
 const SETTINGS: Category = { icon: Settings2, tone: 'neutral' };
 
 const DESCRIPTIONS: Record<AuditEvent['action'], Description> = {
@@ -64,6 +66,17 @@ const DESCRIPTIONS: Record<AuditEvent['action'], Description> = {
   'bot.created': [BOT, ({ actor, target }) => `${actor} created the bot ${target}`],
   'bot.updated': [BOT, ({ actor, target }) => `${actor} changed the bot ${target}`],
   'bot.deleted': [BOT, ({ actor, target }) => `${actor} deleted the bot ${target}`],
+  'webhook.created': [INTEGRATION, ({ actor, target }) => `${actor} created the webhook ${target}`],
+  'webhook.updated': [INTEGRATION, ({ actor, target }) => `${actor} changed the webhook ${target}`],
+  'webhook.secretRotated': [ACCESS, ({ actor, target }) => `${actor} replaced the secret of the webhook ${target}`],
+  'webhook.deleted': [INTEGRATION, ({ actor, target }) => `${actor} deleted the webhook ${target}`],
+  'serviceAccount.created': [INTEGRATION, ({ actor, target }) => `${actor} created the app ${target}`],
+  'serviceAccount.renamed': [INTEGRATION, ({ actor, target }) => `${actor} renamed an app to ${target}`],
+  'serviceAccount.tokenIssued': [ACCESS, ({ actor, target }) => `${actor} created a new token for the app ${target}`],
+  'serviceAccount.tokenRevoked': [ACCESS, ({ actor, target }) => `${actor} revoked the token of the app ${target}`],
+  'serviceAccount.deleted': [INTEGRATION, ({ actor, target }) => `${actor} deleted the app ${target}`],
+  'apiToken.created': [ACCESS, ({ actor }) => `${actor} created a personal token`],
+  'apiToken.revoked': [ACCESS, ({ actor }) => `${actor} revoked a personal token`],
   'workspace.updated': [SETTINGS, ({ actor, details }) => `${actor} changed ${formatSettingNames(details)}`],
   'workspace.sessionsRevoked': [ALERT, ({ actor }) => `${actor} signed everyone out`],
 };

@@ -1,7 +1,13 @@
 import type { z } from 'zod';
 
 import { truncateText } from '../../../lib/text.js';
-import { formatBold, formatInline, formatLink, formatList, joinLines } from '../../messages/markdown/format-markdown.js';
+import {
+  formatBold,
+  formatInline,
+  formatLink,
+  formatList,
+  joinLines,
+} from '../../messages/markdown/format-markdown.js';
 import { createLenientArraySchema, createLenientObjectSchema, lenientTextSchema as text } from './lenient-schemas.js';
 
 const MAX_LISTED_COMMITS = 5;

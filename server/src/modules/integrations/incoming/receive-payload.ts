@@ -52,7 +52,11 @@ async function postEvent(
 ): Promise<void> {
   const { database, room } = transaction;
   if (clientTempId) {
-    const isOriginal = and(eq(messages.senderId, id), eq(messages.clientTempId, clientTempId), eq(messages.roomId, room.id));
+    const isOriginal = and(
+      eq(messages.senderId, id),
+      eq(messages.clientTempId, clientTempId),
+      eq(messages.roomId, room.id),
+    );
     if ((await database.$count(messages, isOriginal)) > 0) return;
   }
   const message = await postMessage(transaction, { sender: { kind: 'bot', id, name }, content, clientTempId });

@@ -32,7 +32,8 @@ export const incomingPayloadRoutes: RoutePlugin = async (app, { context }) => {
         ...sharedSchema,
         operationId: 'receiveWebhookRequest',
         summary: "Post a signed payload in an incoming webhook's room",
-        description: 'Sign with the Standard Webhooks headers, `X-Hub-Signature-256` or `X-Grafana-Alerting-Signature`.',
+        description:
+          'Sign with the Standard Webhooks headers, `X-Hub-Signature-256` or `X-Grafana-Alerting-Signature`.',
         params: z.object({ id: z.string() }),
       },
     },

@@ -10,7 +10,15 @@ import { announceAutomationChange } from '../../automations/write-room-automatio
 import type { ServerContext } from '../../context.js';
 import { sendSignedRequest, type AttemptResult } from './send-signed-request.js';
 
-export const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 5 * MINUTE_MS, 30 * MINUTE_MS, 2 * HOUR_MS, 8 * HOUR_MS, 14 * HOUR_MS];
+export const RETRY_DELAYS_MS = [
+  5 * SECOND_MS,
+  30 * SECOND_MS,
+  5 * MINUTE_MS,
+  30 * MINUTE_MS,
+  2 * HOUR_MS,
+  8 * HOUR_MS,
+  14 * HOUR_MS,
+];
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const HTTP_STATUS_GONE = 410;

@@ -10,15 +10,12 @@ import {
   webhooks,
   type WebhookDeliveryRow,
 } from '../../../db/schema/webhooks.js';
-import type { RoomEvent } from '../../events.js';
 import { isCurrentVersion, serializeFile } from '../../files/read-files.js';
 import type { RoomFile } from '../../files/schemas.js';
 import { eraseDeliveryPayloads } from '../../messages/erase-delivery-payloads.js';
 import type { RoomEventListener, RoomTransaction } from '../../rooms/change-room.js';
 import { isAttachedWebhook } from '../webhooks/read-webhooks.js';
 import { enqueueAttempt } from './attempt-delivery.js';
-
-const SUBSCRIBABLE_TYPES = new Set<RoomEvent['type']>(WEBHOOK_EVENT_TYPES);
 
 /** The request body of a delivery. */
 interface DeliveryEvent {
@@ -64,13 +61,15 @@ async function findUnrestrictedFile(database: Queryable, fileId: string): Promis
 
 /** Stores a delivery for each subscribed webhook, in the event's transaction. A room without webhooks costs no query. */
 export const queueWebhookDeliveries: RoomEventListener = async ({ database, room, currentTime }, event) => {
-  if (!room.automationKinds.includes('webhook') || !SUBSCRIBABLE_TYPES.has(event.type)) return;
-  const subscribers = await getSubscribersStatement(database).execute({ roomId: room.id, type: event.type });
+  if (!room.automationKinds.includes('webhook')) return;
+  const type = WEBHOOK_EVENT_TYPES.find((subscribableType) => subscribableType === event.type);
+  if (!type) return;
+  const subscribers = await getSubscribersStatement(database).execute({ roomId: room.id, type });
   if (subscribers.length === 0) return;
   const data = event.type === 'file.uploaded' ? await findUnrestrictedFile(database, event.data.id) : event.data;
   if (!data) return;
 
-  const deliveryEvent = { type: event.type, timestamp: currentTime, roomId: room.id, data };
+  const deliveryEvent = { type, timestamp: currentTime, roomId: room.id, data };
   const entityId = 'id' in data ? data.id : undefined;
   for (const { id: webhookId } of subscribers) {
     const delivery = await insertDelivery(database, { webhookId, entityId }, deliveryEvent);

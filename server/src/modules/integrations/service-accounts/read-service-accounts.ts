@@ -15,16 +15,14 @@ async function readServiceAccounts({ database }: ServerContext, actor: Actor, co
     .leftJoin(apiTokens, eq(apiTokens.serviceAccountId, serviceAccounts.id))
     .where(condition)
     .orderBy(serviceAccounts.createdAt, serviceAccounts.name);
-  return rows.map(
-    ({ account, token, roomIds }): ServiceAccount => ({
-      id: account.id,
-      name: account.name,
-      roomIds,
-      tokenSuffix: token?.tokenSuffix ?? null,
-      createdAt: account.createdAt.toISOString(),
-      lastUsedAt: token?.lastUsedAt?.toISOString() ?? null,
-    }),
-  );
+  return rows.map(({ account, token, roomIds }): ServiceAccount => ({
+    id: account.id,
+    name: account.name,
+    roomIds,
+    tokenSuffix: token?.tokenSuffix ?? null,
+    createdAt: account.createdAt.toISOString(),
+    lastUsedAt: token?.lastUsedAt?.toISOString() ?? null,
+  }));
 }
 
 export async function listServiceAccounts(context: ServerContext, actor: Actor): Promise<List<ServiceAccount>> {

@@ -1,6 +1,12 @@
 import { createListSchema, idParamsSchema, noContentSchema } from '../../../lib/schemas.js';
 import type { RoutePlugin } from '../../context.js';
-import { createServiceAccount, deleteServiceAccount, issueServiceAccountToken, renameServiceAccount, revokeServiceAccountToken } from './manage-service-accounts.js';
+import {
+  createServiceAccount,
+  deleteServiceAccount,
+  issueServiceAccountToken,
+  renameServiceAccount,
+  revokeServiceAccountToken,
+} from './manage-service-accounts.js';
 import { getServiceAccount, listServiceAccounts } from './read-service-accounts.js';
 import { issuedServiceAccountSchema, serviceAccountFieldsSchema, serviceAccountSchema } from './schemas.js';
 
