@@ -31,3 +31,14 @@ it('drops a pending run when cancelled', async () => {
 
   expect(task).toHaveBeenCalledTimes(1);
 });
+
+it('runs a merged request without a timer when intervalMs is 0', async () => {
+  const task = jest.fn(() => Promise.resolve());
+  const { requestRun } = createThrottledTask(task, 0);
+
+  requestRun();
+  requestRun();
+  await task.mock.results[0]?.value;
+
+  expect(task).toHaveBeenCalledTimes(2);
+});

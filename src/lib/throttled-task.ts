@@ -5,7 +5,7 @@ export interface ThrottledTask {
 
 /**
  * Runs `task`, which must not reject, as soon as it is requested. The requests that arrive during a run, or within
- * `intervalMs` after it, share one later run.
+ * `intervalMs` after it, share one later run. An `intervalMs` of 0 uses no timer.
  */
 export function createThrottledTask(task: () => Promise<unknown>, intervalMs: number): ThrottledTask {
   let state: 'idle' | 'busy' | 'requested' | 'cancelled' = 'idle';
@@ -19,7 +19,9 @@ export function createThrottledTask(task: () => Promise<unknown>, intervalMs: nu
   function startRun() {
     state = 'busy';
     void task().then(() => {
-      if (state !== 'cancelled') timer = setTimeout(finishInterval, intervalMs);
+      if (state === 'cancelled') return;
+      if (intervalMs === 0) finishInterval();
+      else timer = setTimeout(finishInterval, intervalMs);
     });
   }
 

@@ -26,12 +26,17 @@ export function useAlertChecks(pushService: PushService): void {
     const shouldShow = (alert: Alert) =>
       !focusManager.isFocused() || (Date.parse(alert.createdAt) >= focusChangeTime && !isOnScreen(alert));
     // After a failed check, the next event or reconnection finds the same alerts.
-    const check = createThrottledTask(() => checkAlerts(pushService, shouldShow).catch(noop), MIN_CHECK_INTERVAL_MS);
+    const runCheck = () => checkAlerts(pushService, shouldShow).catch(noop);
+    const foregroundCheck = createThrottledTask(runCheck, MIN_CHECK_INTERVAL_MS);
+    // In the background, Android keeps the socket open but pauses timers, so an interval would never end.
+    const backgroundCheck = createThrottledTask(runCheck, 0);
+    const requestCheck = () => (focusManager.isFocused() ? foregroundCheck : backgroundCheck).requestRun();
 
     const cleanupFunctions = [
-      check.cancel,
-      subscribeToAlertChanges(check.requestRun),
-      useConnectionStore.subscribe(({ status }) => status === 'connected' && check.requestRun()),
+      foregroundCheck.cancel,
+      backgroundCheck.cancel,
+      subscribeToAlertChanges(requestCheck),
+      useConnectionStore.subscribe(({ status }) => status === 'connected' && requestCheck()),
       focusManager.subscribe(() => (focusChangeTime = Date.now())),
     ];
     return () => cleanupFunctions.forEach((cleanUp) => cleanUp());

@@ -1,8 +1,10 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from 'expo-network';
 
+import { setAppState } from '../../test/jest/system-events';
 import { deviceConnectivity } from './connectivity';
 
 jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
   getNetworkStateAsync: jest.fn(),
 }));
@@ -22,6 +24,27 @@ it('reports a LAN without internet access as connected', async () => {
   await initialRead;
 
   expect(reportedStates).toEqual([true]);
+});
+
+it('reports a network of an unknown type as connected', async () => {
+  const { initialRead, reportedStates } = subscribeWithInitialState({
+    isConnected: false,
+    type: NetworkStateType.UNKNOWN,
+  });
+
+  await initialRead;
+
+  expect(reportedStates).toEqual([true]);
+});
+
+it('reads the state again on returning to the foreground', async () => {
+  const { initialRead, reportedStates } = subscribeWithInitialState({ isConnected: false });
+  await initialRead;
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
+
+  await setAppState('active');
+
+  expect(reportedStates).toEqual([false, true]);
 });
 
 it('ignores an initial state that resolves after a change', async () => {
