@@ -39,6 +39,26 @@ it('opens the target of a link that arrived while Sign In was showing', async ()
   expect(await screen.findByText('the linked message')).toBeOnTheScreen();
 });
 
+it('opens the drawer page of the launch link after sign-in', async () => {
+  const kit = await createUser(server, 'Kit Vale', { password: PASSWORD });
+  await renderApp({ server, route: '/saved' });
+
+  await submitSignIn(kit.email);
+
+  expect(await findHeading('Nothing saved yet')).toBeOnTheScreen();
+});
+
+it('opens the drawer page of a link that arrived while Sign In was showing', async () => {
+  const kit = await createUser(server, 'Kit Vale', { password: PASSWORD });
+  await renderApp({ server });
+  await findHeading('Welcome back');
+  await openLink('roomstead://saved');
+
+  await submitSignIn(kit.email);
+
+  expect(await findHeading('Nothing saved yet')).toBeOnTheScreen();
+});
+
 it('keeps the target of a link that finds the session expired', async () => {
   const { kit, route } = await createMessageLinkFixture();
   await kit.api.post('/auth/logout');

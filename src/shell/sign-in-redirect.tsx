@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import { useEffect, type ReactNode } from 'react';
 
 import { useServerStore } from '../store/server-store';
@@ -10,6 +11,12 @@ interface SignInRedirectProps {
   wasOpenedSignedOut: boolean;
 }
 
+/** A drawer page is a child of `route`, which then has no path of its own. */
+function getLinkPath(route: SignInRedirectProps['route']): string | undefined {
+  const drawerPageName = getFocusedRouteNameFromRoute(route);
+  return drawerPageName && drawerPageName !== 'index' ? `/${drawerPageName}` : route.path;
+}
+
 /** Leaves a signed-in route for Sign In, or for Server Connect on a new install, and keeps a link's target. */
 export function SignInRedirect({ route, wasOpenedSignedOut }: SignInRedirectProps): ReactNode {
   const pendingLinkRef = usePendingLinkRef();
@@ -17,7 +24,7 @@ export function SignInRedirect({ route, wasOpenedSignedOut }: SignInRedirectProp
   const hasServer = useServerStore((state) => state.server !== null);
   const linkServer = route.params?.server;
   // A link's own request can be the one that finds the session expired; only links have a `server` parameter.
-  const linkPath = wasOpenedSignedOut || linkServer ? route.path : undefined;
+  const linkPath = wasOpenedSignedOut || linkServer ? getLinkPath(route) : undefined;
 
   useEffect(() => {
     if (!isFocused) return;

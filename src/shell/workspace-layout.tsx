@@ -29,7 +29,7 @@ function SignedInStack({ serverUrl }: { serverUrl: string }): ReactNode {
   const pendingLinkRef = usePendingLinkRef();
 
   useEffect(() => {
-    if (pendingLinkRef.current) router.push(pendingLinkRef.current);
+    if (pendingLinkRef.current) router.navigate(pendingLinkRef.current);
     pendingLinkRef.current = null;
   }, [pendingLinkRef]);
 
