@@ -18,6 +18,9 @@ import { showToast } from '../../../ui/toast';
 import { setRoomArchived } from '../set-room-archived';
 import { useLeaveRoom } from './use-leave-room';
 
+const ONLY_MEMBER_NOTE =
+  "You can't leave while you're the only member. Add someone first, or archive or delete the room.";
+
 async function promptToDeleteRoom(queryClient: QueryClient, { id, name }: Room): Promise<void> {
   const typedName = await showPromptDialog({
     title: `Delete "${name}"?`,
@@ -42,11 +45,12 @@ export function LifecycleSection({ room }: { room: Room }): ReactNode {
   const queryClient = useQueryClient();
   const { canLeave, canManage } = getRoomPermissions(room);
   const leaveRoom = useLeaveRoom(room);
+  const isOnlyMember = room.memberCount === 1;
   if (!canLeave && !canManage) return null;
 
   return (
-    <ListSection>
-      {canLeave && <ListRow icon={LogOut} title="Leave room" onPress={leaveRoom} />}
+    <ListSection footer={isOnlyMember ? ONLY_MEMBER_NOTE : undefined}>
+      {canLeave && <ListRow icon={LogOut} title="Leave room" disabled={isOnlyMember} onPress={leaveRoom} />}
       {canManage && (
         <>
           <ListRow

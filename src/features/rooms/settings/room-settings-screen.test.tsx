@@ -82,6 +82,16 @@ describe('as an owner', () => {
     expect(await listRooms(ben)).toMatchObject([{ role: 'owner', memberCount: 1 }]);
   });
 
+  it('explains why the only member cannot leave', async () => {
+    const kit = await createUser(server, 'Kit Moss');
+    const room = await createRoom(kit);
+
+    await renderApp({ user: kit, route: `/rooms/${room.id}/settings` });
+
+    expect(await screen.findByText(/can't leave while you're the only member/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Leave room' })).toBeDisabled();
+  });
+
   it('archives the room', async () => {
     await openSettings();
 
