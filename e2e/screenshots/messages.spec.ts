@@ -61,11 +61,10 @@ test('Message actions', async ({ sampleUsers: { maya }, openApp }) => {
 
   await longPress(getFeedText(page, 'Looks great'));
   await tapButton(page, 'More reactions');
-  // The picker fills its grid in an idle callback, which a busy machine delays.
-  await page.getByText('😀').waitFor({ timeout: 30_000 });
   await captureWithText(page, '😀', 'message-emoji-picker');
-  await page.getByPlaceholder('Search').fill('rocket');
-  await captureWithText(page, '🚀', 'message-emoji-search');
+  await page.getByPlaceholder('Search').fill('hand');
+  await longPress(page.getByRole('button', { name: 'waving hand' }));
+  await captureWithText(page, '👋🏽', 'message-emoji-search');
 });
 
 test('Rich text', async ({ server, openApp }) => {

@@ -15,6 +15,8 @@ import { Text } from './text';
 export const IsInSheetContext = createContext(false);
 
 const SPRING_CONFIG = { stiffness: 500, damping: 42, mass: 1, overshootClamping: true };
+// On Android, a sheet that follows movement in any direction takes the touch from a horizontal list inside it.
+const DRAG_ACTIVATION_RANGE: [number, number] = [-12, 12];
 
 interface SheetProps {
   visible: boolean;
@@ -68,6 +70,8 @@ export function Sheet({ visible, onClose, title, children }: SheetProps): ReactN
       stackBehavior="push"
       topInset={insets.top + spacing.xxl}
       keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      activeOffsetY={DRAG_ACTIVATION_RANGE}
       animationConfigs={SPRING_CONFIG}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}

@@ -1,70 +1,92 @@
-import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import EmojiKeyboardModal from 'rn-emoji-keyboard';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { floatingShadow, radii, sizes, spacing } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/theme';
-import { typography } from '../../../theme/typography';
-import { showOverlay } from '../../../ui/overlay';
-
-/** The distance at which the library floats its category bar above the bottom edge. */
-const CATEGORY_BAR_OFFSET = 20;
+import { createStyles } from '../../../theme/create-styles';
+import { radii, sizes, spacing } from '../../../theme/metrics';
+import { Chip, ChipRow } from '../../../ui/chip';
+import { IconButton } from '../../../ui/icon-button';
+import { SearchField } from '../../../ui/search-field';
+import { showSheet } from '../../../ui/show-sheet';
+import {
+  EMOJI_CATEGORIES,
+  listCategoryEmojis,
+  listSkinToneVariants,
+  searchEmojis,
+  type EmojiCategory,
+  type EmojiEntry,
+} from './emoji-catalog';
+import { EmojiButton, EmojiGrid } from './emoji-grid';
 
 /** Resolves with the selected emoji, or undefined if the user dismissed the picker. */
 export function showEmojiPicker(): Promise<string | undefined> {
-  return showOverlay((close) => <EmojiPicker onClose={close} />);
+  return showSheet<string>({ title: 'Add a reaction', renderContent: (close) => <EmojiPicker onSelect={close} /> });
 }
 
-function EmojiPicker({ onClose }: { onClose: (emoji: string | undefined) => void }): ReactNode {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const { fontFamily, fontSize } = typography.body;
-  const categoryBarMargin = Math.max(insets.bottom - CATEGORY_BAR_OFFSET, 0);
+function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void }): ReactNode {
+  const styles = useStyles();
+  const [searchText, setSearchText] = useState('');
+  const [selectedCategory, setSelectedCategory] = useState<EmojiCategory>('smileys_emotion');
+  const [skinToneEntry, setSkinToneEntry] = useState<EmojiEntry>();
+  const query = searchText.trim();
+
+  function selectCategory(category: EmojiCategory): void {
+    setSelectedCategory(category);
+    setSearchText('');
+  }
 
   return (
-    <EmojiKeyboardModal
-      open
-      enableSearchBar
-      disableSafeArea
-      defaultHeight="60%"
-      onEmojiSelected={({ emoji }) => onClose(emoji)}
-      onClose={() => onClose(undefined)}
-      onRequestClose={() => onClose(undefined)}
-      theme={{
-        backdrop: colors.scrim,
-        knob: colors.control,
-        container: colors.background,
-        header: colors.textTertiary,
-        skinTonesContainer: colors.surfaceMuted,
-        category: {
-          icon: colors.textTertiary,
-          iconActive: colors.primary,
-          container: colors.surface,
-          containerActive: colors.primaryContainer,
-        },
-        search: {
-          background: colors.surface,
-          text: colors.textPrimary,
-          placeholder: colors.textTertiary,
-          icon: colors.textTertiary,
-        },
-      }}
-      styles={{
-        container: {
-          borderRadius: 0,
-          borderTopLeftRadius: radii.sheet,
-          borderTopRightRadius: radii.sheet,
-          paddingBottom: insets.bottom,
-        },
-        header: typography.label,
-        category: {
-          container: { marginBottom: categoryBarMargin, paddingVertical: spacing.sm, boxShadow: floatingShadow },
-        },
-        searchBar: {
-          container: { borderWidth: 0, marginRight: 0 },
-          text: { fontFamily, fontSize, minHeight: sizes.touchTarget, outlineWidth: 0, outlineStyle: 'solid' },
-        },
-      }}
-    />
+    <>
+      <SearchField label="Search emoji" value={searchText} onChangeText={setSearchText} />
+      <View style={styles.fullWidth}>
+        <View style={styles.bar}>
+          {skinToneEntry ? (
+            <View style={styles.skinTones}>
+              {listSkinToneVariants(skinToneEntry).map((entry) => (
+                <EmojiButton key={entry.emoji} entry={entry} onSelect={onSelect} />
+              ))}
+              <IconButton
+                icon={X}
+                label="Hide skin tones"
+                color="textTertiary"
+                onPress={() => setSkinToneEntry(undefined)}
+              />
+            </View>
+          ) : (
+            <ChipRow>
+              {EMOJI_CATEGORIES.map(({ category, label }) => (
+                <Chip
+                  key={category}
+                  role="radio"
+                  label={label}
+                  selected={!query && category === selectedCategory}
+                  onPress={() => selectCategory(category)}
+                />
+              ))}
+            </ChipRow>
+          )}
+        </View>
+        <EmojiGrid
+          // A new key scrolls back to the first column.
+          key={`${selectedCategory}/${query}`}
+          entries={query ? searchEmojis(query) : listCategoryEmojis(selectedCategory)}
+          onSelect={onSelect}
+          onShowSkinTones={setSkinToneEntry}
+        />
+      </View>
+    </>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  fullWidth: { marginHorizontal: -spacing.page, marginTop: -spacing.sm },
+  bar: { minHeight: sizes.header, justifyContent: 'center' },
+  skinTones: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    marginHorizontal: spacing.page,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.surface,
+  },
+}));
