@@ -1,4 +1,4 @@
-import { Appearance, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
 
 const LONG_PRESS_DURATION_MS = 350;
 
@@ -27,6 +27,8 @@ function applyScrollEnabledDuringTouch(): void {
 export function installPolyfills(): void {
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // A browser's screen reader announces the `alert` and `status` roles by itself.
+  AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
   // A browser has no native views to restyle.
   Appearance.setColorScheme = () => {};
 

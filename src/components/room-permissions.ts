@@ -15,8 +15,7 @@ export function getRoomPermissions(room: Room): RoomPermissions {
   const role = isJoinedRoom(room) && room.type !== 'direct' ? room.role : null;
   const canEdit = role === 'owner' && !room.archived;
   return {
-    // The only member has no successor to name, and archives or deletes the room instead.
-    canLeave: role !== null && room.memberCount > 1,
+    canLeave: role !== null,
     canAddMembers: canEdit || (role !== null && room.type === 'channel' && !room.archived),
     canManage: role === 'owner',
     canEdit,

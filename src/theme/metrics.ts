@@ -13,6 +13,9 @@ export const radii = {
 
 export const sizes = { touchTarget: 44, row: 50, button: 52, header: 56, divider: 1 } as const;
 
+/** The overlays that cover the screens and the sheets. */
+export const zIndices = { dialog: 1, toast: 2 } as const;
+
 /** Animation durations in milliseconds. */
 export const durations = { short: 140, long: 240 } as const;
 

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { tones, type Tone } from '../theme/tones';
+import { useAnnouncement } from './announce';
 import { TextButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -20,10 +21,11 @@ interface BannerProps {
 export function Banner({ message, tone = 'warning', icon = CircleAlert, action, style }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'danger' || tone === 'warning' ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} size={16} color={foreground} />
-      <Text role="alert" aria-live="polite" variant="label" color={foreground} style={styles.message}>
+      <Text role="alert" variant="label" color={foreground} style={styles.message}>
         {message}
       </Text>
       {action && <TextButton color={foreground} {...action} />}

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../theme/create-styles';
 import { radii, sizes, spacing } from '../theme/metrics';
+import { useAnnouncement } from './announce';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -90,9 +91,10 @@ export function TextField({
 /** The line below a form control: its error, or else its hint. */
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactNode {
   const styles = useStyles();
+  useAnnouncement(error);
   if (error) {
     return (
-      <Text role="alert" aria-live="polite" variant="subhead" color="danger" style={styles.message}>
+      <Text role="alert" variant="subhead" color="danger" style={styles.message}>
         {error}
       </Text>
     );

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createStyles } from '../theme/create-styles';
-import { durations, floatingShadow, radii, sizes, spacing } from '../theme/metrics';
+import { durations, floatingShadow, radii, sizes, spacing, zIndices } from '../theme/metrics';
+import { announceMessage } from './announce';
 import { TextButton } from './button';
 import { Text } from './text';
 
@@ -24,7 +24,7 @@ const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 /** Shows a short message in place of the current toast. */
 export function showToast(message: string, action?: Toast['action']): void {
   useToastStore.setState({ toast: { message, action } });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 /** Confirms a reversible action that has already happened. */
@@ -74,6 +74,7 @@ export function ToastHost(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   container: {
     position: 'absolute',
+    zIndex: zIndices.toast,
     left: spacing.page,
     right: spacing.page,
     alignItems: 'center',

@@ -3,17 +3,19 @@ import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../lib/format-count';
 import { spacing } from '../../theme/metrics';
+import { useAnnouncement } from '../../ui/announce';
 import { Text } from '../../ui/text';
 
 const WARNING_THRESHOLD = 500;
 
 /** Appears when few characters remain. `remainingCount` is negative past the limit. */
 export function LengthCounter({ remainingCount }: { remainingCount: number }): ReactNode {
-  if (remainingCount > WARNING_THRESHOLD) return null;
   const isOverLimit = remainingCount < 0;
+  useAnnouncement(isOverLimit ? 'This message is too long to send' : undefined);
+  if (remainingCount > WARNING_THRESHOLD) return null;
 
   return (
-    <Text aria-live="polite" variant="caption" color={isOverLimit ? 'danger' : 'textTertiary'} style={styles.counter}>
+    <Text variant="caption" color={isOverLimit ? 'danger' : 'textTertiary'} style={styles.counter}>
       {`${formatCount(Math.abs(remainingCount), 'character')} ${isOverLimit ? 'too many' : 'left'}`}
     </Text>
   );

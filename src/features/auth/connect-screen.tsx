@@ -8,10 +8,11 @@ import { Keyboard, View } from 'react-native';
 
 import { isSecureUrl } from '../../lib/server-address';
 import { saveServer } from '../../store/server-store';
+import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { Footnote } from '../../ui/footnote';
 import { IconTile } from '../../ui/icon-tile';
-import { ListRow, type ListRowProps } from '../../ui/list-row';
+import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
 import { TextField } from '../../ui/text-field';
 import { AuthScreen } from './auth-screen';
@@ -75,9 +76,10 @@ export function ConnectScreen(): ReactNode {
   );
 }
 
-function CheckResult(rowProps: ListRowProps): ReactNode {
+function CheckResult(rowProps: { leading: ReactNode; title: string; subtitle: string }): ReactNode {
+  useAnnouncement(`${rowProps.title}. ${rowProps.subtitle}`);
   return (
-    <View accessible role="alert" aria-live="polite">
+    <View accessible role="alert">
       <ListSection>
         <ListRow emphasized numberOfLines={0} {...rowProps} />
       </ListSection>

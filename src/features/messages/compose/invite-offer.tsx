@@ -9,6 +9,7 @@ import { showErrorToast } from '../../../components/show-error-toast';
 import { floatingShadow, spacing } from '../../../theme/metrics';
 import type { Message } from '../../../types/messages';
 import type { RoomListEntry } from '../../../types/rooms';
+import { useAnnouncement } from '../../../ui/announce';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
@@ -35,17 +36,18 @@ export function InviteOffer({ room, messages }: { room: RoomListEntry; messages:
       ),
     onError: showErrorToast,
   });
+  const names = formatNames(invitees.map((user) => user.displayName));
+  const title = `${names} ${invitees.length === 1 ? "isn't" : "aren't"} in this room`;
+  useAnnouncement(invitees.length > 0 ? title : undefined);
   if (invitees.length === 0) return null;
 
   const { canAddMembers } = getRoomPermissions(room);
-  const names = formatNames(invitees.map((user) => user.displayName));
   return (
     <Card style={styles.card}>
-      <View aria-live="polite" style={styles.labels}>
-        <Text
-          variant="label"
-          numberOfLines={3}
-        >{`${names} ${invitees.length === 1 ? "isn't" : "aren't"} in this room`}</Text>
+      <View style={styles.labels}>
+        <Text variant="label" numberOfLines={3}>
+          {title}
+        </Text>
         <Text variant="caption" color="textTertiary">
           {describeOffer(room, canAddMembers)}
         </Text>
