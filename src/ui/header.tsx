@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme/metrics';
 import { maxFontScales } from '../theme/typography';
 import { IconButtonGroup, type IconButtonProps } from './icon-button';
@@ -32,10 +32,16 @@ interface HeaderProps extends HeaderTitleProps {
 
 export function Header({ leading = 'back', actions = [], trailing, children, ...titleProps }: HeaderProps): ReactNode {
   const navigation = useNavigation();
+
+  function openDrawer(): void {
+    Keyboard.dismiss();
+    navigation.dispatch(DrawerActions.openDrawer());
+  }
+
   const leadingActions = {
     back: { icon: ChevronLeft, label: 'Back', onPress: navigateBack },
     close: { icon: X, label: 'Close', onPress: navigateBack },
-    menu: { icon: Menu, label: 'Open menu', onPress: () => navigation.dispatch(DrawerActions.openDrawer()) },
+    menu: { icon: Menu, label: 'Open menu', onPress: openDrawer },
   };
   return (
     <View style={styles.header}>

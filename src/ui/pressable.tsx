@@ -8,6 +8,9 @@ import {
 import { createStyles } from '../theme/create-styles';
 import { playImpactHaptic } from './haptics';
 
+// A touch that turns into a scroll within this time does not flash the pressed state.
+const PRESS_DELAY_MS = 60;
+
 export interface PressableProps extends Omit<NativePressableProps, 'style' | 'onPress' | 'onLongPress'> {
   style?: StyleProp<ViewStyle>;
   /** The pressed state: `opacity` for controls, `highlight` for rows. */
@@ -32,6 +35,7 @@ export function Pressable({
     <NativePressable
       role="button"
       disabled={disabled}
+      unstable_pressDelay={PRESS_DELAY_MS}
       style={({ pressed }) => [style, pressed && styles[feedback], disabled && styles.disabled]}
       onPress={() => onPress?.()}
       {...(onLongPress && createLongPressProps(onLongPress, longPressLabel))}

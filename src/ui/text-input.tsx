@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type ReactNode, type Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { Platform, TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
 import { createStyles } from '../theme/create-styles';
 import { useTheme } from '../theme/theme';
 import { maxFontScales, typography } from '../theme/typography';
@@ -22,6 +22,9 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactNode {
     <Input
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // iOS derives the caret and a translucent highlight from this color. Android paints it opaque behind the text.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.control}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={maxFontScales.content}
       style={[styles.input, style]}

@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 
 import type { FileListFilter } from '../../../api/files/file-queries';
 import type { Folder } from '../../../types/files';
+import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { getFolderPath } from '../folder-tree';
-import { useHardwareBack } from '../use-hardware-back';
 
 /** Shown like a folder, but lists the room's chat attachments. */
 export const CHAT_LOCATION = { id: 'chat', name: 'Shared in chat' };

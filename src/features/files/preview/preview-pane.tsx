@@ -12,7 +12,7 @@ import { Button, TextButton } from '../../../ui/button';
 import { IconButtonGroup } from '../../../ui/icon-button';
 import { IconTile } from '../../../ui/icon-tile';
 import { Text } from '../../../ui/text';
-import { useHardwareBack } from '../use-hardware-back';
+import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { CONTENT_VIEWERS, getViewerKind, type FileContent } from './content-viewers';
 
 const COLLAPSED_WINDOW_FRACTION = 0.39;

@@ -11,8 +11,6 @@ import { TaskCard } from './task-card';
 import { DRAG_SPRING, type DragValues } from './use-drag-values';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Move or delete' }];
-// A touch that turns into a scroll within this time does not dim the card.
-const PRESS_DELAY_MS = 60;
 
 export interface BoardCardProps {
   task: OverlaidTask;
@@ -58,7 +56,6 @@ export const BoardCard = memo(function BoardCard({
       style={[styles.card, isLifted && styles.liftedCard, positionStyle]}
     >
       <Pressable
-        unstable_pressDelay={PRESS_DELAY_MS}
         accessibilityActions={canWrite ? ACCESSIBILITY_ACTIONS : undefined}
         onAccessibilityAction={() => onShowActions(task.id)}
         onPress={() => openOrRetryTask(task)}
