@@ -1,7 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import Table2 from 'lucide-react-native/icons/table-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
@@ -14,6 +16,9 @@ import { openNewTask } from '../task-routes';
 import { updateListView, type ListView } from './list-view-store';
 import { useListMenu, type ListMenuOptions } from './use-list-menu';
 
+// Below this width at the default text size, one button replaces the toggle so that the list's name stays readable.
+const MIN_SEGMENTED_WIDTH = 290;
+
 const LAYOUTS = [
   { value: 'board', label: 'Board' },
   { value: 'table', label: 'Table' },
@@ -23,6 +28,17 @@ export function ListToolbar({ view, ...menuOptions }: ListMenuOptions & { view: 
   const { list, canWrite } = menuOptions;
   const showListMenu = useListMenu(menuOptions);
   const addTask = () => openNewTask({ roomId: list.roomId, stage: view.filters.stage });
+  const setLayout = (layout: ListView['layout']) => updateListView(list.id, { layout });
+
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / Math.min(fontScale, maxFontScales.compact) < MIN_SEGMENTED_WIDTH;
+  const layoutAction =
+    view.layout === 'board'
+      ? { icon: Table2, label: 'Show as table', onPress: () => setLayout('table') }
+      : { icon: SquareKanban, label: 'Show as board', onPress: () => setLayout('board') };
+  const actions = [isNarrow && layoutAction, canWrite && { icon: Plus, label: 'New task', onPress: addTask }].filter(
+    (action) => action !== false,
+  );
 
   return (
     <View style={styles.toolbar}>
@@ -32,13 +48,8 @@ export function ListToolbar({ view, ...menuOptions }: ListMenuOptions & { view: 
         </Text>
         <Icon icon={ChevronDown} size={18} />
       </Pressable>
-      <SegmentedControl
-        compact
-        segments={LAYOUTS}
-        value={view.layout}
-        onChange={(layout) => updateListView(list.id, { layout })}
-      />
-      {canWrite && <IconButtonGroup actions={[{ icon: Plus, label: 'New task', onPress: addTask }]} />}
+      {!isNarrow && <SegmentedControl compact segments={LAYOUTS} value={view.layout} onChange={setLayout} />}
+      {actions.length > 0 && <IconButtonGroup actions={actions} />}
     </View>
   );
 }
