@@ -9,7 +9,7 @@ import type { Message, MessagePage } from '../../src/types/messages';
 import { listMessages, sendMessage } from '../fixtures/messages';
 import { listRooms } from '../fixtures/rooms';
 import { openFeed } from '../jest/headless-app';
-import type { ConvergenceDomain, Simulation } from './simulation';
+import { ignoreConcurrentDeletion, type ConvergenceDomain, type Simulation } from './simulation';
 
 const EMOJI = ['👍', '🎉'];
 
@@ -33,7 +33,7 @@ function actOnMessage(sender: 'user' | 'teammate', action: (message: Message, si
     const { teammate, rooms, pickOne } = simulation;
     const messages = await listMessages(teammate, pickOne(rooms));
     const candidates = messages.filter(({ senderId, deletedAt }) => senderId === simulation[sender].id && !deletedAt);
-    if (candidates.length > 0) await action(pickOne(candidates), simulation);
+    if (candidates.length > 0) await ignoreConcurrentDeletion(action(pickOne(candidates), simulation));
   };
 }
 

@@ -23,3 +23,12 @@ export interface ConvergenceDomain {
   /** Throws unless the app's cache equals what the server returns now. */
   assertConverged?(simulation: Simulation): Promise<void>;
 }
+
+/** Waits for an action on an entity that the app's outbox may delete between its selection and the request. */
+export async function ignoreConcurrentDeletion(actionResult: unknown): Promise<void> {
+  try {
+    await actionResult;
+  } catch (error) {
+    if (!/"code":"(not_found|message_deleted)"/.test(String(error))) throw error;
+  }
+}

@@ -8,7 +8,7 @@ import * as writes from '../../src/sync/tasks/task-writes';
 import type { Task, TaskDestination, TaskList } from '../../src/types/tasks';
 import { listRooms } from '../fixtures/rooms';
 import { createTask, getFirstTaskList, listTasks, updateTask } from '../fixtures/tasks';
-import type { ConvergenceDomain, Simulation } from './simulation';
+import { ignoreConcurrentDeletion, type ConvergenceDomain, type Simulation } from './simulation';
 
 // Halving a gap of 1 this many times takes it below the limit at which a stage is renumbered.
 const RENUMBERING_MOVE_COUNT = 20;
@@ -24,7 +24,8 @@ function actOnTask(action: (task: Task, destination: TaskDestination, simulation
     const { teammate, pickOne } = simulation;
     const tasks = await listTasks(teammate, list);
     if (tasks.length === 0) tasks.push(await createTask(teammate, list));
-    await action(pickOne(tasks), { stage: pickOne(list.stages), previousTaskId: pickOne(tasks).id }, simulation);
+    const destination = { stage: pickOne(list.stages), previousTaskId: pickOne(tasks).id };
+    await ignoreConcurrentDeletion(action(pickOne(tasks), destination, simulation));
   });
 }
 
