@@ -1,0 +1,41 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ModelConnectionTest } from '../../types/agents';
+import type { RequestBody } from '../../types/api';
+import { refreshAutomations } from '../automations/automation-cache';
+import { api } from '../client';
+
+// The server waits 3 minutes for a model to load.
+const CONNECTION_TEST_TIMEOUT_MS = 200_000;
+
+/** Creates an agent, or with `agentId` edits one. */
+export async function saveAgent(queryClient: QueryClient, body: RequestBody<'post', '/agents'>, agentId?: string): Promise<void> {
+  await (agentId ? api.patch('/agents/{id}', { path: { id: agentId }, body }) : api.post('/agents', { body }));
+  await refreshAutomations(queryClient, 'agent');
+}
+
+export async function deleteAgent(queryClient: QueryClient, agentId: string): Promise<void> {
+  await api.delete('/agents/{id}', { path: { id: agentId } });
+  await refreshAutomations(queryClient, 'agent');
+}
+
+export async function setAgentAttached(queryClient: QueryClient, agentId: string, roomId: string, isAttached: boolean): Promise<void> {
+  const route = '/rooms/{id}/agents/{agentId}';
+  const path = { id: roomId, agentId };
+  await (isAttached ? api.put(route, { path }) : api.delete(route, { path }));
+  await refreshAutomations(queryClient, 'agent');
+}
+
+export async function saveModelProvider(queryClient: QueryClient, body: RequestBody<'put', '/workspace/model-provider'>): Promise<void> {
+  await api.put('/workspace/model-provider', { body });
+  await refreshAutomations(queryClient, 'agent');
+}
+
+export async function deleteModelProvider(queryClient: QueryClient): Promise<void> {
+  await api.delete('/workspace/model-provider');
+  await refreshAutomations(queryClient, 'agent');
+}
+
+export function testModelProvider(body: RequestBody<'post', '/workspace/model-provider/test'>): Promise<ModelConnectionTest> {
+  return api.post('/workspace/model-provider/test', { body, timeoutMs: CONNECTION_TEST_TIMEOUT_MS });
+}

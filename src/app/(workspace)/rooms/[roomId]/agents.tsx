@@ -1,0 +1,1 @@
+export { AgentPanelScreen as default } from '../../../../features/agents/panel/agent-panel-screen';

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { deleteAgent, saveAgent } from '../../../api/agents/agent-requests';
+import { runAction } from '../../../components/run-action';
+import { SettingsHeader } from '../../../components/settings-header';
+import { useFormSubmission } from '../../../components/use-form-submission';
+import type { Agent } from '../../../types/agents';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { FormTextField } from '../../../ui/form-text-field';
+import { FormScreen } from '../../../ui/screen';
+import { showToast } from '../../../ui/toast';
+import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
+import { CapabilitiesField } from './capabilities-field';
+import { agentFormSchema, type AgentFormValues } from './form-schemas';
+import { ModelField } from './model-field';
+
+const NEW_AGENT: AgentFormValues = {
+  name: '',
+  description: '',
+  systemPrompt: '',
+  model: '',
+  capabilities: ['summarise', 'answer', 'generate', 'automate'],
+};
+
+/** Edits `agent`, or creates an agent when it is undefined. */
+export function AgentForm({ agent }: { agent?: Agent }): ReactNode {
+  const queryClient = useQueryClient();
+  const form = useForm<AgentFormValues>({ resolver: zodResolver(agentFormSchema), defaultValues: agent ?? NEW_AGENT });
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+    onSubmit: async (values) => {
+      await saveAgent(queryClient, values, agent?.id);
+      if (!agent) showToast('Agent created. Add it to a room in Room Settings.');
+      leaveScreen();
+    },
+  });
+
+  async function confirmDeletion({ id, name }: Agent): Promise<void> {
+    const confirmation = { title: `Delete “${name}”?`, message: 'It leaves every room. Its answers stay.', confirmLabel: 'Delete' };
+    if (await runAction(() => deleteAgent(queryClient, id), { confirmation, successMessage: 'Agent deleted' })) leaveScreen();
+  }
+
+  return (
+    <FormScreen
+      header={
+        <SettingsHeader
+          leading="close"
+          title={agent ? 'Agent' : 'New agent'}
+          actions={agent && [{ icon: Trash, label: 'Delete agent', onPress: () => confirmDeletion(agent) }]}
+        />
+      }
+      footer={
+        <>
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          <Button label={agent ? 'Save' : 'Create agent'} loading={isSubmitting} onPress={submitForm} />
+        </>
+      }
+    >
+      <FormTextField control={form.control} name="name" label="Name" autoCapitalize="words" />
+      <FormTextField control={form.control} name="description" label="Description" placeholder="What members can ask it (optional)" />
+      <ModelField form={form} />
+      <CapabilitiesField control={form.control} />
+      <FormTextField
+        control={form.control}
+        name="systemPrompt"
+        label="Instructions"
+        placeholder="Write in plain British English. Keep it short."
+        hint="Sent to the model with every request."
+        multiline
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Cpu from 'lucide-react-native/icons/cpu';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { getAgentsQuery, getModelProviderQuery } from '../../../api/agents/agent-queries';
+import { ListRow } from '../../../ui/list-row';
+import { ListSection } from '../../../ui/list-section';
+
+export function AgentsSection(): ReactNode {
+  const provider = useQuery(getModelProviderQuery()).data;
+  const agentCount = useQuery(getAgentsQuery()).data?.length;
+  return (
+    <ListSection title="AI">
+      <ListRow
+        icon={Cpu}
+        tone="agent"
+        title="Model"
+        value={provider && (provider.baseUrl ? new URL(provider.baseUrl).hostname : 'Not connected')}
+        chevron
+        onPress={() => router.push('/admin/model')}
+      />
+      <ListRow icon={Sparkles} tone="agent" title="Agents" value={agentCount?.toString()} chevron onPress={() => router.push('/admin/agents')} />
+    </ListSection>
+  );
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import Server from 'lucide-react-native/icons/server';
+import Unplug from 'lucide-react-native/icons/unplug';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { deleteModelProvider, saveModelProvider } from '../../../api/agents/agent-requests';
+import { runAction } from '../../../components/run-action';
+import { SettingsHeader } from '../../../components/settings-header';
+import { useFormSubmission } from '../../../components/use-form-submission';
+import type { ModelProvider } from '../../../types/agents';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { FormTextField } from '../../../ui/form-text-field';
+import { FormScreen } from '../../../ui/screen';
+import { showToast } from '../../../ui/toast';
+import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
+import { ApiKeyField } from './api-key-field';
+import { ConnectionTest } from './connection-test';
+import { modelFormSchema } from './form-schemas';
+
+const DISCONNECT_OPTIONS = {
+  confirmation: {
+    title: 'Disconnect this model?',
+    message: "Its address and key are removed. Agents can't answer until you connect one again.",
+    confirmLabel: 'Disconnect',
+  },
+  successMessage: 'Model disconnected',
+};
+
+export function ModelForm({ provider }: { provider: ModelProvider }): ReactNode {
+  const queryClient = useQueryClient();
+  const form = useForm({
+    resolver: zodResolver(modelFormSchema),
+    defaultValues: {
+      baseUrl: provider.baseUrl ?? '',
+      apiKey: provider.hasApiKey ? undefined : '',
+      maxContextTokens: String(provider.maxContextTokens),
+    },
+  });
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+    onSubmit: async (values) => {
+      await saveModelProvider(queryClient, values);
+      showToast('Model saved');
+      leaveScreen();
+    },
+  });
+
+  async function confirmDisconnection(): Promise<void> {
+    if (await runAction(() => deleteModelProvider(queryClient), DISCONNECT_OPTIONS)) leaveScreen();
+  }
+
+  const actions = provider.baseUrl ? [{ icon: Unplug, label: 'Disconnect model', onPress: confirmDisconnection }] : [];
+  return (
+    <FormScreen
+      header={<SettingsHeader leading="close" title="Model" subtitle="Ollama, llama.cpp or vLLM" actions={actions} />}
+      footer={
+        <>
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          <Button label="Save" loading={isSubmitting} onPress={submitForm} />
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="baseUrl"
+        label="Address"
+        icon={Server}
+        placeholder="http://localhost:11434/v1"
+        hint="Your Roomstead server sends messages here when someone asks an agent. Members can see this host."
+        keyboardType="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ApiKeyField control={form.control} />
+      <FormTextField
+        control={form.control}
+        name="maxContextTokens"
+        label="Context size"
+        hint="In tokens, as set on the model server. Older messages that don't fit are left out."
+        keyboardType="number-pad"
+      />
+      <ConnectionTest form={form} />
+    </FormScreen>
+  );
+}

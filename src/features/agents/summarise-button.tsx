@@ -1,0 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { showErrorToast } from '../../components/show-error-toast';
+import { isJoinedRoom, useRoom } from '../../sync/rooms/use-rooms';
+import type { Message } from '../../types/messages';
+import { Button } from '../../ui/button';
+import { IconButtonGroup } from '../../ui/icon-button';
+import { useHasLargeText } from '../../ui/use-has-large-text';
+import { useAskAgent } from './use-ask-agent';
+
+export function SummariseButton({ threadParent: { id, roomId } }: { threadParent: Message }): ReactNode {
+  const room = useRoom(roomId).data;
+  const hasLargeText = useHasLargeText();
+  const askAgent = useAskAgent({ roomId, threadParentId: id });
+  const { mutate, isPending } = useMutation({ mutationFn: () => askAgent('', 'summarise'), onError: showErrorToast });
+  if (!room || !isJoinedRoom(room) || room.archived) return null;
+
+  const buttonProps = { icon: Sparkles, label: 'Summarise', onPress: () => mutate() };
+  // The label would leave no room for the header's title.
+  if (hasLargeText) return <IconButtonGroup actions={[{ ...buttonProps, color: 'agent', disabled: isPending }]} />;
+  return <Button variant="agent" size="small" loading={isPending} {...buttonProps} />;
+}
