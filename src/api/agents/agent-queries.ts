@@ -34,6 +34,7 @@ export function getModelsQuery(): QueryDefinition<string[]> {
     // Not an automation key: saving an agent would then wait for the model server.
     queryKey: createWorkspaceKey('models'),
     queryFn: async () => (await api.get('/workspace/model-provider/models')).items,
-    gcTime: 0,
+    // No event announces a change on the model server.
+    staleTime: 0,
   });
 }

@@ -4,6 +4,7 @@ import type { ModelConnectionTest } from '../../types/agents';
 import type { RequestBody } from '../../types/api';
 import { refreshAutomations } from '../automations/automation-cache';
 import { api } from '../client';
+import { getModelsQuery } from './agent-queries';
 
 // The server waits 3 minutes for a model to load.
 const CONNECTION_TEST_TIMEOUT_MS = 200_000;
@@ -26,14 +27,19 @@ export async function setAgentAttached(queryClient: QueryClient, agentId: string
   await refreshAutomations(queryClient, 'agent');
 }
 
+function refreshModelProvider(queryClient: QueryClient): Promise<void> {
+  void queryClient.resetQueries({ queryKey: getModelsQuery().queryKey });
+  return refreshAutomations(queryClient, 'agent');
+}
+
 export async function saveModelProvider(queryClient: QueryClient, body: RequestBody<'put', '/workspace/model-provider'>): Promise<void> {
   await api.put('/workspace/model-provider', { body });
-  await refreshAutomations(queryClient, 'agent');
+  await refreshModelProvider(queryClient);
 }
 
 export async function deleteModelProvider(queryClient: QueryClient): Promise<void> {
   await api.delete('/workspace/model-provider');
-  await refreshAutomations(queryClient, 'agent');
+  await refreshModelProvider(queryClient);
 }
 
 export function testModelProvider(body: RequestBody<'post', '/workspace/model-provider/test'>): Promise<ModelConnectionTest> {
