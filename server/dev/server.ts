@@ -7,6 +7,7 @@ import type { ServerContext } from '../src/modules/context.js';
 import { listUsers } from '../src/modules/users/read-users.js';
 import { getDevelopmentDatabaseUrl } from './database.js';
 import { createFakeMailer } from './fake-mailer.js';
+import { startDevelopmentModel } from './fake-model/start-development-model.js';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './sample/people.js';
 import { seedSampleWorkspace } from './sample/workspace.js';
 import { startDevelopmentServer } from './start-development-server.js';
@@ -48,8 +49,9 @@ try {
   );
   stopOnSignal(stop);
 
+  const modelUrl = await startDevelopmentModel(context.database);
   const isEmpty = (await context.database.$count(users)) === 0;
-  if (isEmpty && process.env.SEED_SAMPLE_DATA !== 'false') await seedSampleWorkspace(context);
+  if (isEmpty && process.env.SEED_SAMPLE_DATA !== 'false') await seedSampleWorkspace(context, modelUrl);
   await printInstructions(context);
 } catch (error) {
   exitWithError(error);

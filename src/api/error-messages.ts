@@ -69,6 +69,15 @@ const ERROR_MESSAGES: Record<string, string> = {
   last_task_list: 'A room keeps at least one list',
   too_many_task_lists: "This room can't take any more lists",
 
+  // Agents
+  agent_needs_connection: 'Agents need a connection',
+  agent_run_in_progress: 'An agent is still answering you in this room. Wait, or cancel that first.',
+  agent_not_in_room: 'That agent is no longer in this room',
+  unsupported_capability: "That agent can't do this any more",
+  model_not_configured: 'No model is connected. A workspace admin can connect one.',
+  proposal_already_applied: 'These changes were already applied',
+  change_outdated: 'One change is no longer possible. Untick it to apply the rest.',
+
   // Bots and approvals
   invalid_pattern: "That pattern isn't valid. Check its brackets; look-arounds and back-references don't work.",
   pattern_too_complex: 'That pattern is too complex. Shorten it, or use smaller repeat counts.',

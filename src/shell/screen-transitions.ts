@@ -15,7 +15,10 @@ const FADE: NativeStackNavigationOptions = { animation: 'fade', animationDuratio
 
 /** The routes that do not open with the platform's push, by their path under `src/app/(workspace)/`. */
 const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
+  'admin/agents/new': SLIDE_UP,
+  'admin/agents/[agentId]': SLIDE_UP,
   'admin/invite': SLIDE_UP,
+  'admin/model': SLIDE_UP,
   'admin/teams/new': SLIDE_UP,
   'admin/teams/[teamId]': SLIDE_UP,
   'bots/new': SLIDE_UP,
@@ -24,6 +27,7 @@ const SCREEN_TRANSITIONS: Record<string, NativeStackNavigationOptions> = {
   'profile/password': SLIDE_UP,
   'rooms/new': SLIDE_UP,
   'rooms/new-direct': SLIDE_UP,
+  'rooms/[roomId]/agents': SLIDE_UP,
   'rooms/[roomId]/edit': SLIDE_UP,
   'rooms/[roomId]/stages': SLIDE_UP,
   'tasks/new': SLIDE_UP,

@@ -4,6 +4,8 @@ import { createAccountStore } from './account-store';
 export interface DraftTarget {
   roomId: string;
   threadParentId?: string;
+  /** The room's Agent Panel instead. */
+  isAgentPrompt?: boolean;
 }
 
 export const useDraftsStore = createAccountStore<{ drafts: Record<string, string> }>({
@@ -12,7 +14,8 @@ export const useDraftsStore = createAccountStore<{ drafts: Record<string, string
   initialState: { drafts: {} },
 });
 
-function getDraftKey({ roomId, threadParentId }: DraftTarget): string {
+function getDraftKey({ roomId, threadParentId, isAgentPrompt }: DraftTarget): string {
+  if (isAgentPrompt) return `${roomId}/agents`;
   return threadParentId ? `${roomId}/${threadParentId}` : roomId;
 }
 

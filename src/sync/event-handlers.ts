@@ -1,3 +1,4 @@
+import { agentEventHandlers } from './agents/agent-events';
 import { automationEventHandlers } from './automations/automation-events';
 import { approvalEventHandlers } from './bots/approval-events';
 import { fileEventHandlers } from './files/file-events';
@@ -23,5 +24,6 @@ export const EVENT_HANDLERS: EventHandlers[] = [
   fileEventHandlers,
   searchEventHandlers,
   automationEventHandlers,
+  agentEventHandlers,
   approvalEventHandlers,
 ];

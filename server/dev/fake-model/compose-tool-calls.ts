@@ -10,7 +10,8 @@ export interface FakeToolCall {
   input: object | string;
 }
 
-function findDueDate(text: string): string | undefined {
+/** Returns the next date of the weekday that `text` names. */
+export function findDueDate(text: string): string | undefined {
   const weekdayIndex = WEEKDAYS.findIndex((weekday) => text.includes(weekday));
   if (weekdayIndex === -1) return undefined;
   const today = new Date();

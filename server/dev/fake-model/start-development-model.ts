@@ -11,6 +11,9 @@ const WORD_DELAY_MS = 80;
 export async function startDevelopmentModel(database: Database): Promise<string> {
   const model = await new FakeModelServer().start();
   model.setBehavior({ wordDelayMs: WORD_DELAY_MS });
-  await database.update(modelProviders).set({ baseUrl: model.url }).where(like(modelProviders.baseUrl, `http://127.0.0.1:%${FAKE_MODEL_PATH}`));
+  await database
+    .update(modelProviders)
+    .set({ baseUrl: model.url })
+    .where(like(modelProviders.baseUrl, `http://127.0.0.1:%${FAKE_MODEL_PATH}`));
   return model.url;
 }

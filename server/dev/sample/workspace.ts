@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/lib/clock.js';
 import type { ServerContext } from '../../src/modules/context.js';
 import { updateWorkspace } from '../../src/modules/workspace/update-workspace.js';
 import { createFakeClock } from '../fake-clock.js';
+import { seedAgents } from './agents.js';
 import { seedBots } from './bots.js';
 import type { SampleContext } from './context.js';
 import { seedMessages } from './messages.js';
@@ -10,7 +11,7 @@ import { seedRooms } from './rooms.js';
 import { seedTasks } from './tasks.js';
 
 /** Fills an empty database with a week at Fernhill Studio. */
-export async function seedSampleWorkspace(serverContext: ServerContext): Promise<void> {
+export async function seedSampleWorkspace(serverContext: ServerContext, modelUrl: string): Promise<void> {
   const context: SampleContext = { ...serverContext, clock: createFakeClock(), mailer: null };
   const currentTime = serverContext.clock.getCurrentTime();
 
@@ -21,6 +22,7 @@ export async function seedSampleWorkspace(serverContext: ServerContext): Promise
   const rooms = await seedRooms(context, users, teams);
   const messages = await seedMessages(context, users, rooms, currentTime);
   await seedTasks(context, users, rooms, messages, currentTime);
+  await seedAgents(context, users, rooms, messages, modelUrl);
   await seedBots(context, users, rooms, currentTime);
 
   context.clock.setTime(addMilliseconds(currentTime, -HOUR_MS));

@@ -1,5 +1,6 @@
 import * as automatedMessageCommands from './automated-message-commands.js';
 import * as messageCommands from './message-commands.js';
+import * as modelCommands from './model-commands.js';
 import * as taskCommands from './task-commands.js';
 import * as userCommands from './user-commands.js';
 import * as workspaceCommands from './workspace-commands.js';
@@ -11,6 +12,7 @@ type Command = (workspace: TestWorkspace, input: never) => unknown;
 export const commands: Record<string, Command> = {
   ...automatedMessageCommands,
   ...messageCommands,
+  ...modelCommands,
   ...taskCommands,
   ...userCommands,
   ...workspaceCommands,

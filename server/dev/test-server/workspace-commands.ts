@@ -4,8 +4,8 @@ import type { User } from '../../src/modules/users/schemas.js';
 import { seedSampleWorkspace } from '../sample/workspace.js';
 import type { TestWorkspace } from './workspace.js';
 
-export async function seedSampleData({ context }: TestWorkspace): Promise<User[]> {
-  await seedSampleWorkspace(context);
+export async function seedSampleData({ context, model }: TestWorkspace): Promise<User[]> {
+  await seedSampleWorkspace(context, model.url);
   return (await listUsers(context.database)).items;
 }
 

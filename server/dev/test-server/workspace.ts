@@ -8,11 +8,13 @@ import type { Environment } from '../../src/config.js';
 import { withClient } from '../../src/db/connection.js';
 import type { RunningServer } from '../../src/start-server.js';
 import { createFakeMailer, type FakeMailer } from '../fake-mailer.js';
+import { FakeModelServer } from '../fake-model/fake-model-server.js';
 import { startDevelopmentServer } from '../start-development-server.js';
 import { deleteAllRows } from '../test-database.js';
 
 export interface TestWorkspace extends RunningServer {
   mailer: FakeMailer;
+  model: FakeModelServer;
 }
 
 interface WorkspaceOptions {
@@ -35,6 +37,7 @@ export async function startWorkspace(
   databaseUrl: string,
   { environment, hasMailer = true }: WorkspaceOptions,
 ): Promise<TestWorkspace> {
+  const model = await new FakeModelServer().start();
   const port = await findFreePort();
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'roomstead-test-'));
   const mailer = createFakeMailer();
@@ -53,10 +56,12 @@ export async function startWorkspace(
   );
 
   async function stop(): Promise<void> {
+    // The server would wait for a run whose stream the model holds.
+    await model.stop();
     await server.stop();
     await withClient(databaseUrl, deleteAllRows);
     await rm(storageDirectory, { recursive: true });
   }
 
-  return { ...server, mailer, stop };
+  return { ...server, mailer, model, stop };
 }

@@ -10,7 +10,11 @@ import { getModelsQuery } from './agent-queries';
 const CONNECTION_TEST_TIMEOUT_MS = 200_000;
 
 /** Creates an agent, or with `agentId` edits one. */
-export async function saveAgent(queryClient: QueryClient, body: RequestBody<'post', '/agents'>, agentId?: string): Promise<void> {
+export async function saveAgent(
+  queryClient: QueryClient,
+  body: RequestBody<'post', '/agents'>,
+  agentId?: string,
+): Promise<void> {
   await (agentId ? api.patch('/agents/{id}', { path: { id: agentId }, body }) : api.post('/agents', { body }));
   await refreshAutomations(queryClient, 'agent');
 }
@@ -20,7 +24,12 @@ export async function deleteAgent(queryClient: QueryClient, agentId: string): Pr
   await refreshAutomations(queryClient, 'agent');
 }
 
-export async function setAgentAttached(queryClient: QueryClient, agentId: string, roomId: string, isAttached: boolean): Promise<void> {
+export async function setAgentAttached(
+  queryClient: QueryClient,
+  agentId: string,
+  roomId: string,
+  isAttached: boolean,
+): Promise<void> {
   const route = '/rooms/{id}/agents/{agentId}';
   const path = { id: roomId, agentId };
   await (isAttached ? api.put(route, { path }) : api.delete(route, { path }));
@@ -32,7 +41,10 @@ function refreshModelProvider(queryClient: QueryClient): Promise<void> {
   return refreshAutomations(queryClient, 'agent');
 }
 
-export async function saveModelProvider(queryClient: QueryClient, body: RequestBody<'put', '/workspace/model-provider'>): Promise<void> {
+export async function saveModelProvider(
+  queryClient: QueryClient,
+  body: RequestBody<'put', '/workspace/model-provider'>,
+): Promise<void> {
   await api.put('/workspace/model-provider', { body });
   await refreshModelProvider(queryClient);
 }
@@ -42,6 +54,8 @@ export async function deleteModelProvider(queryClient: QueryClient): Promise<voi
   await refreshModelProvider(queryClient);
 }
 
-export function testModelProvider(body: RequestBody<'post', '/workspace/model-provider/test'>): Promise<ModelConnectionTest> {
+export function testModelProvider(
+  body: RequestBody<'post', '/workspace/model-provider/test'>,
+): Promise<ModelConnectionTest> {
   return api.post('/workspace/model-provider/test', { body, timeoutMs: CONNECTION_TEST_TIMEOUT_MS });
 }

@@ -11,7 +11,13 @@ import { getLatestRunQuery } from './run-queries';
 /** Given a finished run, repeats it. */
 export async function startRun(
   queryClient: QueryClient,
-  { agentId, roomId, threadParentId, prompt, capability }: RequestBody<'post', '/agents/{id}/runs'> & { agentId: string },
+  {
+    agentId,
+    roomId,
+    threadParentId,
+    prompt,
+    capability,
+  }: RequestBody<'post', '/agents/{id}/runs'> & { agentId: string },
 ): Promise<void> {
   const body = { roomId, threadParentId, prompt, capability, timeZone: getDeviceTimeZone() };
   await api.post('/agents/{id}/runs', { path: { id: agentId }, body });

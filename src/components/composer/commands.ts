@@ -12,10 +12,10 @@ export interface ComposerCommand {
   /** Without text after the name, the command stays in the composer with a hint. */
   requiresArgument?: boolean;
   /**
-   * Receives the text after the name. If it rejects, the error is shown and the text stays in the composer. A command
-   * without it is sent as an ordinary message, for the server to act on.
+   * Receives the text after the name. The text stays in the composer if it resolves with `cancelled`, or if it rejects,
+   * which also shows the error. A command without it is sent as an ordinary message, for the server to act on.
    */
-  runCommand?: (argumentText: string) => Promise<void>;
+  runCommand?: (argumentText: string) => Promise<void | 'cancelled'>;
 }
 
 /** Returns undefined for text that is not a command, such as the path `/usr/bin`. */

@@ -8,6 +8,7 @@ import { radii } from '../../theme/metrics';
 import { getFontFamily, typography } from '../../theme/typography';
 import type { RichTextInline } from '../../types/rich-text';
 import { showPersonCard } from '../person-card';
+import { CitationChip } from './citation-chip';
 import { openLink } from './open-link';
 
 // Nested text has no padding on iOS or Android, so a narrow no-break space widens its background.
@@ -31,6 +32,7 @@ export function InlineText({ inline, onLongPress }: InlineTextProps): ReactNode 
     marks.includes('code') && styles.code,
   ];
 
+  if (inline.type === 'citation') return <CitationChip label={text} messageId={inline.messageId} />;
   if (inline.type === 'link') {
     return (
       <Text

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { formatCount } from '../../lib/format-count';
@@ -27,6 +28,7 @@ export function RoomHeader({ room, tab }: { room: Room | undefined; tab: RoomTab
         subtitle={formatSubtitle(room)}
         titleAction={{ label: 'Room settings', onPress: () => router.navigate(`/rooms/${room.id}/settings`) }}
         actions={[
+          { icon: Sparkles, label: 'Ask an agent', onPress: () => router.navigate(`/rooms/${room.id}/agents`) },
           { icon: Search, label: 'Search this room', onPress: () => router.navigate(`/search?roomId=${room.id}`) },
         ]}
       />

@@ -5,6 +5,7 @@ import { getWorkspaceQuery } from '../../api/workspace/workspace-queries';
 import { QueryState } from '../../components/query-state';
 import { SettingsHeader } from '../../components/settings-header';
 import { ScrollScreen } from '../../ui/screen';
+import { AgentsSection } from './agents/agents-section';
 import { PeopleSection } from './people-section';
 import { PrivacySection } from './privacy-section';
 import { WorkspaceSection } from './workspace-section';
@@ -17,6 +18,7 @@ export function AdminConsoleScreen(): ReactNode {
         {(workspace) => (
           <>
             <PeopleSection />
+            <AgentsSection />
             <PrivacySection />
             <WorkspaceSection workspace={workspace} />
           </>

@@ -13,7 +13,9 @@ export interface SetupStep {
 }
 
 export function describeAgentAccess({ name, capabilities }: RoomAgent, modelHost: string | null): string {
-  const content = capabilities.includes('automate') ? 'recent messages, open tasks and member names' : 'recent messages';
+  const content = capabilities.includes('automate')
+    ? 'recent messages, open tasks and member names'
+    : 'recent messages';
   const model = modelHost ? `your team's model at ${modelHost}` : "your team's model";
   return `When someone asks, ${name} sends this room's ${content} to ${model}. It never reads files.`;
 }
@@ -23,7 +25,12 @@ export function filterAgents(agents: RoomAgent[], capability?: AgentCapability):
 }
 
 /** Call it when no agent of the room can be asked for `capability`. */
-export function getSetupStep(room: Room, user: User | undefined, { items, modelHost }: RoomAgents, capability?: AgentCapability): SetupStep {
+export function getSetupStep(
+  room: Room,
+  user: User | undefined,
+  { items, modelHost }: RoomAgents,
+  capability?: AgentCapability,
+): SetupStep {
   if (room.archived) return { title: 'This room is archived', description: 'Agents answer again once it is restored.' };
   if (!isJoinedRoom(room)) return { title: 'Join this channel first', description: 'Only members can ask its agents.' };
 
@@ -39,8 +46,13 @@ export function getSetupStep(room: Room, user: User | undefined, { items, modelH
   const [agentToAdd] = filterAgents(items, capability);
   if (!agentToAdd) {
     if (!isAdmin) return { title, description: 'A workspace admin can create one in the Admin Console.' };
-    return { title, description: 'Create one, then add it here.', link: { label: 'Create an agent', route: '/admin/agents/new' } };
+    return {
+      title,
+      description: 'Create one, then add it here.',
+      link: { label: 'Create an agent', route: '/admin/agents/new' },
+    };
   }
-  if (!canManageAutomations(room, user, 'agent')) return { title, description: 'A room owner can add one in Room Settings.' };
+  if (!canManageAutomations(room, user, 'agent'))
+    return { title, description: 'A room owner can add one in Room Settings.' };
   return { title, description: describeAgentAccess(agentToAdd, modelHost), agentToAdd };
 }

@@ -4,6 +4,7 @@ import { getRoomPermissions } from '../../components/room-permissions';
 import type { OverlaidMessage } from '../../sync/messages/message-overlay';
 import { isJoinedRoom } from '../../sync/rooms/use-rooms';
 import type { Room } from '../../types/rooms';
+import { ConversationRun } from '../agents/run/conversation-run';
 import { InviteOffer } from './compose/invite-offer';
 import { MessageComposer } from './compose/message-composer';
 import { MessageFeed } from './feed/message-feed';
@@ -37,6 +38,7 @@ export function Conversation({ room, threadParent, targetMessageId }: Conversati
 
   const footer = canWrite ? (
     <>
+      <ConversationRun roomId={room.id} threadParentId={threadParent?.id ?? null} onAnswer={feed.jumpToLatest} />
       <InviteOffer room={room} messages={feed.messageList.messages} />
       <MessageComposer
         room={room}

@@ -10,6 +10,7 @@ import { useMessage } from '../../sync/messages/use-messages';
 import { useRoom } from '../../sync/rooms/use-rooms';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { SummariseButton } from '../agents/summarise-button';
 import { Conversation } from './conversation';
 import { FeedSkeleton } from './feed/feed-skeleton';
 import { formatReplyCount } from './message/format-reply-count';
@@ -35,6 +36,7 @@ function ThreadHeader({ parent }: { parent: OverlaidMessage }): ReactNode {
     <Header
       title="Thread"
       subtitle={roomTitle && `${roomTitle} · ${formatReplyCount(parent.replyCount)}`}
+      trailing={<SummariseButton threadParent={parent} />}
       titleAction={{ label: 'Show in room', onPress: () => router.dismissTo(getMessageRoute(parent)) }}
     />
   );

@@ -9,7 +9,9 @@ export const agentEventHandlers: EventHandlers = {
   'agent.run.updated': ({ data }, { queryClient }) => {
     const { queryKey } = getLatestRunQuery(data.roomId);
     if (queryClient.getQueryData<AgentRun | null>(queryKey)?.id === data.id) {
-      updateQueries<AgentRun | null>(queryClient, queryKey, (run) => (run?.id === data.id && isActiveRun(run) ? { ...run, ...data } : run));
+      updateQueries<AgentRun | null>(queryClient, queryKey, (run) =>
+        run?.id === data.id && isActiveRun(run) ? { ...run, ...data } : run,
+      );
     } else {
       // The event has no prompt.
       void refreshQueries(queryClient, queryKey);

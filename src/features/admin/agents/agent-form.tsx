@@ -41,8 +41,13 @@ export function AgentForm({ agent }: { agent?: Agent }): ReactNode {
   });
 
   async function confirmDeletion({ id, name }: Agent): Promise<void> {
-    const confirmation = { title: `Delete “${name}”?`, message: 'It leaves every room. Its answers stay.', confirmLabel: 'Delete' };
-    if (await runAction(() => deleteAgent(queryClient, id), { confirmation, successMessage: 'Agent deleted' })) leaveScreen();
+    const confirmation = {
+      title: `Delete “${name}”?`,
+      message: 'It leaves every room. Its answers stay.',
+      confirmLabel: 'Delete',
+    };
+    if (await runAction(() => deleteAgent(queryClient, id), { confirmation, successMessage: 'Agent deleted' }))
+      leaveScreen();
   }
 
   return (
@@ -62,7 +67,12 @@ export function AgentForm({ agent }: { agent?: Agent }): ReactNode {
       }
     >
       <FormTextField control={form.control} name="name" label="Name" autoCapitalize="words" />
-      <FormTextField control={form.control} name="description" label="Description" placeholder="What members can ask it (optional)" />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label="Description"
+        placeholder="What members can ask it (optional)"
+      />
       <ModelField form={form} />
       <CapabilitiesField control={form.control} />
       <FormTextField

@@ -37,7 +37,11 @@ function AgentList({ agents }: { agents: Agent[] }): ReactNode {
         icon={Sparkles}
         tone="agent"
         title="No agents yet"
-        description={needsModel ? "Connect your team's model, and an Assistant is ready at once." : 'Agents summarise, answer and suggest tasks in rooms.'}
+        description={
+          needsModel
+            ? "Connect your team's model, and an Assistant is ready at once."
+            : 'Agents summarise, answer and suggest tasks in rooms.'
+        }
         action={needsModel ? CONNECT_ACTION : CREATE_ACTION}
       />
     );

@@ -22,7 +22,14 @@ export function AgentsSection(): ReactNode {
         chevron
         onPress={() => router.push('/admin/model')}
       />
-      <ListRow icon={Sparkles} tone="agent" title="Agents" value={agentCount?.toString()} chevron onPress={() => router.push('/admin/agents')} />
+      <ListRow
+        icon={Sparkles}
+        tone="agent"
+        title="Agents"
+        value={agentCount?.toString()}
+        chevron
+        onPress={() => router.push('/admin/agents')}
+      />
     </ListSection>
   );
 }

@@ -14,11 +14,23 @@ export function ApiKeyField({ control }: { control: Control<ModelFormInput, unkn
   if (value === undefined) {
     return (
       <ListSection title="API key" footer="Saved and encrypted. A new host needs the key again.">
-        <ListRow icon={KeyRound} title="••••••••••••" control={<TextButton label="Replace" onPress={() => onChange('')} />} />
+        <ListRow
+          icon={KeyRound}
+          title="••••••••••••"
+          control={<TextButton label="Replace" onPress={() => onChange('')} />}
+        />
       </ListSection>
     );
   }
   return (
-    <FormTextField control={control} name="apiKey" label="API key" icon={KeyRound} placeholder="Leave empty for none" autoComplete="off" secureTextEntry />
+    <FormTextField
+      control={control}
+      name="apiKey"
+      label="API key"
+      icon={KeyRound}
+      placeholder="Leave empty for none"
+      autoComplete="off"
+      secureTextEntry
+    />
   );
 }

@@ -18,7 +18,8 @@ import { modelFormSchema, type ModelFormInput, type ModelFormOutput } from './fo
 
 const DEFAULT_FAILURE_MESSAGE = "The model didn't answer. Check the model server's log.";
 const FAILURE_MESSAGES: Partial<Record<AgentFailureReason, string>> = {
-  unreachable: "Your Roomstead server can't reach that address. Check the host and port, and that the model is running.",
+  unreachable:
+    "Your Roomstead server can't reach that address. Check the host and port, and that the model is running.",
   unauthorized: 'The model server refused the API key.',
   notFound: 'No model was found at that address. It usually ends in /v1.',
   emptyAnswer: 'That server has no models yet. Add one there, then test again.',
@@ -47,7 +48,11 @@ export function ConnectionTest({ form }: { form: UseFormReturn<ModelFormInput, u
   );
 }
 
-function TestResult({ result: { models, respondingModel, failureReason } }: { result: ModelConnectionTest }): ReactNode {
+function TestResult({
+  result: { models, respondingModel, failureReason },
+}: {
+  result: ModelConnectionTest;
+}): ReactNode {
   return (
     <>
       {failureReason ? (

@@ -12,9 +12,12 @@ it.each([
   expect(baseUrl.parse(address)).toBe(expectedUrl);
 });
 
-it.each(['', 'my server', 'ftp://models.test', 'https://user:secret@models.test'])('rejects the model address "%s"', (address) => {
-  expect(baseUrl.safeParse(address).success).toBe(false);
-});
+it.each(['', 'my server', 'ftp://models.test', 'https://user:secret@models.test'])(
+  'rejects the model address "%s"',
+  (address) => {
+    expect(baseUrl.safeParse(address).success).toBe(false);
+  },
+);
 
 it.each(['32768', '32,768', '32 768', '32.768'])('reads the context size "%s"', (text) => {
   expect(maxContextTokens.parse(text)).toBe(32_768);

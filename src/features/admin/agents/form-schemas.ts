@@ -15,9 +15,17 @@ function normalizeModelAddress(address: string): string {
 }
 
 export const modelFormSchema = z.object({
-  baseUrl: z.string().trim().regex(ADDRESS_PATTERN, 'Enter an address such as http://localhost:11434/v1').transform(normalizeModelAddress),
+  baseUrl: z
+    .string()
+    .trim()
+    .regex(ADDRESS_PATTERN, 'Enter an address such as http://localhost:11434/v1')
+    .transform(normalizeModelAddress),
   /** Undefined keeps the saved key. */
-  apiKey: z.string().trim().regex(/^[!-~]*$/, 'A key has no spaces or accented letters').optional(),
+  apiKey: z
+    .string()
+    .trim()
+    .regex(/^[!-~]*$/, 'A key has no spaces or accented letters')
+    .optional(),
   maxContextTokens: z
     .string()
     .transform((text) => Number(text.replace(/[\s,.]/g, '')))

@@ -13,7 +13,11 @@ import { FieldMessage } from '../../../ui/text-field';
 import type { AgentFormValues } from './form-schemas';
 
 /** Picks one of the model server's models, or takes a typed name if the server lists none. */
-export function ModelField({ form: { control, getValues, resetField } }: { form: UseFormReturn<AgentFormValues> }): ReactNode {
+export function ModelField({
+  form: { control, getValues, resetField },
+}: {
+  form: UseFormReturn<AgentFormValues>;
+}): ReactNode {
   const { data: models = [], isLoading } = useQuery(getModelsQuery());
   const { field, fieldState } = useController({ control, name: 'model' });
   const { value: selectedValue, onChange } = field;
@@ -30,7 +34,16 @@ export function ModelField({ form: { control, getValues, resetField } }: { form:
 
   if (!isLoading && models.length === 0) {
     const hint = "The list of models isn't available, so type the name.";
-    return <FormTextField control={control} name="model" label="Model" hint={hint} autoCapitalize="none" autoCorrect={false} />;
+    return (
+      <FormTextField
+        control={control}
+        name="model"
+        label="Model"
+        hint={hint}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    );
   }
   const isMissing = !isLoading && selectedValue !== '' && !models.includes(selectedValue);
   return (

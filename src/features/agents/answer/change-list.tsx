@@ -18,12 +18,27 @@ export function ChangeList({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function ChangeRow({ change, ...rowProps }: Omit<ListRowProps, 'title'> & { change: ProposedChange }): ReactNode {
+export function ChangeRow({
+  change,
+  ...rowProps
+}: Omit<ListRowProps, 'title'> & { change: ProposedChange }): ReactNode {
   const assignee = useUser(change.kind === 'moveTask' ? null : change.assigneeId);
-  return <ListRow title={change.title} subtitle={describeChange(change, assignee?.displayName)} numberOfLines={4} {...rowProps} />;
+  return (
+    <ListRow
+      title={change.title}
+      subtitle={describeChange(change, assignee?.displayName)}
+      numberOfLines={4}
+      {...rowProps}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { overflow: 'hidden', borderRadius: radii.field, borderCurve: 'continuous', backgroundColor: colors.background },
+  list: {
+    overflow: 'hidden',
+    borderRadius: radii.field,
+    borderCurve: 'continuous',
+    backgroundColor: colors.background,
+  },
   clippedDivider: { marginBottom: -sizes.divider },
 }));

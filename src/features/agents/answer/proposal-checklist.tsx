@@ -19,7 +19,10 @@ import { useProposal } from './use-proposal';
 /** Lets the requester choose among an agent's proposed task changes and apply them. */
 export function ProposalChecklist({ message, proposal }: { message: Message; proposal: Proposal }): ReactNode {
   const styles = useStyles();
-  const { selectedIndexes, outdatedIndex, listName, isApplying, toggleChange, pickList, applySelection } = useProposal(message, proposal);
+  const { selectedIndexes, outdatedIndex, listName, isApplying, toggleChange, pickList, applySelection } = useProposal(
+    message,
+    proposal,
+  );
   const selectedChanges = proposal.changes.filter((_change, index) => selectedIndexes.includes(index));
 
   return (
@@ -33,7 +36,13 @@ export function ProposalChecklist({ message, proposal }: { message: Message; pro
               change={change}
               role="checkbox"
               aria-checked={isSelected}
-              leading={<Icon icon={isSelected ? CircleCheck : Circle} size={22} color={isSelected ? 'primary' : 'textTertiary'} />}
+              leading={
+                <Icon
+                  icon={isSelected ? CircleCheck : Circle}
+                  size={22}
+                  color={isSelected ? 'primary' : 'textTertiary'}
+                />
+              }
               onPress={() => toggleChange(index)}
             >
               {index === outdatedIndex && (
@@ -56,7 +65,13 @@ export function ProposalChecklist({ message, proposal }: { message: Message; pro
           style={styles.applyButton}
         />
         {pickList && selectedChanges.some(isTaskCreation) && (
-          <IconButton icon={ChevronDown} label="Choose a list" color="primary" onPress={pickList} style={styles.listButton} />
+          <IconButton
+            icon={ChevronDown}
+            label="Choose a list"
+            color="primary"
+            onPress={pickList}
+            style={styles.listButton}
+          />
         )}
       </View>
     </>

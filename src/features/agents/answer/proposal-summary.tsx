@@ -18,7 +18,11 @@ export function ProposalSummary({ proposal, requesterName }: { proposal: Proposa
         <Text variant="label" color="textTertiary">{`Suggested to ${requesterName}`}</Text>
         <ChangeList>
           {changes.map((change, index) => (
-            <ChangeRow key={index} change={change} leading={<Icon icon={CircleDashed} size={22} color="textTertiary" />} />
+            <ChangeRow
+              key={index}
+              change={change}
+              leading={<Icon icon={CircleDashed} size={22} color="textTertiary" />}
+            />
           ))}
         </ChangeList>
       </>

@@ -47,13 +47,22 @@ export function SourcesButton({ body }: { body: MessageBody }): ReactNode {
   );
 }
 
-function SourceRow({ messageId, number, onPress }: { messageId: string; number: number; onPress: () => void }): ReactNode {
+function SourceRow({
+  messageId,
+  number,
+  onPress,
+}: {
+  messageId: string;
+  number: number;
+  onPress: () => void;
+}): ReactNode {
   const { data: message, error, isPaused } = useMessage(messageId);
   const sender = useUser(message?.senderId);
   const leading = <Badge label={String(number)} tone="agent" />;
 
   if (message?.deletedAt || isInaccessibleError(error)) return <ListRow leading={leading} title="Message deleted" />;
-  if (!message) return <ListRow leading={leading} title={error || isPaused ? "Couldn't load this message" : 'Loading…'} />;
+  if (!message)
+    return <ListRow leading={leading} title={error || isPaused ? "Couldn't load this message" : 'Loading…'} />;
   return (
     <ListRow
       leading={leading}

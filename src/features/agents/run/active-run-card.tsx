@@ -42,7 +42,13 @@ export function ActiveRunCard({ run, lineCount }: { run: NamedRun; lineCount: nu
           <Text color="textSecondary">{text}</Text>
         </ScrollView>
       )}
-      <Button label="Cancel" variant="neutral" size="small" loading={cancellation.isPending} onPress={cancellation.mutate} />
+      <Button
+        label="Cancel"
+        variant="neutral"
+        size="small"
+        loading={cancellation.isPending}
+        onPress={cancellation.mutate}
+      />
     </Card>
   );
 }

@@ -28,7 +28,11 @@ export function ConversationRun({ roomId, threadParentId, onAnswer }: Conversati
   }, [isActive, isDone, onAnswer]);
 
   if (!run || !(isActive || run.status === 'failed')) return null;
-  return <View style={styles.floatingCard}>{isActive ? <ActiveRunCard run={run} lineCount={3} /> : <FailedRunCard run={run} />}</View>;
+  return (
+    <View style={styles.floatingCard}>
+      {isActive ? <ActiveRunCard run={run} lineCount={3} /> : <FailedRunCard run={run} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,8 @@ export function getMessagePermissions(
     threadParentId,
     createdAt,
     deletedAt,
-  }: Pick<Message, 'senderId' | 'threadParentId' | 'createdAt' | 'deletedAt'>,
+    agentAnswer,
+  }: Pick<Message, 'senderId' | 'threadParentId' | 'createdAt' | 'deletedAt'> & Partial<Pick<Message, 'agentAnswer'>>,
   { isMember, canWrite, canModerate }: ConversationAccess,
   userId: string,
   now = Date.now(),
@@ -30,6 +31,6 @@ export function getMessagePermissions(
     // Only other people's top-level messages count as unread.
     canMarkUnread: isMember && !isOwn && !deletedAt && !threadParentId,
     canEdit: canChange && isOwn && now - Date.parse(createdAt) < EDIT_WINDOW_MS,
-    canDelete: canChange && (isOwn || canModerate),
+    canDelete: canChange && (isOwn || canModerate || agentAnswer?.requestedBy === userId),
   };
 }

@@ -4,14 +4,15 @@ import type { DraftTarget } from '../../../store/drafts-store';
 import { showConfirmDialog } from '../../../ui/confirm-dialog';
 import { IconTile } from '../../../ui/icon-tile';
 import { showToast } from '../../../ui/toast';
+import { useAgentCommands } from '../../agents/use-agent-commands';
 import { useBotCommands } from '../../bots/use-bot-commands';
 import { useTaskCommand } from '../../tasks/use-task-command';
 
 const ICON_SIZE = 28;
 
 /** Returns the commands of a room or thread. Of two with the same name, the earlier one is kept. */
-export function useCommands({ roomId }: DraftTarget): ComposerCommand[] {
-  const commands = [useTaskCommand(roomId), ...useBotCommands(roomId)];
+export function useCommands(target: DraftTarget): ComposerCommand[] {
+  const commands = [useTaskCommand(target.roomId), ...useAgentCommands(target), ...useBotCommands(target.roomId)];
   return commands.filter((command, index) => commands.findIndex(({ name }) => name === command.name) === index);
 }
 
@@ -52,6 +53,6 @@ export async function runCommandText(
     return 'cancelled';
   }
   if (!command.runCommand) return 'message';
-  await command.runCommand(invocation.argumentText);
-  return 'completed';
+  const outcome = await command.runCommand(invocation.argumentText);
+  return outcome === 'cancelled' ? outcome : 'completed';
 }

@@ -6,6 +6,7 @@ import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
 import { spacing } from '../../../theme/metrics';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
+import { AnswerContent } from '../../agents/answer/answer-content';
 import { ApprovalCard } from '../../bots/approval-card';
 import { MessageAttachments } from '../../files/attachments/message-attachments';
 import { useConversation } from '../conversation-context';
@@ -29,6 +30,15 @@ export function MessageContent({ message, onLongPress }: MessageContentProps): R
           Message deleted
         </Text>
       </View>
+    );
+  }
+
+  if (message.agentAnswer) {
+    return (
+      <>
+        <AnswerContent message={message} answer={message.agentAnswer} canWrite={canWrite} onLongPress={onLongPress} />
+        <MessageAnnotations message={message} />
+      </>
     );
   }
 

@@ -15,6 +15,13 @@ import { runWithTimeout } from './run-with-timeout.js';
 // Ollama abandons loading a model when the client disconnects, so a short timeout would never succeed.
 const MODEL_LOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
+export const DEFAULT_AGENT = {
+  name: 'Assistant',
+  description: 'Summarises, answers and adds tasks',
+  systemPrompt: 'You help a team keep track of its work. Be brief and specific.',
+  capabilities: agentCapability.enumValues,
+};
+
 /** Skips the models that refuse a chat request, such as embedding models. */
 async function findRespondingModel(
   connection: ModelConnection,
@@ -40,13 +47,7 @@ async function createDefaultAgent(context: ServerContext, actor: Actor, baseUrl:
     .set({ hasPassedTest: true })
     .where(and(eq(modelProviders.baseUrl, baseUrl), not(modelProviders.hasPassedTest)));
   if (!rowCount || (await context.database.$count(agents)) > 0) return;
-  await createAgent(context, actor, {
-    name: 'Assistant',
-    description: 'Summarises, answers and adds tasks',
-    systemPrompt: 'You help a team keep track of its work. Be brief and specific.',
-    model,
-    capabilities: agentCapability.enumValues,
-  });
+  await createAgent(context, actor, { ...DEFAULT_AGENT, model });
 }
 
 /** Lists the models at an address and prompts one. The saved address's first success creates the default agent. */
