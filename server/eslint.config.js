@@ -40,6 +40,23 @@ const zones = [
   { target: './src', from: ['./dev', './test', './bench'] },
 ];
 
+// The viewer page runs in a WebView.
+const viewerGlobals = Object.fromEntries(
+  [
+    'clearTimeout',
+    'devicePixelRatio',
+    'document',
+    'fetch',
+    'IntersectionObserver',
+    'location',
+    'setTimeout',
+    'TextDecoder',
+    'URL',
+    'URLSearchParams',
+    'visualViewport',
+  ].map((name) => [name, 'readonly']),
+);
+
 export default defineConfig(
   globalIgnores(['dist', 'data']),
   eslint.configs.recommended,
@@ -51,6 +68,7 @@ export default defineConfig(
     // Node would otherwise resolve a missing package from the app's node_modules.
     rules: { 'import-x/no-extraneous-dependencies': ['error', { packageDir: import.meta.dirname }] },
   },
+  { files: ['viewer/*.js'], languageOptions: { globals: viewerGlobals } },
   {
     files: ['{src,dev,bench,scripts}/**/*.ts'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },

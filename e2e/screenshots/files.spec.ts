@@ -70,7 +70,7 @@ test('File Preview by type', async ({ sampleUsers: { maya }, openApp }) => {
 
 test('upload states', async ({ server, openApp }) => {
   const { ada, room } = await createSharedRoom(server);
-  await (await createAdmin(server)).api.patch('/workspace', { maxUploadBytes: 5 * 1024 * 1024 });
+  await (await createAdmin(server, 'Cleo Park')).api.patch('/workspace', { maxUploadBytes: 5 * 1024 * 1024 });
   const createVideo = (name: string, sizeBytes: number) => ({
     name,
     mimeType: 'video/mp4',

@@ -1,7 +1,7 @@
 // The app passes the token in the URL's fragment, which is never sent to a server or written to a log.
 const parameters = Object.fromEntries(new URLSearchParams(location.hash.slice(1)));
 
-const COLOR_NAMES = ['background', 'surface', 'text', 'accent'];
+const COLOR_NAMES = ['background', 'text', 'accent'];
 
 /** By error name. Loading the file again cannot fix these. */
 const PERMANENT_FAILURE_MESSAGES = {

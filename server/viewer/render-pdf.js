@@ -9,6 +9,10 @@ const resolveUrl = (path) => new URL(path, import.meta.url).href;
 
 GlobalWorkerOptions.workerSrc = resolveUrl('../pdfjs/pdf.worker.min.mjs');
 
+function createFailureLayers() {
+  return [Object.assign(document.createElement('p'), { textContent: "Couldn't load this page" })];
+}
+
 /** One page, which holds a canvas only while it is near the viewport. */
 class PageView {
   element = document.createElement('section');
@@ -47,7 +51,7 @@ class PageView {
   /** Draws the page for the current zoom, or releases it if it is not visible. */
   async updateLayers() {
     const renderNumber = ++this.#renderCount;
-    const layers = this.isVisible ? await this.#createLayers() : [];
+    const layers = this.isVisible ? await this.#createLayers().catch(createFailureLayers) : [];
     if (renderNumber === this.#renderCount) this.element.replaceChildren(...layers);
   }
 }

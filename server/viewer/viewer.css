@@ -1,4 +1,4 @@
-/* The app passes --background, --surface, --text and --accent, so the page follows its theme. */
+/* The app passes --background, --text and --accent, so the page follows its theme. */
 html {
   background: var(--background);
   color: var(--text, transparent);
@@ -44,13 +44,12 @@ body {
 
 #page-indicator {
   position: fixed;
-  bottom: 20px;
-  left: 24px;
+  top: 24px;
+  right: 24px;
   margin: 0;
   padding: 4px 12px;
   border-radius: 999px;
-  background: var(--surface);
-  box-shadow: 0 2px 10px rgb(0 0 0 / 14%);
+  background: var(--background);
   font-size: 12px;
   font-weight: 600;
 }
@@ -70,6 +69,12 @@ pre {
   overflow: hidden;
   border-radius: 8px;
   background: white;
+  color: dimgray;
+}
+
+.page p {
+  margin-top: 30%;
+  text-align: center;
 }
 
 .page canvas,

@@ -54,6 +54,7 @@ export const deviceFileTransfer: FileTransfer = {
       httpMethod: method,
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
+      // The server detects the type. This one marks the part as a file even if a quote breaks its `filename`.
       mimeType: 'application/octet-stream',
       parameters: fields,
       headers,

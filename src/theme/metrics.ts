@@ -16,6 +16,9 @@ export const sizes = { touchTarget: 44, row: 50, button: 52, header: 56, divider
 /** The overlays that cover the screens and the sheets. */
 export const zIndices = { dialog: 1, toast: 2 } as const;
 
+/** A message's bubble. Attachments size themselves from it. */
+export const bubbleMetrics = { maxWidthPercent: 80, paddingHorizontal: 14, paddingVertical: 9 } as const;
+
 /** Animation durations in milliseconds. */
 export const durations = { short: 140, long: 240 } as const;
 

@@ -1,7 +1,14 @@
 import { deviceDomain } from './device';
+import { filesDomain } from './files';
 import { messagesDomain } from './messages';
 import { roomsDomain } from './rooms';
 import type { ConvergenceDomain } from './simulation';
 import { tasksDomain } from './tasks';
 
-export const CONVERGENCE_DOMAINS: ConvergenceDomain[] = [deviceDomain, roomsDomain, messagesDomain, tasksDomain];
+export const CONVERGENCE_DOMAINS: ConvergenceDomain[] = [
+  deviceDomain,
+  roomsDomain,
+  messagesDomain,
+  tasksDomain,
+  filesDomain,
+];

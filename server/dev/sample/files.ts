@@ -40,6 +40,7 @@ export async function seedFiles(
   await uploadAsset(46, amara, 'interview-notes.txt', { folderId: research.id });
   await uploadAsset(22, priya, 'hero-banner.png', { folderId: launch.id });
   await uploadAsset(20, jonas, 'walkthrough.mp4', {});
+  await uploadAsset(3, tom, 'scorecards.csv', { roomId: rooms.hiringPanel.id });
   return {
     emptyState: await uploadAsset(2, priya, 'empty-state.png', { purpose: 'attachment' }),
     onboarding: await uploadAsset(1, jonas, 'onboarding-v3.pdf', onboardingFields),

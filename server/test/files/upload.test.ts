@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import {
   createFileFixture,
   createTestFolder,
+  encodeMultipart,
   fetchFiles,
   listStoredObjects,
   postFile,
@@ -105,6 +106,16 @@ it('pages a folder from the latest upload to the earliest', async () => {
   const { nextCursor } = (await member.get(`/rooms/${room.id}/files`)).json();
 
   expect(await fetchFiles(member, room, { cursor: nextCursor })).toMatchObject([{ name: '2.txt' }, { name: '1.txt' }]);
+});
+
+it('accepts the body that iOS builds, whose filename parameter is not escaped', async () => {
+  const { room, member } = await createRoomFixture(server);
+  const { body, headers } = await encodeMultipart({ roomId: room.id, name: '27" 計画.txt' });
+  const unescapedBody = body.toString().replace('ignored.bin', '27" 計画.txt');
+
+  const response = await member.request({ method: 'POST', url: '/files', headers, body: unescapedBody });
+
+  expect(response.json()).toMatchObject({ name: '27" 計画.txt', sizeBytes: 5 });
 });
 
 it('removes the characters that reverse the text direction of a name', async () => {

@@ -1,5 +1,7 @@
 import type { Folder } from '../../types/files';
 
+export const TOP_LEVEL_NAME = 'All files';
+
 /** Returns the folders from the top level down to `folderId`. Empty for the top level and for an unknown id. */
 export function getFolderPath(folders: Folder[], folderId: string | null | undefined): Folder[] {
   const folder = folders.find(({ id }) => id === folderId);

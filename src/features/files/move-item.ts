@@ -7,7 +7,7 @@ import { runAction } from '../../components/run-action';
 import { showErrorToast } from '../../components/show-error-toast';
 import type { Folder } from '../../types/files';
 import { showOptionSheet, type SheetOption } from '../../ui/option-sheet';
-import { getFolderPath, listMoveTargets } from './folder-tree';
+import { getFolderPath, listMoveTargets, TOP_LEVEL_NAME } from './folder-tree';
 
 /** Null is the top level. */
 type FolderId = string | null;
@@ -31,7 +31,7 @@ function createFolderOptions(folders: Folder[], movedItemId: string): SheetOptio
     icon: FolderIcon,
     tone: 'primary',
   }));
-  return [{ value: null, label: 'Files', icon: House, tone: 'neutral' }, ...folderOptions];
+  return [{ value: null, label: TOP_LEVEL_NAME, icon: House, tone: 'neutral' }, ...folderOptions];
 }
 
 /** Asks for a folder, and moves a file or folder there. */

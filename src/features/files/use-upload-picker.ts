@@ -22,7 +22,7 @@ function createOversizeDialog(files: LocalFile[], maxUploadBytes: number): Dialo
   const lines = files.slice(0, MAX_LISTED_NAME_COUNT).map((file) => `${file.name} is ${formatBytes(file.sizeBytes)}.`);
   return {
     title: files.length === 1 ? 'This file is too large' : `${files.length} files are too large`,
-    message: [...lines, `The limit is ${formatBytes(maxUploadBytes)} per file.`].join(' '),
+    message: [...lines, `The limit is ${formatBytes(maxUploadBytes)} per file.`].join('\n'),
     confirmLabel: 'Choose again',
     cancelLabel: 'Close',
   };

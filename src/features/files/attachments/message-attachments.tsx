@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getAttachmentQuery } from '../../../api/files/file-queries';
-import { spacing } from '../../../theme/metrics';
+import { bubbleMetrics, spacing } from '../../../theme/metrics';
 import type { Message } from '../../../types/messages';
 import { CardAttachment, PhotoAttachment } from './attachment-views';
 import { layOutPhotos, PHOTO_GAP } from './photo-layout';
 
-const BUBBLE_WIDTH_FRACTION = 0.8;
-const BUBBLE_PADDING = { horizontal: 14, vertical: 9 };
 /** The part of the bubble that stays visible around an attachment. */
 const FRAME_WIDTH = 6;
 const MAX_WIDTH = 360;
@@ -24,7 +22,7 @@ interface MessageAttachmentsProps {
 /** Puts a message's photos above its text and its other files below. */
 export function MessageAttachments({ message, onLongPress, children }: MessageAttachmentsProps): ReactNode {
   const { roomId, attachmentIds, photoSizes } = message;
-  const bubbleWidth = (useWindowDimensions().width - 2 * spacing.page) * BUBBLE_WIDTH_FRACTION;
+  const bubbleWidth = (useWindowDimensions().width - 2 * spacing.page) * (bubbleMetrics.maxWidthPercent / 100);
   const width = Math.min(Math.floor(bubbleWidth) - 2 * FRAME_WIDTH, MAX_WIDTH);
   const photos = attachmentIds.flatMap((id) => photoSizes.filter(({ fileId }) => fileId === id));
   const cardIds = attachmentIds.filter((id) => !photos.some(({ fileId }) => fileId === id));
@@ -69,8 +67,8 @@ export function usePendingAttachments(
 }
 
 const styles = StyleSheet.create({
-  group: { gap: PHOTO_GAP, marginHorizontal: FRAME_WIDTH - BUBBLE_PADDING.horizontal },
-  firstGroup: { marginTop: FRAME_WIDTH - BUBBLE_PADDING.vertical },
-  lastGroup: { marginBottom: FRAME_WIDTH - BUBBLE_PADDING.vertical },
+  group: { gap: PHOTO_GAP, marginHorizontal: FRAME_WIDTH - bubbleMetrics.paddingHorizontal },
+  firstGroup: { marginTop: FRAME_WIDTH - bubbleMetrics.paddingVertical },
+  lastGroup: { marginBottom: FRAME_WIDTH - bubbleMetrics.paddingVertical },
   photoRow: { flexDirection: 'row', gap: PHOTO_GAP },
 });

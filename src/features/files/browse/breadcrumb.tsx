@@ -6,9 +6,10 @@ import { sizes, spacing } from '../../../theme/metrics';
 import { Icon } from '../../../ui/icon';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
+import { TOP_LEVEL_NAME } from '../folder-tree';
 import { openLocation, type FileLocation } from './use-file-location';
 
-const TOP_LEVEL = { id: undefined, name: 'All files' };
+const TOP_LEVEL = { id: undefined, name: TOP_LEVEL_NAME };
 
 /** A long path scrolls sideways and rests at its end. */
 export function Breadcrumb({ path }: Pick<FileLocation, 'path'>): ReactNode {

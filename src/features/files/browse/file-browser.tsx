@@ -1,7 +1,6 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Image from 'lucide-react-native/icons/image';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement, ReactNode } from 'react';
@@ -16,14 +15,13 @@ import type { FileEntry, FolderList } from '../../../types/files';
 import type { Room } from '../../../types/rooms';
 import { CardListSkeleton } from '../../../ui/card-list';
 import { EmptyState } from '../../../ui/empty-state';
-import { IconButtonGroup } from '../../../ui/icon-button';
 import { canChangeFiles } from '../file-permissions';
 import { getSubfolders } from '../folder-tree';
 import { UploadRow } from '../upload-row';
 import { Breadcrumb } from './breadcrumb';
 import { FileRow } from './file-row';
-import { promptNewFolder } from './folder-actions';
 import { ChatLocationRow, FolderRow } from './folder-row';
+import { FolderToolbar } from './folder-toolbar';
 import { SectionList } from './section-list';
 import { useDocumentUpload } from './use-document-upload';
 import { useFileLocation } from './use-file-location';
@@ -65,7 +63,6 @@ function EmptyFolder({ isTopLevel, onUpload }: { isTopLevel: boolean; onUpload?:
 
 /** The breadcrumb, toolbar and contents of the open folder. */
 export function FileBrowser({ room, folderList }: { room: Room; folderList: FolderList }): ReactNode {
-  const queryClient = useQueryClient();
   const { path, filter } = useFileLocation(folderList.items);
   const filesQuery = useInfiniteQuery(getFilesQuery(room.id, filter));
   const uploadTarget: UploadTarget = { roomId: room.id, purpose: 'document', folderId: filter.folderId };
@@ -93,15 +90,11 @@ export function FileBrowser({ room, folderList }: { room: Room; folderList: Fold
       <View style={styles.toolbar}>
         <Breadcrumb path={path} />
         {canAdd && (
-          <IconButtonGroup
-            actions={[
-              {
-                icon: FolderPlus,
-                label: 'New folder',
-                onPress: () => promptNewFolder(queryClient, room.id, filter.folderId),
-              },
-              { icon: Upload, label: 'Upload', onPress: uploadDocuments },
-            ]}
+          <FolderToolbar
+            roomId={room.id}
+            folders={folderList.items}
+            folderId={filter.folderId}
+            onUpload={uploadDocuments}
           />
         )}
       </View>

@@ -20,10 +20,12 @@ export function FileRow({ room, file }: { room: Room; file: FileEntry }): ReactN
   const uploader = useUser(file.isLocked ? undefined : file.uploadedBy);
   const showFileActions = useFileActions();
   const { canEdit, canManage } = getFilePermissions(room, file, useCurrentUserId());
+  const showActions = () => showFileActions(room, file);
   const rowProps = {
     title: file.name,
-    onPress: () => router.navigate(`/files/${file.id}`),
-    onLongPress: canEdit || canManage ? () => showFileActions(room, file) : undefined,
+    // An owner whom a file excludes can still change its access.
+    onPress: file.isLocked && canManage ? showActions : () => router.navigate(`/files/${file.id}`),
+    onLongPress: canEdit || canManage ? showActions : undefined,
   };
 
   if (file.isLocked) {

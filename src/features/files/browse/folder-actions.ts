@@ -23,7 +23,9 @@ export function promptNewFolder(queryClient: QueryClient, roomId: string, parent
   });
 }
 
-export function showFolderActions(queryClient: QueryClient, folder: Folder, isEmpty: boolean): void {
+export function showFolderActions(queryClient: QueryClient, folder: Folder, subfolderCount: number): void {
+  const isEmpty = folder.fileCount + subfolderCount === 0;
+
   const renameFolder = () =>
     showPromptDialog({
       ...NAME_PROMPT,

@@ -30,7 +30,7 @@ export function FolderRow({ folder, subfolderCount, canEdit }: FolderRowProps): 
       leading={<IconTile icon={FolderIcon} />}
       chevron
       onPress={() => openLocation(folder.id)}
-      onLongPress={canEdit ? () => showFolderActions(queryClient, folder, counts.length === 0) : undefined}
+      onLongPress={canEdit ? () => showFolderActions(queryClient, folder, subfolderCount) : undefined}
     />
   );
 }

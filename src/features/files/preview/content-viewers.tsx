@@ -59,7 +59,6 @@ function DocumentContent({ content: { fileId, version, mime, name }, onError }: 
     version: String(version),
     token: session.token,
     background: colors.surfaceMuted,
-    surface: colors.surface,
     text: colors.textPrimary,
     accent: colors.primary,
   });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '../../../theme/create-styles';
-import { radii, sizes, spacing } from '../../../theme/metrics';
+import { bubbleMetrics, radii, sizes, spacing } from '../../../theme/metrics';
 import { Pressable } from '../../../ui/pressable';
 
 export const AVATAR_SIZE = 34;
@@ -48,15 +48,15 @@ export function BubbleColumn({ isOwn, children }: { isOwn: boolean; children: Re
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  column: { width: '80%', gap: spacing.xxs },
+  column: { width: `${bubbleMetrics.maxWidthPercent}%`, gap: spacing.xxs },
   ownColumn: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   otherColumn: { marginLeft: AVATAR_SIZE + spacing.sm, alignItems: 'flex-start' },
   bubble: {
     maxWidth: '100%',
     minWidth: sizes.touchTarget,
     gap: spacing.xs,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
+    paddingHorizontal: bubbleMetrics.paddingHorizontal,
+    paddingVertical: bubbleMetrics.paddingVertical,
     borderRadius: radii.bubble,
     borderCurve: 'continuous',
   },
