@@ -1,4 +1,5 @@
 import { createAgentFixture, createThreadFixture, getModelUrl, stopModel } from '../test/fixtures/agents';
+import { tapButton } from './support/device';
 import { expect, test } from './support/test';
 
 test('Acceptance check 9: Agent summary', async ({ server, openApp }) => {
@@ -32,20 +33,19 @@ test.describe('with a short run timeout', () => {
 test('An admin goes from no model to a task that links to its source message', async ({ server, openApp }) => {
   const { ada, threadRoute } = await createThreadFixture(server);
   const page = await openApp({ user: ada, route: threadRoute });
-  const tapButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).tap();
 
-  await tapButton('Summarise');
-  await tapButton('Connect a model');
+  await tapButton(page, 'Summarise');
+  await tapButton(page, 'Connect a model');
   await page.getByLabel('Address').fill(await getModelUrl(server));
-  await tapButton('Test connection');
+  await tapButton(page, 'Test connection');
   await expect(page.getByText('It works: fake-model answered.')).toBeVisible();
-  await tapButton('Save');
+  await tapButton(page, 'Save');
   await expect.poll(() => ada.api.get('/agents')).toMatchObject({ items: [{ name: 'Assistant' }] });
-  await tapButton('Summarise');
-  await tapButton('Add Assistant');
+  await tapButton(page, 'Summarise');
+  await tapButton(page, 'Add Assistant');
   await page.getByRole('checkbox', { name: /Book the venue/ }).tap();
-  await tapButton('Add 1 task to Tasks');
-  await tapButton(/^Rewrite the welcome text/);
+  await tapButton(page, 'Add 1 task to Tasks');
+  await tapButton(page, /^Rewrite the welcome text/);
 
   await expect(page.getByText('Linked message')).toBeVisible();
   await expect(page.getByText("I'll rewrite the welcome text by Thursday.").last()).toBeVisible();

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 // A screen with a spinner never has two equal frames.
@@ -27,4 +27,10 @@ export async function captureScreen(page: Page, name: string, waitForReload?: ()
     await waitForReload?.();
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`), await captureStableFrame(page));
   }
+}
+
+/** Captures the screen once `text` is in the viewport. */
+export async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeInViewport();
+  await captureScreen(page, name);
 }

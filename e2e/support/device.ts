@@ -100,3 +100,7 @@ export async function restartApp(page: Page): Promise<void> {
     uploadThroughput: -1,
   });
 }
+
+export function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
