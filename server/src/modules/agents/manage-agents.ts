@@ -3,15 +3,17 @@ import { eq } from 'drizzle-orm';
 import { getSingleRow } from '../../db/rows.js';
 import { agents } from '../../db/schema/agents.js';
 import { detachFromAllRooms } from '../automations/detach-from-rooms.js';
-import { writeAutomation } from '../automations/write-automation.js';
+import { createDefinitionWriter } from '../automations/write-definition.js';
 import { setAutomationAttached } from '../automations/write-room-automations.js';
 import type { Actor, ServerContext } from '../context.js';
 import { getAgent, requireAgent } from './read-agents.js';
 import type { Agent, CreateAgentInput, UpdateAgentInput } from './schemas.js';
 
+const writeAgent = createDefinitionWriter('agent');
+
 export async function createAgent(context: ServerContext, actor: Actor, input: CreateAgentInput): Promise<Agent> {
   const fields = { ...input, createdAt: context.clock.getCurrentTime() };
-  const agentId = await writeAutomation(context, actor, { kind: 'agent', action: 'agent.created' }, async (database) =>
+  const { id: agentId } = await writeAgent(context, actor, 'agent.created', async (database) =>
     getSingleRow(await database.insert(agents).values(fields).returning()),
   );
   return getAgent(context, actor, agentId);
@@ -22,7 +24,7 @@ export async function updateAgent(
   actor: Actor,
   { agentId, ...changes }: UpdateAgentInput & { agentId: string },
 ): Promise<Agent> {
-  await writeAutomation(context, actor, { kind: 'agent', action: 'agent.updated' }, async (database) => {
+  await writeAgent(context, actor, 'agent.updated', async (database) => {
     const agent = { ...(await requireAgent(database, agentId)), ...changes };
     await database.update(agents).set(agent).where(eq(agents.id, agentId));
     return agent;
@@ -34,7 +36,7 @@ export async function updateAgent(
 export async function deleteAgent(context: ServerContext, actor: Actor, agentId: string): Promise<void> {
   const agent = await requireAgent(context.database, agentId);
   await detachFromAllRooms(context, { kind: 'agent', id: agentId });
-  await writeAutomation(context, actor, { kind: 'agent', action: 'agent.deleted' }, async (database) => {
+  await writeAgent(context, actor, 'agent.deleted', async (database) => {
     await database.delete(agents).where(eq(agents.id, agentId));
     return agent;
   });
