@@ -16,7 +16,9 @@ const server = useTestServer();
 const PROMPT = 'Suggest tasks about the confidential plan';
 
 async function isPromptStored() {
-  const tables = await Promise.all([agentRuns, messages, roomEvents].map((table) => server.database.select().from(table)));
+  const tables = await Promise.all(
+    [agentRuns, messages, roomEvents].map((table) => server.database.select().from(table)),
+  );
   return JSON.stringify(tables).includes(PROMPT);
 }
 

@@ -32,12 +32,15 @@ describe('citations', () => {
     expect(createAnswerContent(output, ['a', 'b', 'c']).text).toBe(expectedText);
   });
 
-  it.each(['Use `rows[2]`', '```\nrows[2]\n```', 'See [2](https://docs.test)', 'In [2027]'])('are not found in %j', (output) => {
-    const { text, body } = createAnswerContent(output, ['a', 'b']);
+  it.each(['Use `rows[2]`', '```\nrows[2]\n```', 'See [2](https://docs.test)', 'In [2027]'])(
+    'are not found in %j',
+    (output) => {
+      const { text, body } = createAnswerContent(output, ['a', 'b']);
 
-    expect(text).toBe(output);
-    expect(JSON.stringify(body)).not.toContain('citation');
-  });
+      expect(text).toBe(output);
+      expect(JSON.stringify(body)).not.toContain('citation');
+    },
+  );
 });
 
 describe("a model's output", () => {

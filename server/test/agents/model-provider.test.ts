@@ -20,7 +20,8 @@ async function createProviderFixture(behavior?: FakeModelBehavior) {
     admin,
     model,
     saveProvider: (fields?: object) => admin.put(ROUTE, { baseUrl: model.url, ...fields }),
-    testProvider: async (fields?: object) => (await admin.post(`${ROUTE}/test`, { baseUrl: model.url, ...fields })).json(),
+    testProvider: async (fields?: object) =>
+      (await admin.post(`${ROUTE}/test`, { baseUrl: model.url, ...fields })).json(),
     fetchAgents: async () => (await admin.get('/agents')).json().items,
   };
 }
@@ -43,7 +44,9 @@ describe('the address', () => {
 
     await saveProvider();
 
-    expect((await admin.get('/audit-events')).json().items).toMatchObject([{ action: 'modelProvider.updated', targetName: model.url }]);
+    expect((await admin.get('/audit-events')).json().items).toMatchObject([
+      { action: 'modelProvider.updated', targetName: model.url },
+    ]);
   });
 });
 

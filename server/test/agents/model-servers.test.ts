@@ -37,7 +37,11 @@ it.each<[string, FakeModelBehavior, string]>([
   ['a stream without a finish reason', { finishReason: null }, 'modelError'],
   ['a refused key', { apiKey: 'other' }, 'unauthorized'],
   ['an unknown model', { errors: [{ status: 404 }] }, 'notFound'],
-  ['a context overflow', { errors: [{ status: 400, message: 'exceeds the available context size' }] }, 'contextExceeded'],
+  [
+    'a context overflow',
+    { errors: [{ status: 400, message: 'exceeds the available context size' }] },
+    'contextExceeded',
+  ],
   ['an empty answer', { text: ' \n' }, 'emptyAnswer'],
   ['reasoning that never ends', { text: '<think>Let me see', finishReason: 'length' }, 'emptyAnswer'],
 ])('fails the run and posts nothing after %s', async (_name, behavior, failureReason) => {
@@ -79,11 +83,14 @@ describe('a request is retried', () => {
   });
 });
 
-it.each(['<think>Let me see</think>\nFriday', 'Let me see</think>\nFriday'])('strips the reasoning from %j', async (text) => {
-  const { requestAnswer } = await createAgentFixture(server, { text });
+it.each(['<think>Let me see</think>\nFriday', 'Let me see</think>\nFriday'])(
+  'strips the reasoning from %j',
+  async (text) => {
+    const { requestAnswer } = await createAgentFixture(server, { text });
 
-  expect((await requestAnswer()).text).toBe('Friday');
-});
+    expect((await requestAnswer()).text).toBe('Friday');
+  },
+);
 
 it('marks an answer that reached the output limit with an ellipsis', async () => {
   const { requestAnswer } = await createAgentFixture(server, { text: 'It began', finishReason: 'length' });

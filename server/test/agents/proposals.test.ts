@@ -9,7 +9,10 @@ import { createTestTask, fetchTaskLists, fetchTasks, fetchTaskTitles } from '../
 
 const server = useTestServer();
 
-const CREATE_CALL = { name: 'create_task', input: { title: 'Book the venue', assignee: 'Maya Lind', dueDate: '2027-05-10', source: 1 } };
+const CREATE_CALL = {
+  name: 'create_task',
+  input: { title: 'Book the venue', assignee: 'Maya Lind', dueDate: '2027-05-10', source: 1 },
+};
 const ASSIGN_CALL = { name: 'assign_task', input: { task: 'T1', assignee: 'Jonas Weber' } };
 const MOVE_CALL = { name: 'move_task', input: { task: 'T1', stage: 'done' } };
 
@@ -58,7 +61,11 @@ describe('a proposal', () => {
   });
 
   it('is not made by an agent without the automate capability', async () => {
-    const { requestAnswer } = await createAgentFixture(server, { toolCalls: [CREATE_CALL] }, { capabilities: ['summarise'] });
+    const { requestAnswer } = await createAgentFixture(
+      server,
+      { toolCalls: [CREATE_CALL] },
+      { capabilities: ['summarise'] },
+    );
 
     expect((await requestAnswer()).agentAnswer.proposal).toBeNull();
   });
@@ -80,7 +87,9 @@ describe('applying a proposal', () => {
   });
 
   it('links a task without a source to the answer', async () => {
-    const { owner, list, answer, applyChanges } = await createProposalFixture([{ name: 'create_task', input: { title: 'Rest' } }]);
+    const { owner, list, answer, applyChanges } = await createProposalFixture([
+      { name: 'create_task', input: { title: 'Rest' } },
+    ]);
 
     await applyChanges([0]);
 

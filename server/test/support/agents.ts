@@ -90,7 +90,8 @@ export async function createAgentFixture(
     requestAnswer,
     startPausedRun,
     fetchRun,
-    setContextSize: (maxContextTokens: number) => saveModelProvider(server.context, member, { baseUrl: model.url, maxContextTokens }),
+    setContextSize: (maxContextTokens: number) =>
+      saveModelProvider(server.context, member, { baseUrl: model.url, maxContextTokens }),
     fetchAnswers: async () =>
       (await fetchMessagePage(roomFixture.owner, room)).items.filter((message) => message.senderKind === 'agent'),
     getReceivedText: () => model.requests.flatMap(({ body }) => body.messages.map(({ content }) => content)).join('\n'),
