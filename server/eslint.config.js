@@ -24,6 +24,7 @@ const MODULES = [
   'bots',
   'integrations',
   'retention',
+  'slack-import',
   'admin',
 ];
 

@@ -10,6 +10,7 @@ CREATE TYPE "public"."file_purpose" AS ENUM('document', 'attachment');--> statem
 CREATE TYPE "public"."sender_kind" AS ENUM('user', 'agent', 'bot', 'system');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'threadReply', 'taskAssigned', 'automationDetached', 'approval', 'botStopped');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'none');--> statement-breakpoint
+CREATE TYPE "public"."retention_run_status" AS ENUM('running', 'succeeded', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."automation_kind" AS ENUM('agent', 'bot', 'serviceAccount', 'webhook');--> statement-breakpoint
 CREATE TYPE "public"."room_role" AS ENUM('owner', 'member');--> statement-breakpoint
 CREATE TYPE "public"."room_type" AS ENUM('channel', 'group', 'direct', 'crossTeam');--> statement-breakpoint
@@ -297,6 +298,15 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "retention_runs" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "retention_runs_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"status" "retention_run_status" DEFAULT 'running' NOT NULL,
+	"message_count" bigint DEFAULT 0 NOT NULL,
+	"room_count" integer DEFAULT 0 NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "dismissed_member_suggestions" (
 	"room_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -371,6 +381,12 @@ CREATE TABLE "magic_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "slack_conversations" (
+	"slack_id" text PRIMARY KEY NOT NULL,
+	"room_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"imported_until" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_tasks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"list_id" uuid NOT NULL
@@ -431,6 +447,7 @@ CREATE TABLE "users" (
 	"avatar_file_id" uuid,
 	"role" "user_role" DEFAULT 'member' NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
+	"claimed" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_normalized_username_unique" UNIQUE("normalized_username")
@@ -556,6 +573,7 @@ CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","room_id") WHERE not "notifications"."is_read";--> statement-breakpoint
 CREATE INDEX "notifications_thread_index" ON "notifications" USING btree ("thread_parent_id","user_id","sequence") WHERE "notifications"."thread_parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id") WHERE "notifications"."subject_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "retention_runs_running_unique" ON "retention_runs" USING btree ("status") WHERE status = 'running';--> statement-breakpoint
 CREATE INDEX "room_members_user_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_normalized_channel_name_unique" ON "rooms" USING btree ("normalized_channel_name");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_direct_member_ids_unique" ON "rooms" USING btree ("direct_member_ids");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import * as automatedMessageCommands from './automated-message-commands.js';
 import * as messageCommands from './message-commands.js';
 import * as modelCommands from './model-commands.js';
+import * as retentionCommands from './retention-commands.js';
 import * as taskCommands from './task-commands.js';
 import * as userCommands from './user-commands.js';
 import * as workspaceCommands from './workspace-commands.js';
@@ -13,6 +14,7 @@ export const commands: Record<string, Command> = {
   ...automatedMessageCommands,
   ...messageCommands,
   ...modelCommands,
+  ...retentionCommands,
   ...taskCommands,
   ...userCommands,
   ...workspaceCommands,

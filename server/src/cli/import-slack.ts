@@ -20,7 +20,9 @@ export const importSlackCommand = new Command('import-slack')
   .argument('<archive>', 'path of the ZIP file')
   .action(async (archivePath: string, _options, command: Command) => {
     try {
-      const report = await withServerContext((context) => importSlackExport(context, archivePath, createProgressPrinter()));
+      const report = await withServerContext((context) =>
+        importSlackExport(context, archivePath, createProgressPrinter()),
+      );
       console.log(report.formatSummary());
     } catch (error) {
       if (error instanceof SlackExportError) command.error(`error: ${error.message}`);

@@ -3,7 +3,9 @@ import { program } from 'commander';
 import { exitWithError } from '../lib/process.js';
 import { SERVER_VERSION } from '../lib/version.js';
 import { createAdminCommand } from './create-admin.js';
+import { importSlackCommand } from './import-slack.js';
 import { revokeSessionsCommand } from './revoke-sessions.js';
+import { runRetentionCommand } from './run-retention.js';
 
 await program
   .name('roomstead')
@@ -11,5 +13,7 @@ await program
   .version(SERVER_VERSION)
   .addCommand(createAdminCommand)
   .addCommand(revokeSessionsCommand)
+  .addCommand(runRetentionCommand)
+  .addCommand(importSlackCommand)
   .parseAsync()
   .catch(exitWithError);

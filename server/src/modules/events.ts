@@ -8,6 +8,7 @@ import { fileEventSchemas } from './files/events.js';
 import { membershipEventSchemas } from './membership/events.js';
 import { messageEventSchemas } from './messages/events.js';
 import { notificationEventSchemas } from './notifications/events.js';
+import { retentionEventSchemas } from './retention/events.js';
 import { roomEventSchemas } from './rooms/events.js';
 import { taskEventSchemas } from './tasks/events.js';
 import { teamEventSchemas } from './teams/events.js';
@@ -30,6 +31,7 @@ export const realtimeEventSchema = z
     ...automationEventSchemas,
     ...agentEventSchemas,
     ...botEventSchemas,
+    ...retentionEventSchemas,
   ])
   .meta({ id: 'RealtimeEvent', description: 'One frame of the WebSocket at `GET /realtime`' });
 

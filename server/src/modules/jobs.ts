@@ -6,6 +6,7 @@ import type { ServerContext } from './context.js';
 import { createFileJobHandlers } from './files/jobs.js';
 import { createIntegrationJobHandlers } from './integrations/jobs.js';
 import { createNotificationJobHandlers } from './notifications/jobs.js';
+import { createRetentionJobHandlers } from './retention/jobs.js';
 import { createRoomJobHandlers } from './rooms/jobs.js';
 
 export function createJobHandlers(context: ServerContext): JobHandler[] {
@@ -18,5 +19,6 @@ export function createJobHandlers(context: ServerContext): JobHandler[] {
     ...createAgentJobHandlers(context),
     ...createBotJobHandlers(context),
     ...createIntegrationJobHandlers(context),
+    ...createRetentionJobHandlers(context),
   ];
 }

@@ -26,6 +26,7 @@ import { membershipRoutes } from './membership/routes.js';
 import { messageAnnotationRoutes } from './messages/annotation-routes.js';
 import { messageRoutes } from './messages/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
+import { retentionRoutes } from './retention/routes.js';
 import { roomRoutes } from './rooms/routes.js';
 import { searchRoutes } from './search/routes.js';
 import { taskListRoutes } from './tasks/list-routes.js';
@@ -33,12 +34,14 @@ import { taskRoutes } from './tasks/routes.js';
 import { teamRoutes } from './teams/routes.js';
 import { userRoutes } from './users/routes.js';
 import { linkRoutes } from './workspace/link-routes.js';
+import { readinessRoutes } from './workspace/readiness-routes.js';
 import { workspaceRoutes } from './workspace/routes.js';
 
 export const routePlugins: RoutePlugin[] = [
   // In module order.
   auditRoutes,
   workspaceRoutes,
+  readinessRoutes,
   linkRoutes,
   userRoutes,
   signInRoutes,
@@ -71,5 +74,6 @@ export const routePlugins: RoutePlugin[] = [
   serviceAccountRoutes,
   roomIntegrationRoutes,
   mcpRoutes,
+  retentionRoutes,
   adminRoutes,
 ];

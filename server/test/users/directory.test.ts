@@ -19,6 +19,7 @@ describe('GET /me', () => {
       avatarFileId: null,
       role: 'member',
       active: true,
+      claimed: true,
       createdAt: server.clock.getCurrentTime().toISOString(),
     });
   });

@@ -42,6 +42,8 @@ export const AUDIT_ACTIONS = [
   'serviceAccount.deleted',
   'apiToken.created',
   'apiToken.revoked',
+  'retention.runRequested',
+  'workspace.slackImported',
   'workspace.updated',
   'workspace.sessionsRevoked',
 ] as const;

@@ -20,6 +20,8 @@ export const users = pgTable('users', {
   avatarFileId: uuid(),
   role: userRole().notNull().default('member'),
   active: boolean().notNull().default(true),
+  /** False for an imported account until its invitation is accepted. It can neither sign in nor get other mail. */
+  claimed: boolean().notNull().default(true),
   createdAt: timestampColumn().notNull(),
 });
 

@@ -5,6 +5,7 @@ import { users } from '../../db/schema/users.js';
 import { ValidationError } from '../../lib/errors.js';
 import { recordAuditEvent } from '../audit/record-audit-event.js';
 import type { ServerContext } from '../context.js';
+import { claimUser, findClaimableUser } from '../users/claim-user.js';
 import { findDefaultUsername, insertUser } from '../users/insert-user.js';
 import { getWorkspace } from '../workspace/read-workspace.js';
 import { hashInvitationCode } from './codes.js';
@@ -32,11 +33,15 @@ export async function previewInvitation(context: ServerContext, code: string): P
   if (!invitation) throw new InvalidInvitationError();
 
   const workspace = await getWorkspace(context);
-  const username = await findDefaultUsername(context.database, invitation.email);
+  const importedUser = await findClaimableUser(context.database, invitation.email);
+  const username = importedUser?.username ?? (await findDefaultUsername(context.database, invitation.email));
   return { ...invitation, username, workspaceName: workspace.name };
 }
 
-/** Creates the account and signs it in. A failure, such as a taken username, leaves the invitation usable. */
+/**
+ * Creates the account, or claims the imported one, and signs it in. A failure, such as a taken username, leaves the
+ * invitation usable.
+ */
 export async function acceptInvitation(
   context: ServerContext,
   { code, displayName, username, password, ...client }: AcceptInvitationInput & ClientDetails,
@@ -52,7 +57,8 @@ export async function acceptInvitation(
     if (!invitation) throw new InvalidInvitationError();
 
     const { email, role } = invitation;
-    const user = await insertUser(transaction, { email, role, displayName, username, passwordHash, createdAt });
+    const account = { email, role, displayName, username, passwordHash };
+    const user = (await claimUser(transaction, account)) ?? (await insertUser(transaction, { ...account, createdAt }));
     await recordAuditEvent(context, transaction, { action: 'user.joined', actorId: user.id, details: { role } });
     return startSession(context, transaction, { user, signInMethod: 'invitation', client });
   });

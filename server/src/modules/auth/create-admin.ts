@@ -21,7 +21,7 @@ export async function createOrResetAdmin(
   context: ServerContext,
   { email, displayName, password }: CreateAdminInput,
 ): Promise<{ user: User; isNew: boolean }> {
-  const values = { role: 'admin', active: true, passwordHash: await hashPassword(password) } as const;
+  const values = { role: 'admin', active: true, claimed: true, passwordHash: await hashPassword(password) } as const;
 
   const result = await context.database.transaction(async (transaction) => {
     const [existingRow] = await transaction.update(users).set(values).where(eq(users.email, email)).returning();

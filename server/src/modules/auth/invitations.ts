@@ -11,6 +11,7 @@ import { NotFoundError } from '../../lib/errors.js';
 import type { List } from '../../lib/schemas.js';
 import { recordAuditEvent } from '../audit/record-audit-event.js';
 import type { Actor, ServerContext } from '../context.js';
+import { findClaimableUser } from '../users/claim-user.js';
 import { EmailTakenError } from '../users/conflicts.js';
 import { createInvitationUrl } from '../workspace/link-urls.js';
 import { generateInvitationCode, hashInvitationCode } from './codes.js';
@@ -39,7 +40,8 @@ export async function createInvitation(
   const values = { role, codeHash: hashInvitationCode(code), invitedBy: actor.id, expiresAt };
 
   const invitation = await context.database.transaction(async (transaction) => {
-    if (await transaction.$count(users, eq(users.email, email))) throw new EmailTakenError();
+    const hasAccount = (await transaction.$count(users, eq(users.email, email))) > 0;
+    if (hasAccount && !(await findClaimableUser(transaction, email))) throw new EmailTakenError();
     const row = await transaction
       .insert(invitations)
       .values({ id: newId, email, createdAt, ...values })

@@ -31,7 +31,7 @@ export async function requestMagicLink(context: ServerContext, email: string): P
   const [user] = await context.database
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.email, email), eq(users.active, true)));
+    .where(and(eq(users.email, email), eq(users.active, true), eq(users.claimed, true)));
   if (user) await enqueueJob(context.database, sendMagicLinkJob, { userId: user.id }, { key: user.id });
 }
 

@@ -13,8 +13,8 @@ import { getRoomListEntry } from './room-list.js';
 import { createNameColumns, rethrowChannelNameConflict } from './room-name.js';
 import type { CreateRoomInput, RoomListEntry } from './schemas.js';
 
-const MIN_DIRECT_MEMBER_COUNT = 2;
-const MAX_DIRECT_MEMBER_COUNT = 8;
+export const MIN_DIRECT_MEMBER_COUNT = 2;
+export const MAX_DIRECT_MEMBER_COUNT = 8;
 const MIN_TEAM_COUNT = 2;
 
 type NewRoom = Omit<typeof rooms.$inferInsert, 'memberCount' | 'directMemberIds'>;

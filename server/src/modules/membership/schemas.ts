@@ -4,13 +4,14 @@ import { idListSchema, idParamsSchema, idSchema, timestampSchema } from '../../l
 import { createNameSchema, createTextSchema } from '../../lib/text.js';
 import { messageSchema } from '../messages/schemas.js';
 import { roomRoleSchema, roomSchema, roomTypeSchema } from '../rooms/schemas.js';
+import { MAX_RETENTION_DAYS } from '../workspace/schemas.js';
 
 export const MAX_BADGE_COUNT = 100;
 export const MAX_PREVIEW_LENGTH = 200;
-const MAX_RETENTION_DAYS = 36_500;
+export const MAX_TOPIC_LENGTH = 250;
 
 const roomNameSchema = createNameSchema(80);
-const topicSchema = createTextSchema({ min: 0, max: 250 }).nullish();
+const topicSchema = createTextSchema({ min: 0, max: MAX_TOPIC_LENGTH }).nullish();
 
 const messagePreviewSchema = messageSchema
   .pick({

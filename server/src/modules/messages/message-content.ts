@@ -11,7 +11,7 @@ import type { Message } from './schemas.js';
 /** A message's text and everything derived from it. */
 export type MessageContent = Pick<Message, 'text' | 'body' | 'plainText' | 'mentions' | 'mentionsAll'>;
 
-function parseContent(text: string, mentionableUsers?: MentionableUser[]): MessageContent {
+export function parseContent(text: string, mentionableUsers?: MentionableUser[]): MessageContent {
   const { mentionedUserIds, ...parsedText } = parseMarkdown(text, mentionableUsers);
   return { text, ...parsedText, mentions: mentionedUserIds };
 }

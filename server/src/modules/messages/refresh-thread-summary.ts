@@ -4,7 +4,7 @@ import { messages } from '../../db/schema/messages.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
 import { updateMessage } from './change-message.js';
 
-const MAX_REPLIER_COUNT = 3;
+export const MAX_REPLIER_COUNT = 3;
 
 /** Recomputes the parent's reply count, repliers and last reply time from its undeleted replies. */
 export async function refreshThreadSummary(transaction: RoomTransaction, threadParentId: string): Promise<void> {

@@ -78,7 +78,7 @@ export async function sendUnreadMail(context: ServerContext, userId: string): Pr
     await findNotifications(database, and(eq(notifications.userId, userId), isDueNotification), MAX_UNREAD_COUNT),
     await findMessageAlerts(database, and(eq(roomMembers.userId, userId), isDueMessage), createdUntil),
   );
-  if (mailEnabled && user.active && alerts.length > 0) {
+  if (mailEnabled && user.active && user.claimed && alerts.length > 0) {
     await context.mailer?.sendMail(renderUnreadMail(config, await getWorkspace(context), user.email, alerts));
   }
   await storePreferences(database, userId, { mailedUntil: createdUntil });

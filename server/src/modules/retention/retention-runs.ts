@@ -21,7 +21,11 @@ export function findOrInsertRun(database: Queryable, startedAt: Date): Promise<R
   return database
     .insert(retentionRuns)
     .values({ startedAt })
-    .onConflictDoUpdate({ target: retentionRuns.status, targetWhere: isRunningRetentionRun, set: { status: 'running' } })
+    .onConflictDoUpdate({
+      target: retentionRuns.status,
+      targetWhere: isRunningRetentionRun,
+      set: { status: 'running' },
+    })
     .returning()
     .then(getSingleRow);
 }

@@ -50,7 +50,9 @@ async function findAvailableChannelName({ context, report }: ImportContext, name
 }
 
 function formatDirectGroupName({ userDirectory }: ImportContext, { members }: SlackConversation): string {
-  const names = [...new Set(members)].map((id) => userDirectory.findUser(id)?.displayName ?? userDirectory.findBotName(id));
+  const names = [...new Set(members)].map(
+    (id) => userDirectory.findUser(id)?.displayName ?? userDirectory.findBotName(id),
+  );
   return truncateText(`Slack: ${names.join(', ')}`, MAX_NAME_LENGTH);
 }
 
@@ -65,7 +67,9 @@ async function createRoom(importContext: ImportContext, conversation: SlackConve
     const slackName = truncateText(conversation.name?.trim() || conversation.id, MAX_NAME_LENGTH);
     const name = type === 'channel' ? await findAvailableChannelName(importContext, slackName) : slackName;
     const description = conversation.topic?.value || conversation.purpose?.value;
-    const topic = description ? truncateText(convertText(importContext, description).plainText, MAX_TOPIC_LENGTH) : null;
+    const topic = description
+      ? truncateText(convertText(importContext, description).plainText, MAX_TOPIC_LENGTH)
+      : null;
     const archived = conversation.is_archived ?? false;
     await insertRoom(context, { ...room, type, ...createNameColumns(type, name), topic, archived }, userIds);
     return;
@@ -76,7 +80,9 @@ async function createRoom(importContext: ImportContext, conversation: SlackConve
   if (userIds.length >= MIN_DIRECT_MEMBER_COUNT && userIds.length <= MAX_DIRECT_MEMBER_COUNT) {
     const { isCreated } = await insertRoom(context, { ...room, type }, userIds);
     if (isCreated) return;
-    report.warnings.push(`The people in ${conversation.id} already have a direct room, so it became the group "${name}"`);
+    report.warnings.push(
+      `The people in ${conversation.id} already have a direct room, so it became the group "${name}"`,
+    );
   }
   await insertRoom(context, { ...room, type: 'group', name }, userIds);
 }

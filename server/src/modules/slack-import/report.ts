@@ -30,8 +30,12 @@ export class ImportReport {
     const formatLines = (labels: Record<string, string>) =>
       Object.entries(labels).map(([name, label]) => `  ${label}: ${this.counts[name] ?? 0}`);
     const warningLines = this.warnings.map((warning) => `Warning: ${warning}`);
-    return [...warningLines, 'Imported', ...formatLines(IMPORTED_LABELS), 'Skipped', ...formatLines(SKIPPED_LABELS)].join(
-      '\n',
-    );
+    return [
+      ...warningLines,
+      'Imported',
+      ...formatLines(IMPORTED_LABELS),
+      'Skipped',
+      ...formatLines(SKIPPED_LABELS),
+    ].join('\n');
   }
 }

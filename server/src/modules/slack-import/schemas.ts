@@ -53,7 +53,13 @@ export const slackMessageSchema = z.object({
   files: z.array(z.object({ name: textSchema, permalink: textSchema })).nullish(),
   attachments: z
     .array(
-      z.object({ pretext: textSchema, title: textSchema, text: textSchema, fallback: textSchema, from_url: textSchema }),
+      z.object({
+        pretext: textSchema,
+        title: textSchema,
+        text: textSchema,
+        fallback: textSchema,
+        from_url: textSchema,
+      }),
     )
     .nullish(),
 });

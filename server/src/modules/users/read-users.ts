@@ -11,11 +11,21 @@ import type { User } from './schemas.js';
 
 const nameCollator = new Intl.Collator('en');
 
-export const activeAdminCondition = and(eq(users.role, 'admin'), eq(users.active, true));
+export const activeAdminCondition = and(eq(users.role, 'admin'), eq(users.active, true), eq(users.claimed, true));
 
 export function serializeUser(row: UserRow): User {
-  const { id, displayName, username, email, avatarFileId, role, active } = row;
-  return { id, displayName, username, email, avatarFileId, role, active, createdAt: row.createdAt.toISOString() };
+  const { id, displayName, username, email, avatarFileId, role, active, claimed } = row;
+  return {
+    id,
+    displayName,
+    username,
+    email,
+    avatarFileId,
+    role,
+    active,
+    claimed,
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 export async function getUser(database: Queryable, userId: string): Promise<User> {

@@ -34,6 +34,7 @@ export const userSchema = z
     avatarFileId: idSchema.nullable(),
     role: userRoleSchema,
     active: z.boolean(),
+    claimed: z.boolean().describe('False for an imported account, which cannot sign in until it is invited'),
     createdAt: timestampSchema,
   })
   .meta({ id: 'User' });

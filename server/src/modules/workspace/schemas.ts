@@ -14,7 +14,9 @@ export const healthSchema = z
   })
   .meta({ id: 'Health' });
 
-export const retentionDaysSchema = z.int().min(1).max(36_500).nullable().describe('Null keeps messages forever');
+export const MAX_RETENTION_DAYS = 36_500;
+
+const retentionDaysSchema = z.int().min(1).max(MAX_RETENTION_DAYS).nullable().describe('Null keeps messages forever');
 
 const retentionDefaultsSchema = z.object({
   channel: retentionDaysSchema,

@@ -6,6 +6,7 @@ async function createTeamPath({ owner }: RouteFixture) {
 
 export const cases: RouteCases = {
   getHealth: { access: 'public' },
+  getReadiness: { access: 'public' },
   getWorkspace: { access: 'user' },
   updateWorkspace: { access: 'admin', createRequest: () => ({ body: { name: 'Fernhill Studio' } }) },
   listAuditEvents: { access: 'admin' },

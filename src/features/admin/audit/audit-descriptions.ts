@@ -77,6 +77,8 @@ const DESCRIPTIONS: Record<AuditEvent['action'], Description> = {
   'serviceAccount.deleted': [INTEGRATION, ({ actor, target }) => `${actor} deleted the app ${target}`],
   'apiToken.created': [ACCESS, ({ actor }) => `${actor} created a personal token`],
   'apiToken.revoked': [ACCESS, ({ actor }) => `${actor} revoked a personal token`],
+  'retention.runRequested': [ALERT, ({ actor }) => `${actor} started a cleanup of old messages`],
+  'workspace.slackImported': [SETTINGS, ({ actor }) => `${actor} ran a Slack import`],
   'workspace.updated': [SETTINGS, ({ actor, details }) => `${actor} changed ${formatSettingNames(details)}`],
   'workspace.sessionsRevoked': [ALERT, ({ actor }) => `${actor} signed everyone out`],
 };

@@ -2,11 +2,11 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
-import type { Database } from '../src/db/connection.js';
+import type { Queryable } from './connection.js';
 
 /** Bulk-inserts rows that all have the same keys, as one JSON parameter rather than one parameter per value. */
 export async function insertRows<Table extends PgTable>(
-  database: Database,
+  database: Queryable,
   table: Table,
   rows: Table['$inferInsert'][],
 ): Promise<void> {
