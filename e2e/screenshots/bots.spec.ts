@@ -50,6 +50,10 @@ test('Action editors', async ({ sampleUsers: { maya }, openApp }) => {
   await captureWithText(page, 'Later actions wait', 'bot-action-kinds');
   await closeSheet(page, 'Add action', 'Route to room');
   await captureWithText(page, 'The bot has to be in that room too', 'bot-action-route');
+  await closeSheet(page, 'Route to room', 'Remove');
+  await tapButton(page, 'Add action');
+  await closeSheet(page, 'Add action', 'Ask an agent');
+  await captureWithText(page, 'The agent has to be', 'bot-action-agent');
 });
 
 test('A stopped bot and its run history', async ({ sampleUsers: { maya }, openApp }) => {
@@ -57,7 +61,7 @@ test('A stopped bot and its run history', async ({ sampleUsers: { maya }, openAp
   await tapButton(page, /^Campaign updates/);
   await captureWithText(page, 'It failed 5 times', 'bot-builder-error');
   await tapButton(page, 'See why');
-  await captureWithText(page, "The bot isn't in the room", 'bot-run-history');
+  await captureWithText(page, "The bot isn't in the other room", 'bot-run-history');
   await page
     .getByRole('button', { name: /^Failed/ })
     .first()
@@ -92,7 +96,10 @@ test('Approval outcomes', async ({ server, openApp }) => {
   const [, rejectedApproval, approvedApproval] = await listApprovals(ada, room);
   await ada.api.post(`/approvals/${approvedApproval?.id}/decision`, { state: 'approved' });
   await ada.api.post(`/approvals/${rejectedApproval?.id}/decision`, { state: 'rejected' });
-  await captureWithText(await openApp({ user: ben, route }), 'Waiting for Ada Byron', 'approval-outcomes');
+  const page = await openApp({ user: ben, route });
+  await captureWithText(page, 'Approved by Ada Byron', 'approval-outcomes');
+  await page.getByText('Waiting for Ada Byron').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'approval-waiting');
 });
 
 test('Bots in Room Settings', async ({ sampleUsers: { maya }, openApp }) => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { addTestAgent } from '../support/agents.js';
 import {
   createBotFixture,
   createBotRoomFixture,
@@ -12,7 +13,7 @@ import {
 } from '../support/bots.js';
 import { uploadTestFile } from '../support/files.js';
 import { runDueJobs } from '../support/jobs.js';
-import { fetchMessage, sendTestMessage } from '../support/messages.js';
+import { fetchMessage, fetchMessagePage, sendTestMessage } from '../support/messages.js';
 import { useTestServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
@@ -156,5 +157,35 @@ describe('routeToRoom', () => {
     await runDueJobs(server);
 
     expect(await fetchBotMessages(admin, destination)).toMatchObject([{ text: '', deletedAt: expect.any(String) }]);
+  });
+});
+
+describe('runAgent', () => {
+  async function createAgentBotFixture() {
+    const fixture = await createBotRoomFixture(server);
+    const { admin, room } = fixture;
+    const { agent, model } = await addTestAgent(server, { owner: admin, room });
+    const bot = await createTestBot(admin, [room], {
+      actions: [{ kind: 'runAgent', agentId: agent.id, prompt: 'Explain {{match.1}}' }],
+    });
+    return { ...fixture, agent, model, bot };
+  }
+
+  it('has the agent answer the filled-in prompt in the room', async () => {
+    const { admin, room, model, sendAndRunJobs } = await createAgentBotFixture();
+
+    await sendAndRunJobs('/echo kerning');
+
+    expect(JSON.stringify(model.requests)).toContain('Explain kerning');
+    expect((await fetchMessagePage(admin, room)).items[0].senderKind).toBe('agent');
+  });
+
+  it('fails unless the agent is in the room', async () => {
+    const { admin, room, agent, bot, sendAndRunJobs } = await createAgentBotFixture();
+    await admin.delete(`/rooms/${room.id}/agents/${agent.id}`);
+
+    await sendAndRunJobs('/echo kerning');
+
+    expect(await fetchBotRuns(admin, bot)).toMatchObject([{ status: 'failed', errorCode: 'agent_not_in_room' }]);
   });
 });

@@ -35,6 +35,7 @@ describe('saving', () => {
     ['actions', 'too_small', { actions: [] }],
     ['actions.0.text', 'unknown_template_value', withAction({ kind: 'postMessage', text: '{{match.2}}' })],
     ['actions.0.title', 'unknown_template_value', withAction({ kind: 'createTask', title: '{{approver.name}}' })],
+    ['actions.0.agentId', 'unknown_agent', withAction({ kind: 'runAgent', agentId: UNKNOWN_ID, prompt: 'Hi' })],
     ['actions.0.roomId', 'unknown_room', withAction({ kind: 'routeToRoom', roomId: UNKNOWN_ID })],
     [
       'actions.0.kind',

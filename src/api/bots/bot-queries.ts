@@ -15,6 +15,8 @@ export function getBotsQuery(): QueryDefinition<Bot[]> {
     queryFn: async () => (await api.get('/bots')).items,
     // No event announces a new `lastRunAt`.
     staleTime: 0,
+    // The editor copies a bot when it opens, and must not start from a copy that events no longer refresh.
+    gcTime: 0,
   });
 }
 

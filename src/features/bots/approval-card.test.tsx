@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createBotFixture, listApprovals } from '../../../test/fixtures/bots';
 import { sendMessage } from '../../../test/fixtures/messages';
@@ -71,7 +71,7 @@ it('says that deciding needs a connection', async () => {
   const { app } = await renderRequest('ada');
   await screen.findByRole('button', { name: 'Approve' });
 
-  act(() => app.network.setOnline(false));
+  await app.network.setOnline(false);
 
   expect(await findInFeed('Deciding needs a connection')).toBeOnTheScreen();
 });

@@ -25,6 +25,8 @@ import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { useUserNames } from './definition/use-names';
 
+const MAX_HEADLINE_LENGTH = 80;
+
 interface ApprovalCardProps {
   message: Message;
   approvalId: string;
@@ -47,7 +49,7 @@ export function ApprovalCard({ message, approvalId, canWrite, onLongPress }: App
 
   function renderFooter(): ReactNode {
     if (approval?.state === 'pending' && canWrite && listDeciderIds(approval).includes(userId)) {
-      return <DecisionButtons key={approvalId} approvalId={approvalId} requestText={message.plainText} />;
+      return <DecisionButtons approvalId={approvalId} requestText={message.plainText} />;
     }
     if (approval) return <ApprovalStatus approval={approval} />;
     if (isPaused) return <StatusBanner icon={CloudOff} message="This will load when you're back online" />;
@@ -65,12 +67,13 @@ export function ApprovalCard({ message, approvalId, canWrite, onLongPress }: App
   return (
     <>
       <View>
-        <RichText body={message.body} paragraphVariant="headline" onLongPress={onLongPress} />
+        <RichText body={message.body} paragraphVariant={message.plainText.length > MAX_HEADLINE_LENGTH ? 'body' : 'headline'} onLongPress={onLongPress} />
         <Text variant="subhead" color="textTertiary">
           {approval ? describeRequest(approval) : 'Request for approval'}
         </Text>
       </View>
-      <View style={styles.footer}>{renderFooter()}</View>
+      {/* The key resets the buttons' state when the list recycles this row. */}
+      <View key={approvalId} style={styles.footer}>{renderFooter()}</View>
     </>
   );
 }

@@ -73,7 +73,7 @@ it('explains why a bot has stopped', async () => {
 
   await pressButton('See why');
 
-  expect(await screen.findAllByText("The bot isn't in the room that it routes to")).not.toHaveLength(0);
+  expect(await screen.findAllByText("The bot isn't in the other room")).not.toHaveLength(0);
 });
 
 it('refuses a member', async () => {

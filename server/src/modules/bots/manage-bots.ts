@@ -2,35 +2,17 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { eq } from 'drizzle-orm';
 
-import type { Queryable } from '../../db/connection.js';
 import { getSingleRow } from '../../db/rows.js';
-import type { AuditAction } from '../../db/schema/audit.js';
 import { bots } from '../../db/schema/bots.js';
-import { recordAuditEvent } from '../audit/record-audit-event.js';
 import { detachFromAllRooms, detachFromUnownedPrivateRooms } from '../automations/detach-from-rooms.js';
-import { announceAutomationChange, setAutomationAttached } from '../automations/write-room-automations.js';
+import { writeAutomation } from '../automations/write-automation.js';
+import { setAutomationAttached } from '../automations/write-room-automations.js';
 import type { Actor, ServerContext } from '../context.js';
 import { getBot, requireBot } from './read-bots.js';
 import { findNextRunTime } from './schedules.js';
 import type { Bot, BotSummary, CreateBotInput, UpdateBotInput } from './schemas.js';
 import { enqueueStatusNotifications } from './status-notifications.js';
 import { validateDefinition } from './validate-bot.js';
-
-/** Runs `write` and audits it in one transaction, and then tells every device. Returns the bot's id. */
-async function writeBot(
-  context: ServerContext,
-  actor: Actor,
-  action: AuditAction,
-  write: (database: Queryable) => Promise<{ id: string; name: string }>,
-): Promise<string> {
-  const botId = await context.database.transaction(async (transaction) => {
-    const { id, name } = await write(transaction);
-    await recordAuditEvent(context, transaction, { action, actorId: actor.id, targetId: id, targetName: name });
-    return id;
-  });
-  announceAutomationChange(context, 'bot');
-  return botId;
-}
 
 /** Counts failures afresh, and skips the scheduled times that passed while the bot was not active. */
 function createStatusFields({ clock }: ServerContext, { status, trigger }: Pick<BotSummary, 'status' | 'trigger'>) {
@@ -45,7 +27,7 @@ export async function createBot(context: ServerContext, actor: Actor, input: Cre
     ...createStatusFields(context, { ...input, status: 'active' }),
     createdAt: context.clock.getCurrentTime(),
   };
-  const botId = await writeBot(context, actor, 'bot.created', async (database) =>
+  const botId = await writeAutomation(context, actor, { kind: 'bot', action: 'bot.created' }, async (database) =>
     getSingleRow(await database.insert(bots).values(fields).returning()),
   );
   return getBot(context, actor, botId);
@@ -65,7 +47,7 @@ export async function updateBot(
 
   const status = changes.status ?? (changes.trigger || changes.actions ? 'active' : undefined);
   const fields = { ...changes, name: bot.name, ...(status && createStatusFields(context, { ...bot, status })) };
-  await writeBot(context, actor, 'bot.updated', async (database) => {
+  await writeAutomation(context, actor, { kind: 'bot', action: 'bot.updated' }, async (database) => {
     await database.update(bots).set(fields).where(eq(bots.id, botId));
     if (status && previousBot.status === 'error') await enqueueStatusNotifications(database, botId);
     return bot;
@@ -77,7 +59,7 @@ export async function updateBot(
 export async function deleteBot(context: ServerContext, actor: Actor, botId: string): Promise<void> {
   const bot = await requireBot(context.database, botId);
   await detachFromAllRooms(context, { kind: 'bot', id: botId });
-  await writeBot(context, actor, 'bot.deleted', async (database) => {
+  await writeAutomation(context, actor, { kind: 'bot', action: 'bot.deleted' }, async (database) => {
     await database.delete(bots).where(eq(bots.id, botId));
     return bot;
   });

@@ -64,6 +64,7 @@ const actionSchema = z
       approverIds: approverIdsSchema,
       escalation: escalationSchema.optional(),
     }),
+    z.object({ kind: z.literal('runAgent'), agentId: idSchema, prompt: templateSchema }),
   ])
   .meta({ id: 'BotAction' });
 

@@ -33,7 +33,7 @@ export async function updateStatusNotifications(context: ServerContext, botId: s
         kind: 'botStopped',
         subjectId: botId,
         title: `${name} stopped`,
-        body: `It failed ${MAX_CONSECUTIVE_FAILURES} times in a row and no longer runs in ${transaction.room.name}`,
+        body: `It failed ${MAX_CONSECUTIVE_FAILURES} times in a row and no longer runs in “${transaction.room.name}”`,
         needsAction: true,
       });
     });

@@ -13,6 +13,8 @@ export function getActionTemplate(action: BotAction): { field: string; template:
       return { field: 'text', template: action.text };
     case 'createTask':
       return { field: 'title', template: action.title };
+    case 'runAgent':
+      return { field: 'prompt', template: action.prompt };
     case 'routeToRoom':
       return undefined;
   }

@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/connection.js';
+import { agents } from '../../db/schema/agents.js';
 import { rooms } from '../../db/schema/rooms.js';
 import { users } from '../../db/schema/users.js';
 import { ValidationError } from '../../lib/errors.js';
@@ -48,8 +49,14 @@ async function requireVisibleRoom(database: Queryable, actor: Actor, field: stri
   if (roomCount === 0) throw new ValidationError(field, 'unknown_room', `${field} names no room that the caller sees`);
 }
 
+async function requireExistingAgent(database: Queryable, field: string, agentId: string): Promise<void> {
+  const agentCount = await database.$count(agents, eq(agents.id, agentId));
+  if (agentCount === 0) throw new ValidationError(field, 'unknown_agent', `${field} names no agent`);
+}
+
 async function requireTargets(database: Queryable, actor: Actor, field: string, action: BotAction): Promise<void> {
   if (action.kind === 'routeToRoom') await requireVisibleRoom(database, actor, `${field}.roomId`, action.roomId);
+  if (action.kind === 'runAgent') await requireExistingAgent(database, `${field}.agentId`, action.agentId);
   if (action.kind === 'createTask') await requireActiveUsers(database, `${field}.assigneeIds`, action.assigneeIds);
   if (action.kind === 'requestApproval') {
     await requireActiveUsers(database, `${field}.approverIds`, action.approverIds);

@@ -3,6 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Forward from 'lucide-react-native/icons/forward';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import type { Tone } from '../../../theme/tones';
 import type { BotAction } from '../../../types/bots';
@@ -43,5 +44,12 @@ export const ACTION_KINDS: Record<BotAction['kind'], ActionKind> = {
     icon: BadgeCheck,
     tone: 'warning',
     emptyAction: { kind: 'requestApproval', text: '', approverIds: [] },
+  },
+  runAgent: {
+    label: 'Ask an agent',
+    description: 'Its answer is posted in the room',
+    icon: Sparkles,
+    tone: 'agent',
+    emptyAction: { kind: 'runAgent', agentId: '', prompt: '' },
   },
 };

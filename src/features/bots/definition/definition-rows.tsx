@@ -13,17 +13,15 @@ import { useRoomTitles, useUserNames } from './use-names';
 
 type RowProps = Omit<ListRowProps, 'title'>;
 
-// Nested text has no padding on iOS or Android, so narrow no-break spaces widen its background.
-const padText = (text: string) => `\u202F${text}\u202F`;
+// Nested text has no padding on iOS or Android, so a no-break space widens its background.
+const PADDING_SPACE = '\u00A0';
 
 export function TriggerRow({ trigger, ...rowProps }: RowProps & { trigger: BotTrigger }): ReactNode {
   const styles = useStyles();
   const { label, icon, tone } = TRIGGER_KINDS[trigger.kind];
   const { text, literal } = describeCondition(trigger);
   const literalText = literal && (
-    <Text variant="code" color="textSecondary" style={styles.literal}>
-      {padText(literal)}
-    </Text>
+    <Text variant="subhead" style={styles.literal}>{PADDING_SPACE}<Text variant="code" color="textSecondary">{literal}</Text>{PADDING_SPACE}</Text>
   );
   return (
     <ListRow
@@ -63,6 +61,8 @@ function ActionSummary({ action }: { action: BotAction }): ReactNode {
       return <TemplateText template={action.title || 'Write the title'} />;
     case 'requestApproval':
       return formatUserNames(action.approverIds) || 'Choose who approves';
+    case 'runAgent':
+      return <TemplateText template={action.prompt || 'Write the question'} />;
   }
 }
 
@@ -73,7 +73,7 @@ function TemplateText({ template }: { template: string }): ReactNode {
       part
     ) : (
       <Text key={index} variant="label" color="primary" style={styles.value}>
-        {padText(getValueLabel(part).replaceAll(' ', '\u00A0'))}
+        {` ${getValueLabel(part)} `.replaceAll(' ', PADDING_SPACE)}
       </Text>
     ),
   );

@@ -22,7 +22,7 @@ export const STARTING_POINTS: StartingPoint[] = [
   {
     id: 'stand-up',
     name: 'Stand-up reminder',
-    description: 'Asks for updates every weekday morning',
+    description: 'Asks for updates every weekday',
     icon: CalendarClock,
     tone: 'primary',
     createDefinition: () => ({
@@ -38,7 +38,7 @@ export const STARTING_POINTS: StartingPoint[] = [
   {
     id: 'purchase',
     name: 'Purchase approval',
-    description: '/purchase asks for approval, then adds a task',
+    description: 'Asks for approval, then adds a task',
     icon: BadgeCheck,
     tone: 'warning',
     createDefinition: (userId) => ({
@@ -55,11 +55,11 @@ export const STARTING_POINTS: StartingPoint[] = [
   {
     id: 'alert',
     name: 'Alert escalation',
-    description: 'Escalates an alert that no one takes in 15 minutes',
+    description: 'Escalates alerts that no one takes',
     icon: Siren,
     tone: 'danger',
     createDefinition: (userId) => ({
-      trigger: { kind: 'webhookReceived', pattern: 'firing' },
+      trigger: { kind: 'webhookReceived', pattern: 'Firing' },
       actions: [
         {
           kind: 'requestApproval',

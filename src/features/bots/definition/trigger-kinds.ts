@@ -73,7 +73,7 @@ export function describeCondition(trigger: BotTrigger): { text: string; literal?
   }
   if (!trigger.pattern) {
     const texts = {
-      messageMatched: 'Choose what to look for',
+      messageMatched: 'Set it up, or choose another trigger',
       fileUploaded: 'Any file',
       webhookReceived: 'Any webhook',
     };

@@ -14,6 +14,7 @@ import { SwitchRow } from '../../../ui/switch';
 import { FieldMessage } from '../../../ui/text-field';
 import { useVisibleRooms } from '../definition/use-names';
 import type { ActionFieldProps } from './action-field-props';
+import { AgentFields } from './agent-fields';
 import { ApprovalFields } from './approval-fields';
 import { PeopleRow } from './people-row';
 import { RoomPicker } from './room-picker';
@@ -29,6 +30,8 @@ export function ActionFields({ action, ...props }: ActionFieldProps): ReactNode 
       return <TaskFields action={action} {...props} />;
     case 'requestApproval':
       return <ApprovalFields action={action} {...props} />;
+    case 'runAgent':
+      return <AgentFields action={action} {...props} />;
   }
 }
 

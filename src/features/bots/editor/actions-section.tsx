@@ -1,7 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { getAgentsQuery } from '../../../api/agents/agent-queries';
 import type { BotAction } from '../../../types/bots';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListRow } from '../../../ui/list-row';
@@ -17,6 +19,7 @@ import { RowMessage } from './row-message';
 export function ActionsSection({ form }: { form: BotFormApi }): ReactNode {
   const [trigger, actions, roomIds] = useWatch({ control: form.control, name: ['trigger', 'actions', 'roomIds'] });
   const getError = useFormErrors(form);
+  const { data: agents } = useQuery(getAgentsQuery());
   const canAddMore = actions.length > 0 && actions.length < MAX_ACTION_COUNT;
 
   async function addAction(): Promise<void> {
@@ -46,8 +49,12 @@ export function ActionsSection({ form }: { form: BotFormApi }): ReactNode {
   }
 
   function getWarning(action: BotAction): string | undefined {
-    if (action.kind !== 'routeToRoom' || action.roomId === '' || roomIds.includes(action.roomId)) return undefined;
-    return 'This fails until the bot is in that room too';
+    if (action.kind === 'routeToRoom' && action.roomId !== '' && !roomIds.includes(action.roomId)) {
+      return "The bot isn't in that room yet";
+    }
+    const agent = agents?.find(({ id }) => action.kind === 'runAgent' && id === action.agentId);
+    const isAgentMissing = agent && roomIds.some((roomId) => !agent.roomIds.includes(roomId));
+    return isAgentMissing ? `${agent.name} isn't in all of this bot's rooms` : undefined;
   }
 
   return (

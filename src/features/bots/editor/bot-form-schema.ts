@@ -1,6 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { PRIORITY_ORDER } from '../../../components/task-priorities';
 import { nameSchema } from '../../../lib/account-schemas';
 import type { Bot } from '../../../types/bots';
 import { parsePattern } from '../definition/patterns';
@@ -48,7 +49,7 @@ const actionSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('createTask'),
     title: createTextSchema('Enter a title', 200),
-    priority: z.enum(['low', 'medium', 'high', 'urgent']).optional(),
+    priority: z.enum(PRIORITY_ORDER).optional(),
     assigneeIds: z.array(z.string()).optional(),
   }),
   z.object({
@@ -61,6 +62,11 @@ const actionSchema = z.discriminatedUnion('kind', [
         approverIds: z.array(z.string()).min(1, 'Choose who it escalates to').max(50, 'Choose at most 50 people'),
       })
       .optional(),
+  }),
+  z.object({
+    kind: z.literal('runAgent'),
+    agentId: z.string().min(1, 'Choose an agent'),
+    prompt: createTextSchema('Enter what to ask', 4000),
   }),
 ]);
 

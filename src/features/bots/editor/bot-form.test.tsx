@@ -8,6 +8,7 @@ import { fillField, pressButton, pressDialogButton, waitUntilTextIsGone } from '
 import { renderApp } from '../../../../test/jest/render-app';
 import { dropRequests } from '../../../../test/jest/request-faults';
 import { setUpServer } from '../../../../test/jest/set-up-server';
+import { deviceDatePicker } from '../../../services/date-picker';
 import { STARTING_POINTS } from '../definition/starting-points';
 
 const server = setUpServer();
@@ -21,7 +22,7 @@ async function renderBot() {
 
 async function renderNewBot(startingPointId = '') {
   const fixture = await createBotRoom(server);
-  await renderApp({ user: fixture.ada, route: `/bots/new?startingPointId=${startingPointId}` });
+  await renderApp({ user: fixture.ada, route: `/bots/new?startingPointId=${startingPointId}`, services: { datePicker: deviceDatePicker } });
   return fixture;
 }
 
@@ -105,7 +106,8 @@ describe('the trigger', () => {
     await pressButton(/On a schedule/);
     await pressOption('checkbox', 'Friday');
     await pressButton(/Time/);
-    fireEvent(await screen.findByTestId('calendar'), 'valueChange', {}, new Date(2027, 0, 11, 8, 45));
+    const timestamp = new Date(2027, 0, 11, 8, 45).getTime();
+    fireEvent(await screen.findByTestId('calendar'), 'change', { nativeEvent: { timestamp } });
     await pressButton('Set time');
     await screen.findByText('8:45');
     await closeSheet();

@@ -18,6 +18,7 @@ import { describeActivity } from '../definition/describe-activity';
 import { openRunHistory, useBotActions } from '../definition/use-bot-actions';
 import { ActionsSection } from './actions-section';
 import type { BotFormValues } from './bot-form-schema';
+import { useFormErrors } from './form-errors';
 import { TestRunSection } from './test-run-section';
 import { TriggerSection } from './trigger-section';
 import { useBotForm } from './use-bot-form';
@@ -27,9 +28,12 @@ import { useTestRun } from './use-test-run';
 export function BotForm({ bot, defaultValues }: { bot?: Bot; defaultValues: BotFormValues }): ReactNode {
   const { form, leaveScreen, submitForm, isSubmitting, errorMessage } = useBotForm(bot?.id, defaultValues);
   const [trigger, actions] = useWatch({ control: form.control, name: ['trigger', 'actions'] });
+  const getError = useFormErrors(form);
   const testRun = useTestRun(form);
   const showBotActions = useBotActions(leaveScreen);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // A step's own message may have scrolled out of view.
+  const hasInvalidStep = Boolean(getError('trigger') ?? getError('actions'));
   const changesDefinition = bot && hashKey([trigger, actions]) !== hashKey([bot.trigger, bot.actions]);
 
   return (
@@ -47,6 +51,7 @@ export function BotForm({ bot, defaultValues }: { bot?: Bot; defaultValues: BotF
       footer={
         <>
           {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          {hasInvalidStep && <Banner tone="danger" message="Fix the marked steps first" />}
           {changesDefinition && <Footnote text="Saving removes it from private rooms that you don't own." />}
           <ButtonRow>
             <Button
@@ -64,7 +69,7 @@ export function BotForm({ bot, defaultValues }: { bot?: Bot; defaultValues: BotF
       {bot?.status === 'error' && (
         <Banner
           tone="danger"
-          message="It failed 5 times in a row. Fix it, then save."
+          message="It failed 5 times in a row"
           action={{ label: 'See why', onPress: () => openRunHistory(bot) }}
         />
       )}

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
 import type { BotTrigger, TriggerOfKind } from '../../../types/bots';
-import { Chip, ChipGroup } from '../../../ui/chip';
+import { Chip } from '../../../ui/chip';
 import { ListSection } from '../../../ui/list-section';
 import { SwitchRow } from '../../../ui/switch';
 import { TextField } from '../../../ui/text-field';
 import { formatPattern, parsePattern, type PatternRule } from '../definition/patterns';
 import { PATTERN_MODE_LABELS } from '../definition/trigger-kinds';
+import { ChipBar } from './chip-bar';
 
 type PatternTrigger = TriggerOfKind<'messageMatched' | 'fileUploaded' | 'webhookReceived'>;
 
@@ -49,7 +50,7 @@ export function PatternFields({ trigger, error, onChange }: PatternFieldsProps):
 
   return (
     <>
-      <ChipGroup>
+      <ChipBar>
         {(trigger.kind === 'messageMatched' ? MESSAGE_MODES : FILTER_MODES).map((mode) => (
           <Chip
             key={mode}
@@ -59,7 +60,7 @@ export function PatternFields({ trigger, error, onChange }: PatternFieldsProps):
             onPress={() => changeRule({ mode })}
           />
         ))}
-      </ChipGroup>
+      </ChipBar>
       <TextField
         {...FIELD_PROPS_BY_MODE[rule.mode]}
         {...FIELD_PROPS_BY_KIND[trigger.kind]}

@@ -1,11 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { TimeZoneRow } from '../../../components/time-zone-row';
 import { toggleItem } from '../../../lib/toggle-item';
-import { spacing } from '../../../theme/metrics';
 import type { BotTrigger, TriggerOfKind } from '../../../types/bots';
 import { Chip } from '../../../ui/chip';
 import { ListRow } from '../../../ui/list-row';
@@ -23,6 +21,7 @@ import {
   WEEKDAYS,
   type ScheduleRule,
 } from '../definition/schedules';
+import { ChipBar } from './chip-bar';
 
 const FREQUENCIES = [
   { value: 'hourly', label: 'Hourly' },
@@ -73,7 +72,7 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
         onChange={(value) => changeRule({ frequency: value })}
       />
       {frequency === 'daily' && (
-        <View style={styles.weekdays}>
+        <ChipBar>
           {WEEKDAYS.map(({ name, value }) => (
             <Chip
               key={value}
@@ -82,10 +81,9 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
               aria-label={name}
               selected={weekdays.includes(value)}
               onPress={() => toggleWeekday(value)}
-              style={styles.weekday}
             />
           ))}
-        </View>
+        </ChipBar>
       )}
       {frequency === 'custom' && (
         <TextField
@@ -127,8 +125,3 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  weekday: { flexGrow: 1, maxWidth: 72 },
-});

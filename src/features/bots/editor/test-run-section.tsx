@@ -19,7 +19,7 @@ const SAMPLE_LABELS = {
   messageMatched: 'Sample message',
   taskStageChanged: 'Sample task title',
   fileUploaded: 'Sample file name',
-  webhookReceived: 'Sample payload',
+  webhookReceived: 'Sample text or JSON payload',
 };
 
 interface TestRunSectionProps {
@@ -98,6 +98,8 @@ function ResultLines({ definition, result }: { definition: BotDefinition; result
         return `Would create “${text}”`;
       case 'requestApproval':
         return `Would ask ${formatUserNames(action.approverIds)} to approve “${text}”`;
+      case 'runAgent':
+        return `Would ask the agent “${text}”`;
     }
   }
 

@@ -27,7 +27,7 @@ export function TriggerSection({ form }: { form: BotFormApi }): ReactNode {
       <ListRow
         leading={<IconTile icon={MessagesSquare} tone="neutral" />}
         title={roomIds.length > 0 ? `In ${formatCount(roomIds.length, 'room')}` : 'Choose rooms'}
-        subtitle={roomIds.map(getRoomTitle).sort().join(', ') || 'It works only in rooms that it is in'}
+        subtitle={roomIds.map(getRoomTitle).sort().join(', ') || 'Where should it work?'}
         chevron
         onPress={() => showRoomsEditor(form)}
       />

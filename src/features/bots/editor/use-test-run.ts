@@ -27,7 +27,7 @@ function createSampleText(trigger: BotTrigger): string {
   const { mode, text } = parsePattern(trigger.pattern ?? '');
   const literal = mode === 'expression' ? '' : text;
   if (trigger.kind === 'fileUploaded') return literal || 'report.pdf';
-  if (trigger.kind === 'webhookReceived') return JSON.stringify({ text: `${literal} Disk almost full`.trim() });
+  if (trigger.kind === 'webhookReceived') return [literal, 'Disk almost full'].filter(Boolean).join(': ');
   return mode === 'command' || mode === 'startsWith' ? `${literal} Monitor, €310` : literal;
 }
 

@@ -29,8 +29,10 @@ export const RUN_STATUSES: Record<BotRun['status'], Status & { icon: LucideIcon 
 const APPROVAL_STATUSES: BotRun['status'][] = ['waiting', 'rejected', 'expired'];
 
 const FAILURE_REASONS: Record<string, string> = {
-  bot_not_in_destination: "The bot isn't in the room that it routes to",
+  bot_not_in_destination: "The bot isn't in the other room",
   no_approver_in_room: 'None of the approvers is in this room',
+  agent_not_in_room: "The agent isn't in this room",
+  model_not_configured: 'No model is connected for agents',
   room_archived: 'The room is archived',
   not_found: 'Something that the action uses was deleted',
   empty_text: 'The text came out empty',

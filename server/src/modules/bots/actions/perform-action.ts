@@ -1,3 +1,5 @@
+import { MAX_PROMPT_LENGTH } from '../../agents/runs/schemas.js';
+import { enqueueAgentRun } from '../../agents/runs/start-run.js';
 import { insertTask } from '../../tasks/create-task.js';
 import { MAX_TASK_TITLE_LENGTH } from '../../tasks/schemas.js';
 import type { ActionOfKind, BotAction } from '../schemas.js';
@@ -30,6 +32,18 @@ async function createBotTask(actionContext: ActionContext, action: ActionOfKind<
   await insertTask(transaction, { id: run.botId }, fields);
 }
 
+/** Only queues the agent's run, so the bot's next action does not wait for the answer. */
+async function askAgent(actionContext: ActionContext, { agentId, prompt }: ActionOfKind<'runAgent'>): Promise<void> {
+  const { transaction, run, sourceMessage } = actionContext;
+  await enqueueAgentRun(transaction, {
+    agentId,
+    prompt: renderRequiredText(actionContext, prompt, MAX_PROMPT_LENGTH),
+    threadParentId: sourceMessage?.threadParentId,
+    sourceMessageId: sourceMessage?.id,
+    requester: { kind: 'bot', id: run.botId, name: run.botName },
+  });
+}
+
 /** Throws an `HttpError` if the action is refused, as in an archived room. */
 export function performAction(actionContext: ActionContext, action: BotAction): Promise<void> {
   switch (action.kind) {
@@ -41,5 +55,7 @@ export function performAction(actionContext: ActionContext, action: BotAction): 
       return createBotTask(actionContext, action);
     case 'requestApproval':
       return requestApproval(actionContext, action);
+    case 'runAgent':
+      return askAgent(actionContext, action);
   }
 }
