@@ -85,6 +85,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   schedule_never_runs: 'That date never comes. Check the day and the month.',
   unknown_template_value: "One of the inserted values isn't available at this step",
   unknown_room: "That room was deleted, or you're not in it",
+  unknown_agent: 'That agent was deleted. Choose another.',
   nothing_to_route: 'A schedule has nothing to route. Post a message instead.',
   invalid_sample_payload: "That sample isn't valid JSON",
   approval_decided: 'Someone has already decided this',

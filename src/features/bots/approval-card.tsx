@@ -67,13 +67,19 @@ export function ApprovalCard({ message, approvalId, canWrite, onLongPress }: App
   return (
     <>
       <View>
-        <RichText body={message.body} paragraphVariant={message.plainText.length > MAX_HEADLINE_LENGTH ? 'body' : 'headline'} onLongPress={onLongPress} />
+        <RichText
+          body={message.body}
+          paragraphVariant={message.plainText.length > MAX_HEADLINE_LENGTH ? 'body' : 'headline'}
+          onLongPress={onLongPress}
+        />
         <Text variant="subhead" color="textTertiary">
           {approval ? describeRequest(approval) : 'Request for approval'}
         </Text>
       </View>
       {/* The key resets the buttons' state when the list recycles this row. */}
-      <View key={approvalId} style={styles.footer}>{renderFooter()}</View>
+      <View key={approvalId} style={styles.footer}>
+        {renderFooter()}
+      </View>
     </>
   );
 }

@@ -21,7 +21,13 @@ export function TriggerRow({ trigger, ...rowProps }: RowProps & { trigger: BotTr
   const { label, icon, tone } = TRIGGER_KINDS[trigger.kind];
   const { text, literal } = describeCondition(trigger);
   const literalText = literal && (
-    <Text variant="subhead" style={styles.literal}>{PADDING_SPACE}<Text variant="code" color="textSecondary">{literal}</Text>{PADDING_SPACE}</Text>
+    <Text variant="subhead" style={styles.literal}>
+      {PADDING_SPACE}
+      <Text variant="code" color="textSecondary">
+        {literal}
+      </Text>
+      {PADDING_SPACE}
+    </Text>
   );
   return (
     <ListRow

@@ -22,7 +22,11 @@ async function renderBot() {
 
 async function renderNewBot(startingPointId = '') {
   const fixture = await createBotRoom(server);
-  await renderApp({ user: fixture.ada, route: `/bots/new?startingPointId=${startingPointId}`, services: { datePicker: deviceDatePicker } });
+  await renderApp({
+    user: fixture.ada,
+    route: `/bots/new?startingPointId=${startingPointId}`,
+    services: { datePicker: deviceDatePicker },
+  });
   return fixture;
 }
 
