@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { getSingleRow } from '../../db/rows.js';
 import { bots } from '../../db/schema/bots.js';
 import { detachFromAllRooms, detachFromUnownedPrivateRooms } from '../automations/detach-from-rooms.js';
-import { writeAutomation } from '../automations/write-automation.js';
+import { createDefinitionWriter } from '../automations/write-definition.js';
 import { setAutomationAttached } from '../automations/write-room-automations.js';
 import type { Actor, ServerContext } from '../context.js';
 import { getBot, requireBot } from './read-bots.js';
@@ -13,6 +13,8 @@ import { findNextRunTime } from './schedules.js';
 import type { Bot, BotSummary, CreateBotInput, UpdateBotInput } from './schemas.js';
 import { enqueueStatusNotifications } from './status-notifications.js';
 import { validateDefinition } from './validate-bot.js';
+
+const writeBot = createDefinitionWriter('bot');
 
 /** Counts failures afresh, and skips the scheduled times that passed while the bot was not active. */
 function createStatusFields({ clock }: ServerContext, { status, trigger }: Pick<BotSummary, 'status' | 'trigger'>) {
@@ -27,7 +29,7 @@ export async function createBot(context: ServerContext, actor: Actor, input: Cre
     ...createStatusFields(context, { ...input, status: 'active' }),
     createdAt: context.clock.getCurrentTime(),
   };
-  const botId = await writeAutomation(context, actor, { kind: 'bot', action: 'bot.created' }, async (database) =>
+  const botId = await writeBot(context, actor, 'bot.created', async (database) =>
     getSingleRow(await database.insert(bots).values(fields).returning()),
   );
   return getBot(context, actor, botId);
@@ -47,7 +49,7 @@ export async function updateBot(
 
   const status = changes.status ?? (changes.trigger || changes.actions ? 'active' : undefined);
   const fields = { ...changes, name: bot.name, ...(status && createStatusFields(context, { ...bot, status })) };
-  await writeAutomation(context, actor, { kind: 'bot', action: 'bot.updated' }, async (database) => {
+  await writeBot(context, actor, 'bot.updated', async (database) => {
     await database.update(bots).set(fields).where(eq(bots.id, botId));
     if (status && previousBot.status === 'error') await enqueueStatusNotifications(database, botId);
     return bot;
@@ -59,7 +61,7 @@ export async function updateBot(
 export async function deleteBot(context: ServerContext, actor: Actor, botId: string): Promise<void> {
   const bot = await requireBot(context.database, botId);
   await detachFromAllRooms(context, { kind: 'bot', id: botId });
-  await writeAutomation(context, actor, { kind: 'bot', action: 'bot.deleted' }, async (database) => {
+  await writeBot(context, actor, 'bot.deleted', async (database) => {
     await database.delete(bots).where(eq(bots.id, botId));
     return bot;
   });
