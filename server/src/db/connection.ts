@@ -7,6 +7,7 @@ import { createConnectionError } from './errors.js';
 
 export const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -15,19 +16,45 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The parameter type of a query that can run inside or outside a transaction. */
 export type Queryable = Database | Transaction;
 
+const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
+/**
+ * Replaces Drizzle's method, which never returns a connection to the pool if BEGIN fails on it. This one also keeps one
+ * Drizzle session per connection, so that prepared statements are reused across transactions.
+ */
+function createTransactionMethod(pool: pg.Pool): Database['transaction'] {
+  return async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      const clientDatabase = databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+      databasesByClient.set(client, clientDatabase);
+      return await clientDatabase.transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+}
+
 /** Creates the connection pool. It connects on the first query. */
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A host that loses power or its network closes no connection. Without keepalive, a query to it would wait forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    // If that host is this one, PostgreSQL would otherwise keep its transactions' room locks for hours.
+    onConnect: (client) => client.query(`set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`),
   });
   // Without these listeners, a PostgreSQL restart would end the process. The pool replaces a broken connection.
   pool.on('error', (error) => logger.warn({ reason: error.message }, 'Idle database connection closed'));
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.debug({ reason: error.message }, 'Database connection failed'));
   });
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, casing: 'snake_case' });
+  database.transaction = createTransactionMethod(pool);
+  return database;
 }
 
 /** Runs `callback` on a connection of its own, outside the pool, and closes that connection afterwards. */

@@ -65,7 +65,7 @@ export function createRunnerOptions(logger: Logger, handlers: JobHandler[]): Run
   };
 }
 
-/** Resolves once the pool has stopped, either because `stopRequest` resolved or by itself. */
+/** Resolves once the pool has stopped, either because `stopRequest` resolved or after a database error. */
 async function runWorkerPool(
   { database, logger }: RunnerDependencies,
   handlers: JobHandler[],
@@ -75,6 +75,8 @@ async function runWorkerPool(
   const runnerId = new Promise<string>((resolve) => {
     events.once('pool:create', ({ workerPool }) => resolve(workerPool.id));
   });
+  // A fetch whose response was lost may have locked a job that no worker runs. Only a stopped pool's jobs are released.
+  const fetchFailure = once(events, 'worker:getJob:error');
   const runner = await run({
     ...createRunnerOptions(logger, handlers),
     pgPool: database.$client,
@@ -85,7 +87,8 @@ async function runWorkerPool(
   });
 
   const stopHeartbeat = startHeartbeat(database, logger, await runnerId);
-  await Promise.race([runner.promise, stopRequest.then(() => runner.stop())]).finally(stopHeartbeat);
+  const requestedStop = Promise.race([stopRequest, fetchFailure]).then(() => runner.stop());
+  await Promise.race([runner.promise, requestedStop]).finally(stopHeartbeat);
 }
 
 /** Runs jobs in the background, and replaces the worker pool when a database outage has stopped it. */

@@ -71,8 +71,9 @@ export class EventBus {
     const payloads = coalesceMessages(messages).map((message) =>
       JSON.stringify({ processId: this.#processId, message }),
     );
+    let client: pg.Client | undefined;
     try {
-      const client = await this.#getClient();
+      client = await this.#getClient();
       await client.query({
         name: 'notify_processes',
         text: 'select pg_notify($1, payload) from unnest($2::text[]) as payload',
@@ -80,6 +81,8 @@ export class EventBus {
       });
     } catch (error) {
       this.#options.logger.error({ err: error, messageCount: payloads.length }, 'Failed to notify other processes');
+      // PostgreSQL did not answer, so no message arrives on this connection either. pg keeps it open after a timeout.
+      if (!(error instanceof pg.DatabaseError)) await client?.end();
     }
   }
 

@@ -38,7 +38,7 @@ afterEach(async () => {
 
 describe('the job runner', () => {
   it('locks a job under the id of its heartbeat', async () => {
-    const run = vi.fn(() => expect.poll(countJobsWithHeartbeat).toBe(1));
+    const run = vi.fn(async () => await expect.poll(countJobsWithHeartbeat).toBe(1));
     const countJobsWithHeartbeat = () =>
       server.database.$count(jobRunners, sql`${jobRunners.id} IN (SELECT locked_by FROM graphile_worker.jobs)`);
     startRunner(createJobHandler(job, run));

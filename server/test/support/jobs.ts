@@ -23,3 +23,12 @@ export async function runCronJob(server: TestServer, name: string) {
   await server.database.execute(sql`SELECT graphile_worker.add_job(${name})`);
   await runDueJobs(server);
 }
+
+/** Moves every heartbeat and job lock back past the heartbeat deadline. Returns the number of locked jobs. */
+export async function expireJobLocks({ database }: TestServer) {
+  const { rowCount } = await database.execute(sql`
+    WITH expired_heartbeats AS (UPDATE job_runners SET heartbeat_at = now() - interval '61 seconds')
+    UPDATE graphile_worker._private_jobs SET locked_at = now() - interval '61 seconds' WHERE locked_at IS NOT NULL
+  `);
+  return rowCount;
+}

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/connection.js';
-import { definePreparedStatement, runPreparedTransaction } from '../../db/prepared-statement.js';
+import { definePreparedStatement } from '../../db/prepared-statement.js';
 import { rooms, type RoomRow } from '../../db/schema/rooms.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { appendLogEntry, type LogEntry } from '../../realtime/event-log.js';
@@ -83,12 +83,25 @@ export async function changeRoom<Result>(
 
   // A busy room's writes wait here rather than on the row lock, where each would hold a pooled connection.
   const result = await context.roomWriteQueue.run(roomId, async () => {
-    const committedResult = await runPreparedTransaction(context.database, lockAndChangeRoom);
+    const committedResult = await context.database.transaction(lockAndChangeRoom);
     context.realtime.publishLogEntries(roomId, logEntries);
     return committedResult;
   });
   for (const callback of commitCallbacks) await callback();
   return result;
+}
+
+/** Applies `change` to each room in a transaction of its own. Skips a room that has been deleted since it was listed. */
+export async function changeRooms(
+  context: ServerContext,
+  listedRooms: readonly { id: string }[],
+  change: (transaction: RoomTransaction) => Promise<void>,
+): Promise<void> {
+  for (const room of listedRooms) {
+    await changeRoom(context, room.id, change).catch((error: unknown) => {
+      if (!(error instanceof NotFoundError)) throw error;
+    });
+  }
 }
 
 /** `changeRoom` on behalf of `actor`. Access is checked after the lock is held, so a removal cannot commit in between. */
