@@ -5,6 +5,7 @@ import { createBotJobHandlers } from './bots/jobs.js';
 import type { ServerContext } from './context.js';
 import { createFileJobHandlers } from './files/jobs.js';
 import { createIntegrationJobHandlers } from './integrations/jobs.js';
+import { createMembershipJobHandlers } from './membership/jobs.js';
 import { createNotificationJobHandlers } from './notifications/jobs.js';
 import { createRetentionJobHandlers } from './retention/jobs.js';
 import { createRoomJobHandlers } from './rooms/jobs.js';
@@ -16,6 +17,7 @@ export function createJobHandlers(context: ServerContext): JobHandler[] {
     ...createRoomJobHandlers(context),
     ...createNotificationJobHandlers(context),
     ...createFileJobHandlers(context),
+    ...createMembershipJobHandlers(context),
     ...createAgentJobHandlers(context),
     ...createBotJobHandlers(context),
     ...createIntegrationJobHandlers(context),

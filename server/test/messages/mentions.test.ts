@@ -96,6 +96,15 @@ describe('a mention in a thread', () => {
     expect((await fetchRoomEntry(member, room)).mentionCount).toBe(1);
   });
 
+  it('does not count after its user leaves and rejoins the room', async () => {
+    const { room, owner, member } = await createThreadMentionFixture();
+    await member.delete(`/rooms/${room.id}/members/${member.id}`);
+
+    await owner.put(`/rooms/${room.id}/members/${member.id}`, {});
+
+    expect(await fetchRoomEntry(member, room)).toMatchObject({ mentionCount: 0, threadMentionCount: 0 });
+  });
+
   it('leaves no count when it is deleted unread', async () => {
     const { room, owner, member, reply } = await createThreadMentionFixture();
 

@@ -1,11 +1,13 @@
 import { eq } from 'drizzle-orm';
 
 import { teams } from '../../db/schema/teams.js';
+import { enqueueJob } from '../../jobs/queue.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { foldCase } from '../../lib/text.js';
 import { recordAuditEvent } from '../audit/record-audit-event.js';
 import type { Actor, ServerContext } from '../context.js';
-import { removeFormerTeamMembers, unlinkTeam } from '../membership/team-changes.js';
+import { reconcileTeamRoomsJob } from '../membership/jobs.js';
+import { reconcileTeamRooms } from '../membership/team-changes.js';
 import { rethrowTeamConflict } from '../teams/conflicts.js';
 import { getTeam } from '../teams/read-teams.js';
 import { replaceTeamMembers } from '../teams/replace-team-members.js';
@@ -36,10 +38,11 @@ export async function updateTeam(
       targetName: name,
       details: memberIds && { memberCount: memberIds.length },
     });
+    await enqueueJob(transaction, reconcileTeamRoomsJob, { teamId });
     return getTeam(transaction, teamId);
   });
   context.realtime.publishToWorkspace({ type: 'team.changed', data: { teamId } });
-  await removeFormerTeamMembers(context, teamId);
+  await reconcileTeamRooms(context, teamId);
   return team;
 }
 
@@ -54,7 +57,8 @@ export async function deleteTeam(context: ServerContext, actor: Actor, teamId: s
       targetId: teamId,
       targetName: team.name,
     });
+    await enqueueJob(transaction, reconcileTeamRoomsJob, { teamId });
   });
   context.realtime.publishToWorkspace({ type: 'team.changed', data: { teamId } });
-  await unlinkTeam(context, teamId);
+  await reconcileTeamRooms(context, teamId);
 }

@@ -39,8 +39,8 @@ function createDirectMemberIds(userIds: string[]): string[] {
 }
 
 /**
- * Inserts a room with `userIds`, which are distinct and include its creator. The creator becomes the owner, except
- * that a direct room has none. If these users already have a direct room, returns that one.
+ * Inserts a room with its teams' members and `userIds`, which are distinct and include its creator. The creator becomes
+ * the owner, except that a direct room has none. If these users already have a direct room, returns that one.
  */
 export async function insertRoom(
   context: ServerContext,
@@ -51,24 +51,25 @@ export async function insertRoom(
   const directMemberIds = newRoom.type === 'direct' ? createDirectMemberIds(userIds) : null;
   const ownerId = directMemberIds ? undefined : newRoom.createdBy;
 
-  const room = await database.transaction(async (transaction) => {
-    const [row] = await transaction
+  const result = await database.transaction(async (transaction) => {
+    const memberIds = [...new Set([...userIds, ...(await listActiveTeamMemberIds(transaction, newRoom.teamIds ?? []))])];
+    const [room] = await transaction
       .insert(rooms)
-      .values({ ...newRoom, directMemberIds, memberCount: userIds.length })
+      .values({ ...newRoom, directMemberIds, memberCount: memberIds.length })
       .onConflictDoNothing({ target: rooms.directMemberIds })
       .returning()
       .catch(rethrowChannelNameConflict);
-    if (!row) return undefined;
+    if (!room) return undefined;
 
-    await insertMembers(transaction, row, { userIds, ownerId, joinedSequence: 0, joinedAt: row.createdAt });
-    await transaction.insert(taskLists).values({ roomId: row.id });
-    return row;
+    await insertMembers(transaction, room, { userIds: memberIds, ownerId, joinedSequence: 0, joinedAt: room.createdAt });
+    await transaction.insert(taskLists).values({ roomId: room.id });
+    return { room, memberIds };
   });
-  if (!room) return { roomId: getSingleRow(await selectDirectRoom(database, userIds)).id, isCreated: false };
+  if (!result) return { roomId: getSingleRow(await selectDirectRoom(database, userIds)).id, isCreated: false };
 
-  await realtime.reconcileUsers(userIds);
-  announceChannelChange(context, room);
-  return { roomId: room.id, isCreated: true };
+  await realtime.reconcileUsers(result.memberIds);
+  announceChannelChange(context, result.room);
+  return { roomId: result.room.id, isCreated: true };
 }
 
 function selectDirectRoom(database: Queryable, userIds: string[]): Promise<{ id: string }[]> {
@@ -85,7 +86,7 @@ export async function createRoom(
   const details = type === 'direct' ? {} : { ...createNameColumns(type, name), topic: topic || null };
   await requireValidTeams(database, input);
 
-  const userIds = [...new Set([actor.id, ...memberIds, ...(await listActiveTeamMemberIds(database, teamIds))])];
+  const userIds = [...new Set([actor.id, ...memberIds])];
   // A direct room reopens even if one of its members has since been deactivated.
   const isReopened = type === 'direct' && (await selectDirectRoom(database, userIds)).length > 0;
   if (!isReopened) await requireActiveUsers(database, memberIds, 'memberIds');

@@ -5,6 +5,7 @@ import { roomMembers, type RoomMemberRow, type RoomRow } from '../../db/schema/r
 import { teamMembers } from '../../db/schema/teams.js';
 import { users } from '../../db/schema/users.js';
 import { ValidationError } from '../../lib/errors.js';
+import { lockTeams } from '../teams/read-teams.js';
 
 /** `field` is the input field that the error names. */
 export async function requireActiveUsers(database: Queryable, userIds: string[], field: string): Promise<void> {
@@ -18,8 +19,10 @@ export async function requireActiveUsers(database: Queryable, userIds: string[],
     throw new ValidationError(field, 'unknown_user', `${field}: "${unknownUserId}" is not an active user`);
 }
 
-export async function listActiveTeamMemberIds(database: Queryable, teamIds: string[]): Promise<string[]> {
+/** Locks the teams, so that a user who leaves one at the same time is either left out here or removed afterwards. */
+export async function listActiveTeamMemberIds(database: Transaction, teamIds: string[]): Promise<string[]> {
   if (teamIds.length === 0) return [];
+  await lockTeams(database, teamIds);
   const rows = await database
     .selectDistinct({ id: users.id })
     .from(teamMembers)

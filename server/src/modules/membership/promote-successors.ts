@@ -1,10 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
-import { roomMembers } from '../../db/schema/rooms.js';
+import { roomMembers, rooms } from '../../db/schema/rooms.js';
 import { users } from '../../db/schema/users.js';
 import type { ServerContext } from '../context.js';
 import { postNotice } from '../messages/post-notice.js';
-import { changeRoom, type RoomTransaction } from '../rooms/change-room.js';
+import { changeRooms, type RoomTransaction } from '../rooms/change-room.js';
 import { changeMemberRole } from './member-changes.js';
 
 /** Promotes the longest-standing active member if every owner of the locked room is deactivated. */
@@ -23,11 +23,15 @@ export async function ensureActiveOwner(transaction: RoomTransaction): Promise<v
   await postNotice(transaction, candidate.member.userId, 'is now an owner because the last owner was deactivated');
 }
 
-/** Call after a user is deactivated, so that none of their rooms is left without an active owner. Safe to repeat. */
-export async function promoteSuccessors(context: ServerContext, deactivatedUserId: string): Promise<void> {
-  const ownedRooms = await context.database
-    .select({ id: roomMembers.roomId })
+/**
+ * Gives each of the user's rooms an active owner, after the user was deactivated or reactivated. Safe to repeat. It also
+ * covers the rooms that they do not own: they may be about to become an owner, or be the only active member.
+ */
+export async function promoteSuccessors(context: ServerContext, userId: string): Promise<void> {
+  const joinedRooms = await context.database
+    .select({ id: rooms.id })
     .from(roomMembers)
-    .where(and(eq(roomMembers.userId, deactivatedUserId), eq(roomMembers.role, 'owner')));
-  for (const room of ownedRooms) await changeRoom(context, room.id, ensureActiveOwner);
+    .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
+    .where(and(eq(roomMembers.userId, userId), ne(rooms.type, 'direct')));
+  await changeRooms(context, joinedRooms, ensureActiveOwner);
 }

@@ -29,7 +29,7 @@ const unreadTopLevelMentions = sql`
 const unreadThreadMentions = sql`
   from ${mentions} left join ${threadReadMarkers} using (thread_parent_id, user_id)
   where ${isMentionOfMember} and ${mentions.threadParentId} is not null
-    and ${mentions.sequence} > coalesce(${threadReadMarkers.lastReadSequence}, 0)`;
+    and ${mentions.sequence} > greatest(${threadReadMarkers.lastReadSequence}, ${roomMembers.joinedSequence})`;
 
 /** Stops at the cap, so that the cost does not grow with a room's backlog. */
 function countBadgeRows(rowSource: SQL): SQL<number> {

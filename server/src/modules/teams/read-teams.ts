@@ -1,6 +1,6 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 
-import type { Queryable } from '../../db/connection.js';
+import type { Queryable, Transaction } from '../../db/connection.js';
 import { teamMembers, teams } from '../../db/schema/teams.js';
 import { NotFoundError } from '../../lib/errors.js';
 import type { List } from '../../lib/schemas.js';
@@ -30,4 +30,10 @@ export async function getTeam(database: Queryable, teamId: string): Promise<Team
   const [team] = await selectTeams(database, eq(teams.id, teamId));
   if (!team) throw new NotFoundError('Team', teamId);
   return team;
+}
+
+/** Keeps the teams and their members from changing until the transaction ends. Returns the ids of those that exist. */
+export async function lockTeams(transaction: Transaction, teamIds: string[]): Promise<string[]> {
+  const rows = await transaction.select({ id: teams.id }).from(teams).where(inArray(teams.id, teamIds)).for('share');
+  return rows.map((row) => row.id);
 }

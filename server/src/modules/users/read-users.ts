@@ -4,7 +4,7 @@ import type { Queryable, Transaction } from '../../db/connection.js';
 import { roomAutomations } from '../../db/schema/automations.js';
 import { roomMembers } from '../../db/schema/rooms.js';
 import { users, type UserRow } from '../../db/schema/users.js';
-import { NotFoundError } from '../../lib/errors.js';
+import { ForbiddenError, NotFoundError } from '../../lib/errors.js';
 import type { List } from '../../lib/schemas.js';
 import type { Actor } from '../context.js';
 import type { User } from './schemas.js';
@@ -48,6 +48,12 @@ export function matchVisibleUsers(actor: Actor): SQL | undefined {
     select ${roomMembers.userId} from ${roomMembers} join ${roomAutomations} using (room_id)
     where ${roomAutomations.automationId} = ${actor.id}
   )`;
+}
+
+/** Throws unless the user is an active admin, and makes their demotion or deactivation wait for the transaction. */
+export async function lockAdmin(transaction: Transaction, userId: string): Promise<void> {
+  const { role, active } = await lockUser(transaction, userId);
+  if (role !== 'admin' || !active) throw new ForbiddenError();
 }
 
 /** Returns the whole directory in one page. It includes deactivated users, whose messages still show their names. */
