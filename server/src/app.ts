@@ -34,7 +34,7 @@ export async function buildApp(
   for (const plugin of entryPlugins) await app.register(plugin);
   await app.register(securityHeadersPlugin);
   await app.register(socketPlugin, { realtime: context.realtime });
-  await app.register(authenticationPlugin, { findActor: createActorFinder(context) });
+  await app.register(authenticationPlugin, { findActor: createActorFinder(context), clock: context.clock });
   await app.register(rateLimitsPlugin, { config });
   for (const plugin of routePlugins) await app.register(plugin, { context });
 

@@ -5,6 +5,7 @@ import { users, type UserRow } from '../../db/schema/users.js';
 import { UnauthorizedError, ValidationError } from '../../lib/errors.js';
 import { recordAuditEvent } from '../audit/record-audit-event.js';
 import type { ServerContext } from '../context.js';
+import { lockUser } from '../users/read-users.js';
 import { countAccountAttempt, resetAccountAttempts } from './account-attempts.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import type { ChangePasswordInput } from './schemas.js';
@@ -34,6 +35,10 @@ export async function changePassword(
 
   const passwordHash = await hashPassword(input.newPassword);
   await context.database.transaction(async (transaction) => {
+    // A revocation during the hashing must win, or a stolen session could lock the account's owner out.
+    await lockUser(transaction, actor.id);
+    if (!(await transaction.$count(sessions, eq(sessions.id, actor.credentialId)))) throw new UnauthorizedError();
+
     await transaction.update(users).set({ passwordHash }).where(eq(users.id, actor.id));
     await transaction.delete(sessions).where(and(eq(sessions.userId, actor.id), ne(sessions.id, actor.credentialId)));
     await resetAccountAttempts(transaction, 'password', session.user.email);

@@ -13,6 +13,7 @@ import { recordAuditEvent } from '../audit/record-audit-event.js';
 import type { Actor, ServerContext } from '../context.js';
 import { findClaimableUser } from '../users/claim-user.js';
 import { EmailTakenError } from '../users/conflicts.js';
+import { lockAdmin } from '../users/read-users.js';
 import { createInvitationUrl } from '../workspace/link-urls.js';
 import { generateInvitationCode, hashInvitationCode } from './codes.js';
 import type { CreateInvitationInput, Invitation, IssuedInvitation } from './schemas.js';
@@ -40,6 +41,7 @@ export async function createInvitation(
   const values = { role, codeHash: hashInvitationCode(code), invitedBy: actor.id, expiresAt };
 
   const invitation = await context.database.transaction(async (transaction) => {
+    await lockAdmin(transaction, actor.id);
     const hasAccount = (await transaction.$count(users, eq(users.email, email))) > 0;
     if (hasAccount && !(await findClaimableUser(transaction, email))) throw new EmailTakenError();
     const row = await transaction
