@@ -83,7 +83,10 @@ it('keeps the password when the session that changes it is revoked during the ha
     return server.database.transaction(callback);
   });
 
-  const response = await stolenSession.put('/me/password', { currentPassword: PASSWORD, newPassword: 'another password' });
+  const response = await stolenSession.put('/me/password', {
+    currentPassword: PASSWORD,
+    newPassword: 'another password',
+  });
 
   expect(response.statusCode).toBe(401);
   expect((await logIn(server, user.email)).statusCode).toBe(200);

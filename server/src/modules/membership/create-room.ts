@@ -52,7 +52,9 @@ export async function insertRoom(
   const ownerId = directMemberIds ? undefined : newRoom.createdBy;
 
   const result = await database.transaction(async (transaction) => {
-    const memberIds = [...new Set([...userIds, ...(await listActiveTeamMemberIds(transaction, newRoom.teamIds ?? []))])];
+    const memberIds = [
+      ...new Set([...userIds, ...(await listActiveTeamMemberIds(transaction, newRoom.teamIds ?? []))]),
+    ];
     const [room] = await transaction
       .insert(rooms)
       .values({ ...newRoom, directMemberIds, memberCount: memberIds.length })
@@ -61,7 +63,12 @@ export async function insertRoom(
       .catch(rethrowChannelNameConflict);
     if (!room) return undefined;
 
-    await insertMembers(transaction, room, { userIds: memberIds, ownerId, joinedSequence: 0, joinedAt: room.createdAt });
+    await insertMembers(transaction, room, {
+      userIds: memberIds,
+      ownerId,
+      joinedSequence: 0,
+      joinedAt: room.createdAt,
+    });
     await transaction.insert(taskLists).values({ roomId: room.id });
     return { room, memberIds };
   });

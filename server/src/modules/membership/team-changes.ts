@@ -29,14 +29,20 @@ async function unlinkDeletedTeams(transaction: RoomTransaction): Promise<string[
   if (existingTeamIds.length === room.teamIds.length) return room.teamIds;
 
   const teamIds = room.teamIds.filter((id) => existingTeamIds.includes(id));
-  await database.update(roomMembers).set({ joinedThroughTeam: false }).where(matchFormerTeamMembers(transaction, teamIds));
+  await database
+    .update(roomMembers)
+    .set({ joinedThroughTeam: false })
+    .where(matchFormerTeamMembers(transaction, teamIds));
   await writeRoom(transaction, { teamIds });
   return teamIds;
 }
 
 /** A last owner stays until they name a successor. */
 async function removeFormerTeamMembers(transaction: RoomTransaction, teamIds: string[]): Promise<void> {
-  const members = await transaction.database.select().from(roomMembers).where(matchFormerTeamMembers(transaction, teamIds));
+  const members = await transaction.database
+    .select()
+    .from(roomMembers)
+    .where(matchFormerTeamMembers(transaction, teamIds));
   for (const member of members) {
     if (await isLastOwner(transaction, member)) continue;
     await removeMember(transaction, member);
