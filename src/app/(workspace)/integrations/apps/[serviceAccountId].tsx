@@ -1,0 +1,1 @@
+export { ServiceAccountScreen as default } from '../../../../features/integrations/service-accounts/service-account-screen';

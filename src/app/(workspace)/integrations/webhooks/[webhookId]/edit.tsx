@@ -1,0 +1,1 @@
+export { EditWebhookScreen as default } from '../../../../../features/integrations/webhooks/webhook-form-screens';

@@ -1,0 +1,1 @@
+export { NewWebhookScreen as default } from '../../../../features/integrations/webhooks/webhook-form-screens';

@@ -1,0 +1,1 @@
+export { ApiTokensScreen as default } from '../../../../features/profile/tokens/api-tokens-screen';

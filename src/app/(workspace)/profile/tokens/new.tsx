@@ -1,0 +1,1 @@
+export { NewApiTokenScreen as default } from '../../../../features/profile/tokens/new-api-token-screen';

@@ -1,0 +1,25 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
+import Blocks from 'lucide-react-native/icons/blocks';
+
+/** A webhook's kind is its `direction`. */
+export const INTEGRATION_KINDS = {
+  in: {
+    label: 'Incoming webhook',
+    description: 'Lets GitHub, Grafana or a script post in a room',
+    icon: ArrowDownToLine,
+    tone: 'primary',
+  },
+  out: {
+    label: 'Outgoing webhook',
+    description: 'Sends what happens in a room to another service',
+    icon: ArrowUpFromLine,
+    tone: 'info',
+  },
+  serviceAccount: {
+    label: 'App',
+    description: 'Reads and posts in its rooms through the API',
+    icon: Blocks,
+    tone: 'pink',
+  },
+} as const;
