@@ -32,7 +32,7 @@ const FEATURES = [
   'profile',
 ];
 // The feed and Room Settings render cards and sections of these features.
-const EMBEDDED_FEATURES = ['files', 'tasks', 'agents', 'bots'];
+const EMBEDDED_FEATURES = ['files', 'tasks', 'agents', 'bots', 'integrations'];
 const ALLOWED_FEATURE_IMPORTS = { messages: EMBEDDED_FEATURES, rooms: EMBEDDED_FEATURES };
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({

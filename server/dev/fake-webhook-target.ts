@@ -11,6 +11,8 @@ export function getFakeTargetUrl({ port }: Config, target: keyof typeof STATUSES
 
 export const fakeWebhookTargetPlugin: FastifyPluginAsync = async (app) => {
   for (const [target, status] of Object.entries(STATUSES_BY_TARGET)) {
-    app.post(`/fake-target/${target}`, { config: { access: 'public' } }, (_request, reply) => reply.code(status).send());
+    app.post(`/fake-target/${target}`, { config: { access: 'public' } }, (_request, reply) =>
+      reply.code(status).send(),
+    );
   }
 };

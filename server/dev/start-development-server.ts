@@ -3,6 +3,7 @@ import { createServerContext, type ContextOverrides } from '../src/create-contex
 import { startServer, type RunningServer } from '../src/start-server.js';
 import { createDatabaseIfMissing } from './database.js';
 import { DEVELOPMENT_ENVIRONMENT } from './environment.js';
+import { fakeWebhookTargetPlugin } from './fake-webhook-target.js';
 import { previewPlugin } from './preview-plugin.js';
 
 /** Starts the real server with the preview's hooks. `environment` needs only `DATABASE_URL`. */
@@ -12,5 +13,5 @@ export async function startDevelopmentServer(
 ): Promise<RunningServer> {
   const config = loadConfig({ ...DEVELOPMENT_ENVIRONMENT, ...environment });
   await createDatabaseIfMissing(config.databaseUrl);
-  return startServer(createServerContext(config, overrides), [previewPlugin]);
+  return startServer(createServerContext(config, overrides), [previewPlugin, fakeWebhookTargetPlugin]);
 }

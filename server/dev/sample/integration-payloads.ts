@@ -4,7 +4,12 @@ export const PULL_REQUEST_PAYLOAD = {
   action: 'closed',
   sender: { login: 'kenji' },
   repository: { full_name: 'fernhill/app', html_url: REPOSITORY_URL },
-  pull_request: { number: 412, title: 'Cache the onboarding images', merged: true, html_url: `${REPOSITORY_URL}/pull/412` },
+  pull_request: {
+    number: 412,
+    title: 'Cache the onboarding images',
+    merged: true,
+    html_url: `${REPOSITORY_URL}/pull/412`,
+  },
 };
 
 export const DASHBOARD_PAYLOAD = {

@@ -5,6 +5,7 @@ import { createFakeClock } from '../fake-clock.js';
 import { seedAgents } from './agents.js';
 import { seedBots } from './bots.js';
 import type { SampleContext } from './context.js';
+import { seedCodeReviewWebhook, seedIntegrations } from './integrations.js';
 import { seedMessages } from './messages.js';
 import { seedInvitations, seedTeams, seedUsers } from './people.js';
 import { seedRooms } from './rooms.js';
@@ -20,10 +21,13 @@ export async function seedSampleWorkspace(serverContext: ServerContext, modelUrl
   await updateWorkspace(context, users.maya, { name: 'Fernhill Studio' });
   const teams = await seedTeams(context, users);
   const rooms = await seedRooms(context, users, teams);
+  context.clock.setTime(addMilliseconds(currentTime, -8 * DAY_MS));
+  await seedCodeReviewWebhook(context, users, rooms);
   const messages = await seedMessages(context, users, rooms, currentTime);
   await seedTasks(context, users, rooms, messages, currentTime);
   await seedAgents(context, users, rooms, messages, modelUrl);
   await seedBots(context, users, rooms, currentTime);
+  await seedIntegrations(context, users, rooms, currentTime);
 
   context.clock.setTime(addMilliseconds(currentTime, -HOUR_MS));
   await seedInvitations(context, users);

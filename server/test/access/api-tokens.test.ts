@@ -49,8 +49,8 @@ it('refuses a read token on every method but GET, except for MCP', async () => {
 
 const serviceAccountRoutes = routes.filter(acceptsToken('serviceAccount'));
 
-// Only the author or an owner may do these, and the fixture's content belongs to its owner.
-const AUTHOR_ONLY_OPERATIONS = ['editMessage', 'deleteMessage', 'deleteFile'];
+// Only the author or an owner may make these cases' requests, and the fixture's content belongs to its owner.
+const AUTHOR_ONLY_OPERATIONS = ['editMessage', 'deleteMessage', 'updateFile', 'deleteFile'];
 
 it.each(serviceAccountRoutes)('$operationId treats a service account in the room as a member', async (route) => {
   const fixture = await createRouteFixture(server);

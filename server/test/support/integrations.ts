@@ -6,6 +6,8 @@ import { expect } from 'vitest';
 import type { WebhookDelivery } from '../../src/modules/integrations/outgoing/schemas.js';
 import type { CreateWebhookInput, IssuedWebhook } from '../../src/modules/integrations/webhooks/schemas.js';
 import { createClient, type TestClient } from './client.js';
+import { runDueJobs } from './jobs.js';
+import { sendTestMessage } from './messages.js';
 import { createTestRoom } from './rooms.js';
 import type { TestServer } from './server.js';
 import { createAdmin, createUser } from './users.js';
@@ -93,4 +95,19 @@ export function postToWebhook(
 
 export async function fetchDeliveries(admin: TestClient, webhook: { id: string }): Promise<WebhookDelivery[]> {
   return (await admin.get(`/webhooks/${webhook.id}/deliveries`)).json().items;
+}
+
+/** Sends a message, and makes the first attempt to deliver it to a target that answers with `status`. */
+export async function createDeliveryFixture(server: TestServer, status: number) {
+  const fixture = await createOutgoingFixture(server);
+  fixture.target.status = status;
+  const message = await sendTestMessage(fixture.member, fixture.room, 'Ship it');
+  await runDueJobs(server);
+  const [delivery] = await fetchDeliveries(fixture.admin, fixture.webhook);
+  return { ...fixture, message, delivery };
+}
+
+export async function runJobsAfter(server: TestServer, delayMs: number) {
+  server.clock.advanceTime(delayMs);
+  await runDueJobs(server);
 }

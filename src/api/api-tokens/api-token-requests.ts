@@ -6,7 +6,10 @@ import { api } from '../client';
 import { refreshQueries } from '../query-cache';
 import { getApiTokensQuery } from './api-token-queries';
 
-export async function createApiToken(queryClient: QueryClient, body: RequestBody<'post', '/me/api-tokens'>): Promise<IssuedApiToken> {
+export async function createApiToken(
+  queryClient: QueryClient,
+  body: RequestBody<'post', '/me/api-tokens'>,
+): Promise<IssuedApiToken> {
   const apiToken = await api.post('/me/api-tokens', { body });
   await refreshQueries(queryClient, getApiTokensQuery().queryKey);
   return apiToken;

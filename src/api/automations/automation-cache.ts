@@ -21,3 +21,14 @@ export async function refreshAutomations(queryClient: QueryClient, kind: Automat
   const queryKeys = [createAutomationKey(kind), ...[...roomIds].map((roomId) => createRoomAutomationKey(roomId, kind))];
   await Promise.all(queryKeys.map((queryKey) => refreshQueries(queryClient, queryKey)));
 }
+
+/** Resolves with the result of `request` once the automations of `kind` reflect it. */
+export async function refreshAutomationsAfter<Result>(
+  queryClient: QueryClient,
+  kind: AutomationKind,
+  request: Promise<Result>,
+): Promise<Result> {
+  const result = await request;
+  await refreshAutomations(queryClient, kind);
+  return result;
+}

@@ -2,17 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { RequestBody } from '../../types/api';
 import type { Bot, BotTestRun } from '../../types/bots';
-import { refreshAutomations } from '../automations/automation-cache';
+import { refreshAutomationsAfter } from '../automations/automation-cache';
 import { api } from '../client';
 
-async function refreshBotsAfter<Result>(queryClient: QueryClient, request: Promise<Result>): Promise<Result> {
-  const result = await request;
-  await refreshAutomations(queryClient, 'bot');
-  return result;
-}
-
 export function createBot(queryClient: QueryClient, body: RequestBody<'post', '/bots'>): Promise<Bot> {
-  return refreshBotsAfter(queryClient, api.post('/bots', { body }));
+  return refreshAutomationsAfter(queryClient, 'bot', api.post('/bots', { body }));
 }
 
 export function updateBot(
@@ -20,11 +14,11 @@ export function updateBot(
   botId: string,
   body: RequestBody<'patch', '/bots/{id}'>,
 ): Promise<Bot> {
-  return refreshBotsAfter(queryClient, api.patch('/bots/{id}', { path: { id: botId }, body }));
+  return refreshAutomationsAfter(queryClient, 'bot', api.patch('/bots/{id}', { path: { id: botId }, body }));
 }
 
 export function deleteBot(queryClient: QueryClient, botId: string): Promise<void> {
-  return refreshBotsAfter(queryClient, api.delete('/bots/{id}', { path: { id: botId } }));
+  return refreshAutomationsAfter(queryClient, 'bot', api.delete('/bots/{id}', { path: { id: botId } }));
 }
 
 export function setBotAttached(
@@ -35,7 +29,11 @@ export function setBotAttached(
 ): Promise<void> {
   const route = '/rooms/{id}/bots/{botId}';
   const path = { id: roomId, botId };
-  return refreshBotsAfter(queryClient, isAttached ? api.put(route, { path }) : api.delete(route, { path }));
+  return refreshAutomationsAfter(
+    queryClient,
+    'bot',
+    isAttached ? api.put(route, { path }) : api.delete(route, { path }),
+  );
 }
 
 export function simulateBotRun(body: RequestBody<'post', '/bots/test-run'>): Promise<BotTestRun> {

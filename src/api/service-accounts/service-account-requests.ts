@@ -27,7 +27,12 @@ export function revokeServiceAccountToken(queryClient: QueryClient, id: string):
   return refreshAutomationsAfter(queryClient, kind, api.delete('/service-accounts/{id}/token', { path: { id } }));
 }
 
-export function setServiceAccountAttached(queryClient: QueryClient, serviceAccountId: string, roomId: string, isAttached: boolean): Promise<void> {
+export function setServiceAccountAttached(
+  queryClient: QueryClient,
+  serviceAccountId: string,
+  roomId: string,
+  isAttached: boolean,
+): Promise<void> {
   const route = '/rooms/{id}/service-accounts/{serviceAccountId}';
   const path = { id: roomId, serviceAccountId };
   const request = isAttached ? api.put(route, { path }) : api.delete(route, { path });

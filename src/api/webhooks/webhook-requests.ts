@@ -5,11 +5,18 @@ import type { IssuedWebhook, Webhook, WebhookDelivery } from '../../types/integr
 import { refreshAutomationsAfter } from '../automations/automation-cache';
 import { api } from '../client';
 
-export function createWebhook(queryClient: QueryClient, body: RequestBody<'post', '/webhooks'>): Promise<IssuedWebhook> {
+export function createWebhook(
+  queryClient: QueryClient,
+  body: RequestBody<'post', '/webhooks'>,
+): Promise<IssuedWebhook> {
   return refreshAutomationsAfter(queryClient, 'webhook', api.post('/webhooks', { body }));
 }
 
-export function updateWebhook(queryClient: QueryClient, id: string, body: RequestBody<'patch', '/webhooks/{id}'>): Promise<Webhook> {
+export function updateWebhook(
+  queryClient: QueryClient,
+  id: string,
+  body: RequestBody<'patch', '/webhooks/{id}'>,
+): Promise<Webhook> {
   return refreshAutomationsAfter(queryClient, 'webhook', api.patch('/webhooks/{id}', { path: { id }, body }));
 }
 
@@ -21,7 +28,12 @@ export function deleteWebhook(queryClient: QueryClient, id: string): Promise<voi
   return refreshAutomationsAfter(queryClient, 'webhook', api.delete('/webhooks/{id}', { path: { id } }));
 }
 
-export function setWebhookAttached(queryClient: QueryClient, webhookId: string, roomId: string, isAttached: boolean): Promise<void> {
+export function setWebhookAttached(
+  queryClient: QueryClient,
+  webhookId: string,
+  roomId: string,
+  isAttached: boolean,
+): Promise<void> {
   const route = '/rooms/{id}/webhooks/{webhookId}';
   const path = { id: roomId, webhookId };
   const request = isAttached ? api.put(route, { path }) : api.delete(route, { path });

@@ -52,17 +52,32 @@ function SecretsCard({ secrets, onDismiss }: { secrets: Secret[]; onDismiss: () 
               {value}
             </Text>
           </View>
-          <TextButton label="Copy" aria-label={`Copy ${label}`} onPress={() => copyToClipboard(value, `${label} copied`)} />
+          <TextButton
+            label="Copy"
+            aria-label={`Copy ${label}`}
+            onPress={() => copyToClipboard(value, `${label} copied`)}
+          />
         </View>
       ))}
-      <TextButton label={isSingle ? "I've saved it" : "I've saved them"} color="warning" onPress={onDismiss} style={styles.dismissButton} />
+      <TextButton
+        label={isSingle ? "I've saved it" : "I've saved them"}
+        color="warning"
+        onPress={onDismiss}
+        style={styles.dismissButton}
+      />
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   card: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
   text: { flex: 1 },
   secret: {
     flexDirection: 'row',

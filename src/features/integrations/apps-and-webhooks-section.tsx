@@ -18,8 +18,8 @@ import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
 import { INTEGRATION_KINDS } from './integration-kinds';
 import { getServiceAccountRoute, getWebhookRoute } from './integration-routes';
-import { OFF_BADGE } from './webhooks/webhook-status';
 import { EVENT_TYPES } from './webhooks/event-types';
+import { OFF_BADGE } from './webhooks/webhook-status';
 
 /** The Room Settings section that tells every member which outside services post in the room or read it. */
 export function AppsAndWebhooksSection({ room }: { room: Room }): ReactNode {

@@ -20,7 +20,8 @@ import { ServiceAccountRow } from './service-accounts/service-account-row';
 import { WebhookRow } from './webhooks/webhook-row';
 
 function showNewIntegrationSheet(queryClient: QueryClient): Promise<void> {
-  const openWebhookForm = (direction: WebhookDirection) => router.push(`${INTEGRATIONS_ROUTE}/webhooks/new?direction=${direction}`);
+  const openWebhookForm = (direction: WebhookDirection) =>
+    router.push(`${INTEGRATIONS_ROUTE}/webhooks/new?direction=${direction}`);
   const actions = [
     { ...INTEGRATION_KINDS.in, onPress: () => openWebhookForm('in') },
     { ...INTEGRATION_KINDS.out, onPress: () => openWebhookForm('out') },
@@ -65,7 +66,10 @@ export function IntegrationsScreen(): ReactNode {
   }
 
   return (
-    <SecretsScreen route={INTEGRATIONS_ROUTE} header={<SettingsHeader leading="menu" title="Integrations" actions={[addAction]} />}>
+    <SecretsScreen
+      route={INTEGRATIONS_ROUTE}
+      header={<SettingsHeader leading="menu" title="Integrations" actions={[addAction]} />}
+    >
       <QueryState query={webhooksQuery}>
         {(webhooks) => <QueryState query={accountsQuery}>{(accounts) => renderContent(webhooks, accounts)}</QueryState>}
       </QueryState>

@@ -16,12 +16,22 @@ interface RoomSelectionOptions {
 
 /** Lets an admin select one of the rooms to which they may add an integration. */
 export function selectRoom(options: RoomSelectionOptions): Promise<Room | undefined> {
-  return showSheet<Room>({ title: 'Choose a room', renderContent: (close) => <RoomOptions {...options} onSelect={close} /> });
+  return showSheet<Room>({
+    title: 'Choose a room',
+    renderContent: (close) => <RoomOptions {...options} onSelect={close} />,
+  });
 }
 
-function RoomOptions({ kind, selectedIds = [], excludedIds = [], onSelect }: RoomSelectionOptions & { onSelect: (room: Room) => void }): ReactNode {
+function RoomOptions({
+  kind,
+  selectedIds = [],
+  excludedIds = [],
+  onSelect,
+}: RoomSelectionOptions & { onSelect: (room: Room) => void }): ReactNode {
   const user = useCurrentUser();
-  const rooms = useVisibleRooms().filter((room) => canManageAutomations(room, user, kind) && !excludedIds.includes(room.id));
+  const rooms = useVisibleRooms().filter(
+    (room) => canManageAutomations(room, user, kind) && !excludedIds.includes(room.id),
+  );
   return (
     <>
       <RoomPicker role="radio" rooms={rooms} selectedIds={selectedIds} onSelect={onSelect} />

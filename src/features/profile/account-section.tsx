@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Code from 'lucide-react-native/icons/code';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserIcon from 'lucide-react-native/icons/user';
@@ -25,6 +26,7 @@ export function AccountSection(): ReactNode {
         onPress={() => router.push('/profile/password')}
       />
       <ListRow icon={Smartphone} tone="info" title="Devices" chevron onPress={() => router.push('/profile/devices')} />
+      <ListRow icon={Code} tone="pink" title="Personal tokens" chevron onPress={() => router.push('/profile/tokens')} />
     </ListSection>
   );
 }

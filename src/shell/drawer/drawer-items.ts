@@ -5,6 +5,7 @@ import Bot from 'lucide-react-native/icons/bot';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Compass from 'lucide-react-native/icons/compass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Plug from 'lucide-react-native/icons/plug';
 import Search from 'lucide-react-native/icons/search';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ComponentType } from 'react';
@@ -32,4 +33,5 @@ export const MEMBER_DRAWER_ITEMS: DrawerItem[] = [
 export const ADMIN_DRAWER_ITEMS: DrawerItem[] = [
   { label: 'Admin Console', icon: Settings2, href: '/admin' },
   { label: 'Bots', icon: Bot, href: '/bots' },
+  { label: 'Integrations', icon: Plug, href: '/integrations' },
 ];

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useRoomTitles } from '../../../components/automations/use-visible-rooms';
 import { createStyles } from '../../../theme/create-styles';
 import { radii } from '../../../theme/metrics';
 import type { BotAction, BotTrigger } from '../../../types/bots';
@@ -9,7 +10,7 @@ import { Text } from '../../../ui/text';
 import { ACTION_KINDS } from './action-kinds';
 import { getValueLabel, splitTemplate } from './template-values';
 import { describeCondition, TRIGGER_KINDS } from './trigger-kinds';
-import { useRoomTitles, useUserNames } from './use-names';
+import { useUserNames } from './use-names';
 
 type RowProps = Omit<ListRowProps, 'title'>;
 

@@ -4,6 +4,8 @@ import { useState, type ReactNode } from 'react';
 
 import { useCurrentUser } from '../../../api/users/user-queries';
 import { canManageAutomations } from '../../../components/automations/automation-source';
+import { RoomPicker } from '../../../components/automations/room-picker';
+import { useVisibleRooms } from '../../../components/automations/use-visible-rooms';
 import { PRIORITY_BADGES, PRIORITY_ORDER } from '../../../components/task-priorities';
 import type { Room } from '../../../types/rooms';
 import { Badge } from '../../../ui/badge';
@@ -12,12 +14,10 @@ import { ListSection } from '../../../ui/list-section';
 import { showOptionSheet } from '../../../ui/option-sheet';
 import { SwitchRow } from '../../../ui/switch';
 import { FieldMessage } from '../../../ui/text-field';
-import { useVisibleRooms } from '../definition/use-names';
 import type { ActionFieldProps } from './action-field-props';
 import { AgentFields } from './agent-fields';
 import { ApprovalFields } from './approval-fields';
 import { PeopleRow } from './people-row';
-import { RoomPicker } from './room-picker';
 import { TemplateField } from './template-field';
 
 export function ActionFields({ action, ...props }: ActionFieldProps): ReactNode {

@@ -3,13 +3,13 @@ import { useWatch } from 'react-hook-form';
 
 import { useCurrentUser } from '../../../api/users/user-queries';
 import { canManageAutomations } from '../../../components/automations/automation-source';
+import { RoomPicker } from '../../../components/automations/room-picker';
+import { useVisibleRooms } from '../../../components/automations/use-visible-rooms';
 import { toggleItem } from '../../../lib/toggle-item';
 import { Button } from '../../../ui/button';
 import { Footnote } from '../../../ui/footnote';
 import { showSheet } from '../../../ui/show-sheet';
-import { useVisibleRooms } from '../definition/use-names';
 import type { BotFormApi } from './bot-form-schema';
-import { RoomPicker } from './room-picker';
 
 export function showRoomsEditor(form: BotFormApi): Promise<void> {
   return showSheet<void>({ title: 'Rooms', renderContent: (close) => <RoomsEditor form={form} onDone={close} /> });

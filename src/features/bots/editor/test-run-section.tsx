@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRoomTitles } from '../../../components/automations/use-visible-rooms';
 import { MessagePreviewRow } from '../../../components/message-preview-row';
 import { formatCount } from '../../../lib/format-count';
 import { spacing } from '../../../theme/metrics';
@@ -12,7 +13,7 @@ import { Icon } from '../../../ui/icon';
 import { ListSection, SectionHeader } from '../../../ui/list-section';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { useRoomTitles, useUserNames } from '../definition/use-names';
+import { useUserNames } from '../definition/use-names';
 import type { TestRunController } from './use-test-run';
 
 const SAMPLE_LABELS = {

@@ -2,12 +2,12 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { useRoomTitles } from '../../../components/automations/use-visible-rooms';
 import { formatCount } from '../../../lib/format-count';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { TriggerRow } from '../definition/definition-rows';
-import { useRoomTitles } from '../definition/use-names';
 import type { BotFormApi } from './bot-form-schema';
 import { useFormErrors } from './form-errors';
 import { showRoomsEditor } from './rooms-editor';

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { getBotRunsQuery, getBotsQuery } from '../../../api/bots/bot-queries';
 import { useUser } from '../../../api/users/user-queries';
+import { useRoomTitles } from '../../../components/automations/use-visible-rooms';
 import { getPagingProps } from '../../../components/paging-props';
 import { QueryState } from '../../../components/query-state';
 import { SettingsHeader } from '../../../components/settings-header';
@@ -23,7 +24,6 @@ import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { ActionRow } from '../definition/definition-rows';
-import { useRoomTitles } from '../definition/use-names';
 import { describeFailure, getActionStatus, RUN_STATUSES } from './run-descriptions';
 
 export function RunHistoryScreen(): ReactNode {

@@ -23,7 +23,14 @@ export function DeliveriesScreen(): ReactNode {
           <CardList
             items={pages.flatMap((page) => page.items)}
             renderRow={(delivery) => <DeliveryRow delivery={delivery} />}
-            emptyState={<EmptyState icon={Send} sideIcons={null} title="Nothing sent yet" description="Each event appears here once it happens." />}
+            emptyState={
+              <EmptyState
+                icon={Send}
+                sideIcons={null}
+                title="Nothing sent yet"
+                description="Each event appears here once it happens."
+              />
+            }
             {...getPagingProps(deliveriesQuery)}
           />
         )}

@@ -21,7 +21,9 @@ const RECENT_DELIVERY_COUNT = 3;
 
 export function RecentDeliveriesSection({ webhook }: { webhook: Webhook }): ReactNode {
   if (webhook.roomId) return <RecentDeliveries webhookId={webhook.id} />;
-  return <Banner tone="neutral" icon={Lock} message="Only admins who are in its private room can see its deliveries." />;
+  return (
+    <Banner tone="neutral" icon={Lock} message="Only admins who are in its private room can see its deliveries." />
+  );
 }
 
 function RecentDeliveries({ webhookId }: { webhookId: string }): ReactNode {
@@ -35,11 +37,16 @@ function RecentDeliveries({ webhookId }: { webhookId: string }): ReactNode {
       <Button label="Send a test" icon={Send} variant="tonal" {...buttonProps} />
       <QueryState query={deliveriesQuery} skeleton={<ListSkeleton rowCount={RECENT_DELIVERY_COUNT} />}>
         {() => (
-          <ListSection title="Recent deliveries" action={deliveries.length > RECENT_DELIVERY_COUNT ? openLogAction : undefined}>
+          <ListSection
+            title="Recent deliveries"
+            action={deliveries.length > RECENT_DELIVERY_COUNT ? openLogAction : undefined}
+          >
             {deliveries.slice(0, RECENT_DELIVERY_COUNT).map((delivery) => (
               <DeliveryRow key={delivery.id} delivery={delivery} />
             ))}
-            {deliveries.length === 0 && <ListRow title="Nothing sent yet" subtitle="Deliveries stay here for 7 days." />}
+            {deliveries.length === 0 && (
+              <ListRow title="Nothing sent yet" subtitle="Deliveries stay here for 7 days." />
+            )}
           </ListSection>
         )}
       </QueryState>

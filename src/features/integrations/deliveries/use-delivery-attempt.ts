@@ -16,7 +16,8 @@ interface DeliveryAttempt {
 export function useDeliveryAttempt(sendDelivery: () => Promise<WebhookDelivery>): DeliveryAttempt {
   const { mutate, isPending, data } = useMutation({
     mutationFn: sendDelivery,
-    onSuccess: (delivery) => showToast(delivery.status === 'delivered' ? 'The target accepted it' : describeDeliveryResult(delivery)),
+    onSuccess: (delivery) =>
+      showToast(delivery.status === 'delivered' ? 'The target accepted it' : describeDeliveryResult(delivery)),
     onError: (error) => showErrorToast(error),
   });
   return { buttonProps: { loading: isPending, onPress: () => mutate() }, result: data };

@@ -48,15 +48,32 @@ export function RoomsSection({ account }: { account: ServiceAccount }): ReactNod
       },
       { label: 'Copy room ID', description: 'For the API', icon: Copy, onPress: () => copyToClipboard(room.id) },
     ];
-    const removeAction = { label: 'Remove from room', icon: CircleMinus, destructive: true, onPress: () => setAttached(room, false) };
+    const removeAction = {
+      label: 'Remove from room',
+      icon: CircleMinus,
+      destructive: true,
+      onPress: () => setAttached(room, false),
+    };
     const canRemove = canManageAutomations(room, user, 'serviceAccount');
-    void showActionSheet({ title: `${account.name} in ${room.name}`, groups: [copyActions, [canRemove && removeAction]] });
+    void showActionSheet({
+      title: `${account.name} in ${room.name}`,
+      groups: [copyActions, [canRemove && removeAction]],
+    });
   }
 
   return (
-    <ListSection title="Rooms" footer="It reads and posts only where it was added. Owners can also add it to private rooms that you can't see.">
+    <ListSection
+      title="Rooms"
+      footer="It reads and posts only where it was added. Owners can also add it to private rooms that you can't see."
+    >
       {rooms.map((room) => (
-        <ListRow key={room.id} leading={<RoomIcon room={room} size={30} />} title={room.name} chevron onPress={() => showRoomActions(room)} />
+        <ListRow
+          key={room.id}
+          leading={<RoomIcon room={room} size={30} />}
+          title={room.name}
+          chevron
+          onPress={() => showRoomActions(room)}
+        />
       ))}
       <ListRow icon={Plus} tone="neutral" title="Add to a room" onPress={addRoom} />
     </ListSection>

@@ -17,7 +17,10 @@ import { navigateBack } from '../../../ui/navigate-back';
 import { showPromptDialog } from '../../../ui/prompt-dialog';
 import { getServiceAccountRoute } from '../integration-routes';
 
-const NAME_PROMPT = { field: { label: 'App name', hint: 'Its messages are posted under this name' }, schema: nameSchema };
+const NAME_PROMPT = {
+  field: { label: 'App name', hint: 'Its messages are posted under this name' },
+  schema: nameSchema,
+};
 
 function revealToken({ id, token }: IssuedServiceAccount): void {
   revealSecrets(getServiceAccountRoute(id), [{ label: 'Token', value: token }]);
@@ -29,7 +32,12 @@ export async function showNewServiceAccountDialog(queryClient: QueryClient): Pro
     revealToken(account);
     router.push(getServiceAccountRoute(account.id));
   }
-  await showPromptDialog({ ...NAME_PROMPT, title: 'New app', confirmLabel: 'Create', submission: { submit, getErrorMessage } });
+  await showPromptDialog({
+    ...NAME_PROMPT,
+    title: 'New app',
+    confirmLabel: 'Create',
+    submission: { submit, getErrorMessage },
+  });
 }
 
 export async function showRenameDialog(queryClient: QueryClient, account: ServiceAccount): Promise<void> {
@@ -46,7 +54,8 @@ export async function confirmNewToken(queryClient: QueryClient, { id, name }: Se
   await runAction(async () => revealToken(await issueServiceAccountToken(queryClient, id)), {
     confirmation: {
       title: `Create a new token for “${name}”?`,
-      message: "Any earlier token stops working. The app leaves the private rooms you don't own, until their owners add it again.",
+      message:
+        "Any earlier token stops working. The app leaves the private rooms you don't own, until their owners add it again.",
       confirmLabel: 'Create',
     },
   });
@@ -64,7 +73,10 @@ export async function confirmTokenRevocation(queryClient: QueryClient, { id, nam
   if (isRevoked) discardSecrets(getServiceAccountRoute(id));
 }
 
-export async function confirmServiceAccountDeletion(queryClient: QueryClient, { id, name }: ServiceAccount): Promise<void> {
+export async function confirmServiceAccountDeletion(
+  queryClient: QueryClient,
+  { id, name }: ServiceAccount,
+): Promise<void> {
   const isDeleted = await runAction(() => deleteServiceAccount(queryClient, id), {
     confirmation: {
       title: `Delete “${name}”?`,

@@ -19,7 +19,12 @@ import { ListSection } from '../../../ui/list-section';
 import { getServiceAccountRoute } from '../integration-routes';
 import { IntegrationTile } from '../integration-tile';
 import { RoomsSection } from './rooms-section';
-import { confirmNewToken, confirmServiceAccountDeletion, confirmTokenRevocation, showRenameDialog } from './service-account-dialogs';
+import {
+  confirmNewToken,
+  confirmServiceAccountDeletion,
+  confirmTokenRevocation,
+  showRenameDialog,
+} from './service-account-dialogs';
 import { summarizeServiceAccount } from './service-account-row';
 
 export function ServiceAccountScreen(): ReactNode {
@@ -30,15 +35,27 @@ export function ServiceAccountScreen(): ReactNode {
     ? [{ icon: Pencil, label: 'Edit name', onPress: () => showRenameDialog(queryClient, accountQuery.data) }]
     : [];
   return (
-    <SecretsScreen route={getServiceAccountRoute(serviceAccountId)} header={<SettingsHeader title="App" actions={actions} />}>
+    <SecretsScreen
+      route={getServiceAccountRoute(serviceAccountId)}
+      header={<SettingsHeader title="App" actions={actions} />}
+    >
       <QueryState query={accountQuery} notFoundTitle="This app was deleted">
         {(account) => (
           <>
-            <EntityHeading image={<IntegrationTile kind="serviceAccount" size={64} />} title={account.name} subtitle={summarizeServiceAccount(account)} />
+            <EntityHeading
+              image={<IntegrationTile kind="serviceAccount" size={64} />}
+              title={account.name}
+              subtitle={summarizeServiceAccount(account)}
+            />
             <RoomsSection account={account} />
             <TokenSection account={account} />
             <ListSection>
-              <ListRow icon={Trash} title="Delete app" destructive onPress={() => confirmServiceAccountDeletion(queryClient, account)} />
+              <ListRow
+                icon={Trash}
+                title="Delete app"
+                destructive
+                onPress={() => confirmServiceAccountDeletion(queryClient, account)}
+              />
             </ListSection>
           </>
         )}
@@ -57,10 +74,23 @@ function TokenSection({ account }: { account: ServiceAccount }): ReactNode {
           tone="warning"
           title="Current token"
           subtitle={maskSecret(account.tokenSuffix)}
-          control={<TextButton label="Revoke" aria-label="Revoke token" color="danger" onPress={() => confirmTokenRevocation(queryClient, account)} />}
+          control={
+            <TextButton
+              label="Revoke"
+              aria-label="Revoke token"
+              color="danger"
+              onPress={() => confirmTokenRevocation(queryClient, account)}
+            />
+          }
         />
       )}
-      <ListRow icon={RotateCw} tone="primary" title="Create a new token" chevron onPress={() => confirmNewToken(queryClient, account)} />
+      <ListRow
+        icon={RotateCw}
+        tone="primary"
+        title="Create a new token"
+        chevron
+        onPress={() => confirmNewToken(queryClient, account)}
+      />
     </ListSection>
   );
 }

@@ -30,7 +30,13 @@ export const EVENT_TYPES: Record<WebhookDelivery['eventType'], { title: string; 
 };
 
 export const EVENT_GROUPS: { title: string; eventTypes: WebhookEventType[] }[] = [
-  { title: 'Message events', eventTypes: ['message.created', 'message.updated', 'message.deleted', 'reaction.changed'] },
+  {
+    title: 'Message events',
+    eventTypes: ['message.created', 'message.updated', 'message.deleted', 'reaction.changed'],
+  },
   { title: 'Task events', eventTypes: ['task.created', 'task.updated', 'task.moved', 'task.deleted'] },
-  { title: 'Other events', eventTypes: ['file.uploaded', 'approval.changed', 'room.member.added', 'room.member.removed'] },
+  {
+    title: 'Other events',
+    eventTypes: ['file.uploaded', 'approval.changed', 'room.member.added', 'room.member.removed'],
+  },
 ];

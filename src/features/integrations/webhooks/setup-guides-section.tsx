@@ -44,7 +44,12 @@ function showSetupGuide(title: string, steps: string[]): void {
     renderContent: () => (
       <ListSection>
         {steps.map((step, index) => (
-          <ListRow key={step} leading={<Badge label={String(index + 1)} tone="primary" />} title={step} numberOfLines={5} />
+          <ListRow
+            key={step}
+            leading={<Badge label={String(index + 1)} tone="primary" />}
+            title={step}
+            numberOfLines={5}
+          />
         ))}
       </ListSection>
     ),
@@ -55,7 +60,14 @@ export function SetupGuidesSection(): ReactNode {
   return (
     <ListSection title="How to connect" footer="Lost the URL or the secret? Rotating the secret shows both once more.">
       {SETUP_GUIDES.map(({ title, icon, steps }) => (
-        <ListRow key={title} icon={icon} tone="neutral" title={title} chevron onPress={() => showSetupGuide(title, steps)} />
+        <ListRow
+          key={title}
+          icon={icon}
+          tone="neutral"
+          title={title}
+          chevron
+          onPress={() => showSetupGuide(title, steps)}
+        />
       ))}
     </ListSection>
   );

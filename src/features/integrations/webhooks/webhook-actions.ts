@@ -11,7 +11,11 @@ export function revealWebhookSecrets(route: string, { url, secret }: IssuedWebho
   revealSecrets(route, [...(url ? [{ label: 'URL', value: url }] : []), { label: 'Signing secret', value: secret }]);
 }
 
-export async function setWebhookEnabled(queryClient: QueryClient, { id, name }: Webhook, enabled: boolean): Promise<void> {
+export async function setWebhookEnabled(
+  queryClient: QueryClient,
+  { id, name }: Webhook,
+  enabled: boolean,
+): Promise<void> {
   await runAction(() => updateWebhook(queryClient, id, { enabled }), {
     successMessage: `${name} is ${enabled ? 'on' : 'off'}`,
     undo: () => updateWebhook(queryClient, id, { enabled: !enabled }),
@@ -19,7 +23,11 @@ export async function setWebhookEnabled(queryClient: QueryClient, { id, name }: 
 }
 
 /** `isRoomProtected` is true for a private room that the user does not own. */
-export async function confirmSecretRotation(queryClient: QueryClient, webhook: Webhook, isRoomProtected: boolean): Promise<void> {
+export async function confirmSecretRotation(
+  queryClient: QueryClient,
+  webhook: Webhook,
+  isRoomProtected: boolean,
+): Promise<void> {
   const isLeavingRoom = isRoomProtected && webhook.direction === 'in';
   async function rotateSecret(): Promise<void> {
     revealWebhookSecrets(getWebhookRoute(webhook.id), await rotateWebhookSecret(queryClient, webhook.id));
@@ -37,7 +45,10 @@ export async function confirmSecretRotation(queryClient: QueryClient, webhook: W
   });
 }
 
-export async function confirmWebhookDeletion(queryClient: QueryClient, { id, name, direction }: Webhook): Promise<void> {
+export async function confirmWebhookDeletion(
+  queryClient: QueryClient,
+  { id, name, direction }: Webhook,
+): Promise<void> {
   const isDeleted = await runAction(() => deleteWebhook(queryClient, id), {
     confirmation: {
       title: `Delete “${name}”?`,

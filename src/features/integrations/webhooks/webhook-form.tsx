@@ -45,7 +45,11 @@ export function WebhookForm({ direction, webhook }: { direction: WebhookDirectio
 
   const submission = useFormSubmission(form, {
     onSubmit: saveWebhook,
-    fieldsByErrorCode: { invalid_target: 'targetUrl', private_target: 'targetUrl', target_has_credentials: 'targetUrl' },
+    fieldsByErrorCode: {
+      invalid_target: 'targetUrl',
+      private_target: 'targetUrl',
+      target_has_credentials: 'targetUrl',
+    },
   });
 
   return (
@@ -86,5 +90,7 @@ export function WebhookForm({ direction, webhook }: { direction: WebhookDirectio
 function ProtectedRoomBanner({ roomId }: Pick<Webhook, 'roomId'>): ReactNode {
   const { isRoomProtected } = useWebhookRoom(roomId);
   if (!isRoomProtected) return null;
-  return <Banner message="Changing the target or the events removes it from its private room until an owner adds it again." />;
+  return (
+    <Banner message="Changing the target or the events removes it from its private room until an owner adds it again." />
+  );
 }

@@ -25,7 +25,15 @@ export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
       title={name}
       subtitle={`${direction === 'in' ? roomTitle : formatCount(events.length, 'event')} · ${maskSecret(webhook.secretSuffix)}`}
       trailing={!hasSwitch && <Badge {...getWebhookBadge(webhook)} />}
-      control={hasSwitch && <Switch label={name} value={enabled} onValueChange={(value) => setWebhookEnabled(queryClient, webhook, value)} />}
+      control={
+        hasSwitch && (
+          <Switch
+            label={name}
+            value={enabled}
+            onValueChange={(value) => setWebhookEnabled(queryClient, webhook, value)}
+          />
+        )
+      }
       onPress={() => router.push(getWebhookRoute(id))}
     />
   );

@@ -40,7 +40,10 @@ export function WebhookScreen(): ReactNode {
   const editAction = { icon: Pencil, label: 'Edit webhook', onPress: () => router.push(`${route}/edit`) };
   const title = webhookQuery.data ? INTEGRATION_KINDS[webhookQuery.data.direction].label : 'Webhook';
   return (
-    <SecretsScreen route={route} header={<SettingsHeader title={title} actions={webhookQuery.isSuccess ? [editAction] : []} />}>
+    <SecretsScreen
+      route={route}
+      header={<SettingsHeader title={title} actions={webhookQuery.isSuccess ? [editAction] : []} />}
+    >
       <QueryState query={webhookQuery} notFoundTitle="This webhook was deleted">
         {(webhook) => <WebhookDetails webhook={webhook} />}
       </QueryState>
@@ -57,33 +60,67 @@ function WebhookDetails({ webhook }: { webhook: Webhook }): ReactNode {
       <EntityHeading image={<IntegrationTile kind={direction} size={64} />} title={name} subtitle={roomTitle} />
       {!webhook.isAttached && <RemovedBanner webhook={webhook} isRoomProtected={isRoomProtected} />}
       <ListSection>
-        <SwitchRow icon={Power} tone="success" title="Enabled" value={webhook.enabled} onValueChange={(enabled) => setWebhookEnabled(queryClient, webhook, enabled)} />
+        <SwitchRow
+          icon={Power}
+          tone="success"
+          title="Enabled"
+          value={webhook.enabled}
+          onValueChange={(enabled) => setWebhookEnabled(queryClient, webhook, enabled)}
+        />
         {direction === 'out' && (
           <>
             <ListRow icon={Link} tone="info" title="Target URL" subtitle={targetUrl} />
-            <ListRow icon={Zap} tone="pink" title="Events" subtitle={events.map((eventType) => EVENT_TYPES[eventType].title).join(', ')} numberOfLines={6} />
+            <ListRow
+              icon={Zap}
+              tone="pink"
+              title="Events"
+              subtitle={events.map((eventType) => EVENT_TYPES[eventType].title).join(', ')}
+              numberOfLines={6}
+            />
           </>
         )}
         {direction === 'in' && webhook.roomId && (
-          <ListRow icon={Clock} tone="info" title="Last request" value={lastReceivedAt ? formatRelativeTime(lastReceivedAt) : 'None yet'} />
+          <ListRow
+            icon={Clock}
+            tone="info"
+            title="Last request"
+            value={lastReceivedAt ? formatRelativeTime(lastReceivedAt) : 'None yet'}
+          />
         )}
         <ListRow
           icon={KeyRound}
           tone="warning"
           title="Signing secret"
           subtitle={maskSecret(webhook.secretSuffix)}
-          control={<TextButton label="Rotate" aria-label="Rotate secret" onPress={() => confirmSecretRotation(queryClient, webhook, isRoomProtected)} />}
+          control={
+            <TextButton
+              label="Rotate"
+              aria-label="Rotate secret"
+              onPress={() => confirmSecretRotation(queryClient, webhook, isRoomProtected)}
+            />
+          }
         />
       </ListSection>
       {direction === 'in' ? <SetupGuidesSection /> : <RecentDeliveriesSection webhook={webhook} />}
       <ListSection>
-        <ListRow icon={Trash} title="Delete webhook" destructive onPress={() => confirmWebhookDeletion(queryClient, webhook)} />
+        <ListRow
+          icon={Trash}
+          title="Delete webhook"
+          destructive
+          onPress={() => confirmWebhookDeletion(queryClient, webhook)}
+        />
       </ListSection>
     </>
   );
 }
 
-function RemovedBanner({ webhook: { id, roomId }, isRoomProtected }: { webhook: Webhook; isRoomProtected: boolean }): ReactNode {
+function RemovedBanner({
+  webhook: { id, roomId },
+  isRoomProtected,
+}: {
+  webhook: Webhook;
+  isRoomProtected: boolean;
+}): ReactNode {
   const queryClient = useQueryClient();
   if (!roomId || isRoomProtected) {
     return <Banner message="It was removed from its room. An owner can add it again in Room settings." />;

@@ -30,7 +30,10 @@ const NEW_TOKEN_ACTION = { icon: Plus, label: 'New token', onPress: () => router
 export function ApiTokensScreen(): ReactNode {
   const tokensQuery = useQuery(getApiTokensQuery());
   return (
-    <SecretsScreen route={TOKENS_ROUTE} header={<SettingsHeader title="Personal tokens" actions={[NEW_TOKEN_ACTION]} />}>
+    <SecretsScreen
+      route={TOKENS_ROUTE}
+      header={<SettingsHeader title="Personal tokens" actions={[NEW_TOKEN_ACTION]} />}
+    >
       <QueryState query={tokensQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {(apiTokens) =>
           apiTokens.length > 0 ? (
@@ -63,7 +66,11 @@ function ApiTokenRow({ apiToken: { id, name, scope, tokenSuffix, lastUsedAt } }:
 
   function confirmRevocation(): void {
     void runAction(() => revokeApiToken(queryClient, id), {
-      confirmation: { title: `Revoke “${name}”?`, message: 'Whatever uses this token stops working at once.', confirmLabel: 'Revoke' },
+      confirmation: {
+        title: `Revoke “${name}”?`,
+        message: 'Whatever uses this token stops working at once.',
+        confirmLabel: 'Revoke',
+      },
       successMessage: 'Token revoked',
     });
   }
@@ -85,12 +92,21 @@ function ApiTokenRow({ apiToken: { id, name, scope, tokenSuffix, lastUsedAt } }:
 function McpSection(): ReactNode {
   const mcpUrl = useServerStore(({ server }) => `${server?.url}/mcp`);
   return (
-    <ListSection title="Connect an AI tool" footer="Add this MCP server in your tool, with a token as its Bearer token.">
+    <ListSection
+      title="Connect an AI tool"
+      footer="Add this MCP server in your tool, with a token as its Bearer token."
+    >
       <ListRow
         leading={<IconTile icon={Sparkles} tone="agent" />}
         title="MCP address"
         subtitle={mcpUrl}
-        control={<TextButton label="Copy" aria-label="Copy MCP address" onPress={() => copyToClipboard(mcpUrl, 'Address copied')} />}
+        control={
+          <TextButton
+            label="Copy"
+            aria-label="Copy MCP address"
+            onPress={() => copyToClipboard(mcpUrl, 'Address copied')}
+          />
+        }
       />
     </ListSection>
   );

@@ -20,7 +20,10 @@ const tokenFormSchema = z.object({ name: nameSchema, scope: z.enum(['read', 'wri
 
 export function NewApiTokenScreen(): ReactNode {
   const queryClient = useQueryClient();
-  const form = useForm({ resolver: zodResolver(tokenFormSchema), defaultValues: { name: '', scope: 'read' } });
+  const form = useForm<z.infer<typeof tokenFormSchema>>({
+    resolver: zodResolver(tokenFormSchema),
+    defaultValues: { name: '', scope: 'read' },
+  });
   const { field: scopeField } = useController({ control: form.control, name: 'scope' });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, {
@@ -33,10 +36,21 @@ export function NewApiTokenScreen(): ReactNode {
 
   return (
     <SettingsFormScreen title="New token" submitLabel="Create token" {...submission}>
-      <FormTextField control={form.control} name="name" label="Name" hint="What will use it, like “Editor on my laptop”" returnKeyType="done" />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        hint="What will use it, like “Editor on my laptop”"
+        returnKeyType="done"
+      />
       <ListSection title="Access" footer="No token can change your account or the workspace's settings.">
         {tokenFormSchema.shape.scope.options.map((scope) => (
-          <SelectableRow key={scope} {...TOKEN_SCOPES[scope]} selected={scopeField.value === scope} onPress={() => scopeField.onChange(scope)} />
+          <SelectableRow
+            key={scope}
+            {...TOKEN_SCOPES[scope]}
+            selected={scopeField.value === scope}
+            onPress={() => scopeField.onChange(scope)}
+          />
         ))}
       </ListSection>
     </SettingsFormScreen>

@@ -5,5 +5,10 @@ export const TOKENS_ROUTE = '/profile/tokens';
 
 export const TOKEN_SCOPES = {
   read: { title: 'Read only', subtitle: 'Search and read everything that you can', icon: Eye, tone: 'info' },
-  write: { title: 'Read and write', subtitle: 'Also post as you, and change tasks and files', icon: PencilLine, tone: 'warning' },
+  write: {
+    title: 'Read and write',
+    subtitle: 'Also post as you, and change tasks and files',
+    icon: PencilLine,
+    tone: 'warning',
+  },
 } as const;

@@ -6,6 +6,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { updateRoom } from '../../../api/rooms/room-requests';
 import { QueryState } from '../../../components/query-state';
+import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import type { Room } from '../../../types/rooms';
@@ -14,7 +15,6 @@ import { ScrollScreen } from '../../../ui/screen';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { RoomDetailsFields } from './room-details-fields';
 import { ROOM_FIELDS_BY_ERROR_CODE, roomDetailsSchema } from './room-form-schemas';
-import { RoomFormScreen } from './room-form-screen';
 
 const TITLE = 'Edit room';
 
@@ -50,10 +50,10 @@ function EditRoomForm({ room }: { room: Room }): ReactNode {
   });
 
   return (
-    <RoomFormScreen title={TITLE} submitLabel="Save" {...submission}>
+    <SettingsFormScreen title={TITLE} submitLabel="Save" {...submission}>
       <FormProvider {...form}>
         <RoomDetailsFields />
       </FormProvider>
-    </RoomFormScreen>
+    </SettingsFormScreen>
   );
 }

@@ -6,10 +6,10 @@ import { useController, useForm } from 'react-hook-form';
 
 import { openDirectRoom } from '../../../api/rooms/room-requests';
 import { MemberPicker } from '../../../components/member-picker';
+import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { useCurrentUserId } from '../../../store/session-store';
 import { newDirectRoomSchema } from './room-form-schemas';
-import { RoomFormScreen } from './room-form-screen';
 
 export function NewDirectRoomScreen(): ReactNode {
   const queryClient = useQueryClient();
@@ -28,13 +28,13 @@ export function NewDirectRoomScreen(): ReactNode {
   });
 
   return (
-    <RoomFormScreen
+    <SettingsFormScreen
       title="New direct message"
       submitLabel="Open conversation"
       {...submission}
       errorMessage={fieldState.error?.message ?? submission.errorMessage}
     >
       <MemberPicker excludedIds={[currentUserId]} selectedIds={field.value} onChange={field.onChange} />
-    </RoomFormScreen>
+    </SettingsFormScreen>
   );
 }

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { createRoom } from '../../../api/rooms/room-requests';
+import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { MembersField } from './members-field';
 import { RoomDetailsFields } from './room-details-fields';
 import { newRoomSchema, type NewRoomValues, ROOM_FIELDS_BY_ERROR_CODE } from './room-form-schemas';
-import { RoomFormScreen } from './room-form-screen';
 import { RoomTypeField } from './room-type-field';
 import { TeamsField } from './teams-field';
 
@@ -31,7 +31,7 @@ export function NewRoomScreen(): ReactNode {
   });
 
   return (
-    <RoomFormScreen
+    <SettingsFormScreen
       title="New room"
       submitLabel="Create room"
       {...submission}
@@ -43,6 +43,6 @@ export function NewRoomScreen(): ReactNode {
         {isCrossTeam && <TeamsField />}
         <MembersField />
       </FormProvider>
-    </RoomFormScreen>
+    </SettingsFormScreen>
   );
 }

@@ -7,6 +7,7 @@ import { getRoomPermissions } from '../../../components/room-permissions';
 import { SettingsHeader } from '../../../components/settings-header';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import { ScrollScreen } from '../../../ui/screen';
+import { AppsAndWebhooksSection } from '../../integrations/apps-and-webhooks-section';
 import { AgentsAndBotsSection } from './agents-and-bots-section';
 import { LifecycleSection } from './lifecycle-section';
 import { MembersSection } from './members-section';
@@ -34,6 +35,7 @@ export function RoomSettingsScreen(): ReactNode {
             <TeamSuggestionsSection room={room} />
             <MembersSection room={room} />
             <AgentsAndBotsSection room={room} />
+            <AppsAndWebhooksSection room={room} />
             <LifecycleSection room={room} />
           </>
         )}

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
-import { RoomIcon } from '../../../components/room-icon';
-import { matchesSearchText } from '../../../lib/match-search-text';
-import type { Room } from '../../../types/rooms';
-import { TextButton } from '../../../ui/button';
-import { ListRow } from '../../../ui/list-row';
-import { ListSection } from '../../../ui/list-section';
-import { SearchField } from '../../../ui/search-field';
-import { SelectableRow } from '../../../ui/selectable-row';
+import { matchesSearchText } from '../../lib/match-search-text';
+import type { Room } from '../../types/rooms';
+import { TextButton } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { ListSection } from '../../ui/list-section';
+import { SearchField } from '../../ui/search-field';
+import { SelectableRow } from '../../ui/selectable-row';
+import { RoomIcon } from '../room-icon';
 
 // Few enough that a sheet's Done button is on screen.
 const INITIAL_ROW_COUNT = 6;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { SettingsHeader } from '../../../components/settings-header';
-import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
-import { FormScreen } from '../../../ui/screen';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { FormScreen } from '../ui/screen';
+import { SettingsHeader } from './settings-header';
 
-interface RoomFormScreenProps {
+interface SettingsFormScreenProps {
   title: string;
   submitLabel: string;
   submitForm: () => void;
@@ -14,14 +14,14 @@ interface RoomFormScreenProps {
   children: ReactNode;
 }
 
-export function RoomFormScreen({
+export function SettingsFormScreen({
   title,
   submitLabel,
   submitForm,
   isSubmitting,
   errorMessage,
   children,
-}: RoomFormScreenProps): ReactNode {
+}: SettingsFormScreenProps): ReactNode {
   return (
     <FormScreen
       header={<SettingsHeader leading="close" title={title} />}
