@@ -29,7 +29,7 @@ export async function createBot(context: ServerContext, actor: Actor, input: Cre
     ...createStatusFields(context, { ...input, status: 'active' }),
     createdAt: context.clock.getCurrentTime(),
   };
-  const botId = await writeBot(context, actor, 'bot.created', async (database) =>
+  const { id: botId } = await writeBot(context, actor, 'bot.created', async (database) =>
     getSingleRow(await database.insert(bots).values(fields).returning()),
   );
   return getBot(context, actor, botId);
