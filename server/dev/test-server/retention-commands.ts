@@ -1,7 +1,13 @@
+import { findOrInsertRun, finishRun } from '../../src/modules/retention/retention-runs.js';
 import { runRetention as runRetentionNow } from '../../src/modules/retention/run-retention.js';
 import type { RetentionRun } from '../../src/modules/retention/schemas.js';
 import type { TestWorkspace } from './workspace.js';
 
 export function runRetention({ context }: TestWorkspace): Promise<RetentionRun> {
   return runRetentionNow(context);
+}
+
+export async function insertFailedRetentionRun({ context }: TestWorkspace): Promise<RetentionRun> {
+  const { id } = await findOrInsertRun(context.database, context.clock.getCurrentTime());
+  return finishRun(context, id, 'failed');
 }

@@ -1,0 +1,11 @@
+import { refreshRoomEntry, resetCrossRoomQueries } from '../../api/rooms/room-cache';
+import type { EventHandlers } from '../realtime/event-handler';
+
+export const retentionEventHandlers: EventHandlers = {
+  // The event names no message, so every query that can hold a copy of one is dropped or refetched.
+  'messages.expired': ({ roomId, sequence }, { queryClient, resyncRoom }) => {
+    void resyncRoom(roomId, sequence);
+    void refreshRoomEntry(queryClient, roomId);
+    resetCrossRoomQueries(queryClient);
+  },
+};
