@@ -7,6 +7,7 @@ import { messageEventHandlers } from './messages/message-events';
 import { typingEventHandlers } from './messages/typing-events';
 import { notificationEventHandlers } from './notifications/notification-events';
 import type { EventHandlers } from './realtime/event-handler';
+import { retentionEventHandlers } from './retention/retention-events';
 import { roomEventHandlers } from './rooms/room-events';
 import { searchEventHandlers } from './search/search-events';
 import { taskEventHandlers } from './tasks/task-events';
@@ -26,4 +27,5 @@ export const EVENT_HANDLERS: EventHandlers[] = [
   automationEventHandlers,
   agentEventHandlers,
   approvalEventHandlers,
+  retentionEventHandlers,
 ];

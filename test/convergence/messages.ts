@@ -27,6 +27,12 @@ async function fetchMessages({ teammate }: Simulation, { roomId, threadParentId 
   return (await teammate.api.get<MessagePage>(path)).items;
 }
 
+/** Retention deletes an old message outright if its first reply is still in the outbox. */
+async function isExpiredThread(simulation: Simulation, { roomId, threadParentId }: Conversation): Promise<boolean> {
+  const topLevelMessages = await fetchMessages(simulation, { roomId });
+  return threadParentId !== undefined && !topLevelMessages.some(({ id }) => id === threadParentId);
+}
+
 /** Makes an action on a random undeleted top-level message of `sender`. It does nothing in a room without one. */
 function actOnMessage(sender: 'user' | 'teammate', action: (message: Message, simulation: Simulation) => unknown) {
   return async (simulation: Simulation) => {
@@ -42,6 +48,7 @@ async function sendFromApp(simulation: Simulation, conversation: Conversation): 
   await writes.sendMessage({ ...conversation, text: createText(simulation) });
   const clientTempId = useOutboxStore.getState().items.at(-1)?.clientTempId;
   simulation.assertions.push(async () => {
+    if (await isExpiredThread(simulation, conversation)) return;
     const copies = (await fetchMessages(simulation, conversation)).filter((copy) => copy.clientTempId === clientTempId);
     const isQueued = useOutboxStore.getState().items.some((item) => item.clientTempId === clientTempId);
     // A retry after a restart is refused if the user has lost the room, even though the first attempt arrived.

@@ -45,7 +45,11 @@ async function promptForDays(initialDays?: RetentionDays): Promise<number | unde
   return text === undefined ? undefined : Number(text);
 }
 
-async function pickSetting({ title, currentSetting, defaultDays }: RetentionChange): Promise<RetentionSetting | undefined> {
+async function pickSetting({
+  title,
+  currentSetting,
+  defaultDays,
+}: RetentionChange): Promise<RetentionSetting | undefined> {
   const { retentionDays: currentDays, inheritsRetention } = currentSetting;
   const customDays = inheritsRetention || PRESET_DAYS.includes(currentDays) ? undefined : currentDays;
   const ownValue = customDays ? 'custom' : currentDays;

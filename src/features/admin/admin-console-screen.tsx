@@ -8,6 +8,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { AgentsSection } from './agents/agents-section';
 import { PeopleSection } from './people-section';
 import { PrivacySection } from './privacy-section';
+import { RetentionSection } from './retention/retention-section';
 import { WorkspaceSection } from './workspace-section';
 
 export function AdminConsoleScreen(): ReactNode {
@@ -18,6 +19,7 @@ export function AdminConsoleScreen(): ReactNode {
         {(workspace) => (
           <>
             <PeopleSection />
+            <RetentionSection workspace={workspace} />
             <AgentsSection />
             <PrivacySection />
             <WorkspaceSection workspace={workspace} />

@@ -44,6 +44,7 @@ export const notificationEventHandlers: EventHandlers = {
     if (canCauseAlert(data, context)) emitAlertChange();
   },
   'message.deleted': handlePossibleWithdrawal,
+  'messages.expired': handlePossibleWithdrawal,
   'read.marker.updated': handlePossibleWithdrawal,
   'room.left': handlePossibleWithdrawal,
 };

@@ -25,7 +25,15 @@ export function LastRunRow(): ReactNode {
   return (
     <ListRow
       title="Last cleanup"
-      subtitle={status?.lastRun?.status === 'failed' ? <Text variant="subhead" color="danger">{description}</Text> : description}
+      subtitle={
+        status?.lastRun?.status === 'failed' ? (
+          <Text variant="subhead" color="danger">
+            {description}
+          </Text>
+        ) : (
+          description
+        )
+      }
       control={<TextButton label="Run now" onPress={startRun} />}
     />
   );

@@ -26,12 +26,16 @@ export function RetentionSection({ workspace: { retentionDefaults } }: { workspa
       title,
       currentSetting: { retentionDays: retentionDefaults[roomType], inheritsRetention: false },
       previewRetention: (retentionDays) => previewDefaultRetention(roomType, retentionDays),
-      saveSetting: ({ retentionDays }) => updateWorkspace(queryClient, { retentionDefaults: { [roomType]: retentionDays } }),
+      saveSetting: ({ retentionDays }) =>
+        updateWorkspace(queryClient, { retentionDefaults: { [roomType]: retentionDays } }),
     });
   }
 
   return (
-    <ListSection title="Keep messages" footer="Old messages are cleaned up every night. Owners can set another period for their room.">
+    <ListSection
+      title="Keep messages"
+      footer="Old messages are cleaned up every night. Owners can set another period for their room."
+    >
       {ROWS.map(({ roomType, label, sheetTitle }) => (
         <ListRow
           key={roomType}

@@ -1,17 +1,22 @@
 import { useQueryClient } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 
+import { createInvitations } from '../../../api/invitations/invitation-requests';
 import { revokeUserSessions, updateUser } from '../../../api/users/user-requests';
 import { runAction } from '../../../components/run-action';
+import { showErrorToast } from '../../../components/show-error-toast';
 import { UserAvatar } from '../../../components/user-avatar';
 import { useCurrentUserId } from '../../../store/session-store';
 import type { User } from '../../../types/users';
 import { showActionSheet, type SheetAction } from '../../../ui/action-sheet';
 import { EntityHeading } from '../../../ui/entity-heading';
+import { showToast } from '../../../ui/toast';
+import { showInvitationShareSheet } from '../invitations/issued-invitation';
 
 export function useUserActions(user: User): { showUserActions: () => void } {
   const queryClient = useQueryClient();
@@ -20,6 +25,20 @@ export function useUserActions(user: User): { showUserActions: () => void } {
   const setRole = (role: User['role']) => updateUser(queryClient, user.id, { role });
   const setActive = (active: boolean) => updateUser(queryClient, user.id, { active });
 
+  async function inviteUser(): Promise<void> {
+    const { invitations, failures } = await createInvitations(queryClient, [user.email], user.role);
+    const [invitation] = invitations;
+    if (!invitation) showErrorToast(failures[0]?.error);
+    else if (invitation.isMailed) showToast(`Invitation sent to ${user.email}`);
+    else showInvitationShareSheet(invitation);
+  }
+
+  const inviteAction: SheetAction = {
+    label: 'Invite',
+    description: 'They join with their Slack history',
+    icon: Mail,
+    onPress: inviteUser,
+  };
   const promoteAction: SheetAction = {
     label: 'Make admin',
     description: 'Manages people and settings',
@@ -81,6 +100,7 @@ export function useUserActions(user: User): { showUserActions: () => void } {
 
   function getActionGroups(): SheetAction[][] {
     if (!user.active) return [[reactivateAction]];
+    if (!user.claimed) return [[inviteAction], [deactivateAction]];
     if (isCurrentUser) return [[selfDemoteAction]];
     return [[user.role === 'admin' ? demoteAction : promoteAction, signOutAction], [deactivateAction]];
   }

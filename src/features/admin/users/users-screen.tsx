@@ -54,20 +54,21 @@ export function UsersScreen(): ReactNode {
   );
 }
 
+function renderBadge({ active, claimed, role }: User): ReactNode {
+  if (!active) return <Badge label="Deactivated" />;
+  if (!claimed) return <Badge label="Not joined" tone="warning" />;
+  return role === 'admin' && <Badge label="Admin" tone="primary" />;
+}
+
 function UserRow({ user }: { user: User }): ReactNode {
   const { showUserActions } = useUserActions(user);
-  const badge = user.active ? (
-    user.role === 'admin' && <Badge label="Admin" tone="primary" />
-  ) : (
-    <Badge label="Deactivated" />
-  );
   return (
     <ListRow
       leading={<UserAvatar userId={user.id} />}
       title={user.displayName}
       subtitle={user.email}
       numberOfLines={1}
-      trailing={badge}
+      trailing={renderBadge(user)}
       chevron
       onPress={showUserActions}
     />

@@ -12,6 +12,7 @@ import { AgentsAndBotsSection } from './agents-and-bots-section';
 import { LifecycleSection } from './lifecycle-section';
 import { MembersSection } from './members-section';
 import { PreferencesSection } from './preferences-section';
+import { RetentionSection } from './retention-section';
 import { SummarySection } from './summary-section';
 import { TeamSuggestionsSection } from './team-suggestions-section';
 
@@ -36,6 +37,7 @@ export function RoomSettingsScreen(): ReactNode {
             <MembersSection room={room} />
             <AgentsAndBotsSection room={room} />
             <AppsAndWebhooksSection room={room} />
+            <RetentionSection room={room} />
             <LifecycleSection room={room} />
           </>
         )}
