@@ -62,11 +62,12 @@ it('disables an incoming webhook with its switch', async () => {
 
 it('offers Retry when the list fails to load', async () => {
   const { ada } = await createAdminRoom(server);
-  const stopDropping = dropRequests(/^GET \/webhooks/);
-  await renderApp({ user: ada, route });
+  await renderApp({ user: ada });
+  const restoreRequests = dropRequests(/^GET \/webhooks/);
+  await pressDrawerItem('Integrations');
   await screen.findByText("Couldn't load this");
 
-  stopDropping();
+  restoreRequests();
   await pressButton('Retry');
 
   expect(await screen.findByText('No integrations yet')).toBeOnTheScreen();
