@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { useUser } from '../../../api/users/user-queries';
 import { FileTile } from '../../../components/files/file-tile';
 import { formatBytes } from '../../../lib/format-bytes';
 import { formatCount } from '../../../lib/format-count';
@@ -15,9 +14,10 @@ import { IconTile } from '../../../ui/icon-tile';
 import { ListRow } from '../../../ui/list-row';
 import { ACCESS_LABELS, getFilePermissions } from '../file-permissions';
 import { useFileActions } from '../use-file-actions';
+import { useUploaderName } from '../use-uploader-name';
 
 export function FileRow({ room, file }: { room: Room; file: FileEntry }): ReactNode {
-  const uploader = useUser(file.isLocked ? undefined : file.uploadedBy);
+  const uploaderName = useUploaderName(file.isLocked ? undefined : file.uploadedBy);
   const showFileActions = useFileActions();
   const { canEdit, canManage } = getFilePermissions(room, file, useCurrentUserId());
   const showActions = () => showFileActions(room, file);
@@ -36,7 +36,7 @@ export function FileRow({ room, file }: { room: Room; file: FileEntry }): ReactN
   return (
     <ListRow
       {...rowProps}
-      subtitle={[formatBytes(file.sizeBytes), uploader?.displayName].filter(Boolean).join(' · ')}
+      subtitle={[formatBytes(file.sizeBytes), uploaderName].filter(Boolean).join(' · ')}
       leading={<FileTile file={file} />}
       trailing={
         <>

@@ -1,6 +1,6 @@
 import { createFolder } from '../../../../test/fixtures/files';
 import { createSharedRoom } from '../../../../test/fixtures/shared-room';
-import { findHeading } from '../../../../test/jest/interactions';
+import { findHeading, pressButton } from '../../../../test/jest/interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 import { pressHardwareBack } from '../../../../test/jest/system-events';
@@ -9,8 +9,10 @@ const server = setUpServer();
 
 it('opens the parent folder with the back button', async () => {
   const { ada, room } = await createSharedRoom(server);
-  const folder = await createFolder(ada, room, 'Brand', (await createFolder(ada, room, 'Launch')).id);
-  await renderApp({ user: ada, route: `/rooms/${room.id}/files?folderId=${folder.id}` });
+  await createFolder(ada, room, 'Brand', (await createFolder(ada, room, 'Launch')).id);
+  await renderApp({ user: ada, route: `/rooms/${room.id}/files` });
+  await pressButton(/^Launch/);
+  await pressButton(/^Brand/);
   await findHeading('Brand');
 
   await pressHardwareBack();

@@ -34,7 +34,7 @@ it('keeps the dialog open with the reason when a folder name is taken', async ()
 
   await pressButton('New folder');
   await fillField('Name', 'launch');
-  await pressDialogButton('New folder', 'Create');
+  await pressDialogButton('Create a folder', 'Create');
 
   expect(await screen.findByText('A folder with this name is already there')).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ it('creates a folder inside the open folder', async () => {
 
   await pressButton('New folder');
   await fillField('Name', 'Brand');
-  await pressDialogButton('New folder', 'Create');
+  await pressDialogButton('Create a folder', 'Create');
   await pressButton('All files');
 
   expect(await screen.findByText('1 folder')).toBeOnTheScreen();

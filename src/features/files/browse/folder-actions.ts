@@ -17,7 +17,7 @@ const NAME_PROMPT = { field: { label: 'Name' }, schema: nameSchema };
 export function promptNewFolder(queryClient: QueryClient, roomId: string, parentId?: string): void {
   void showPromptDialog({
     ...NAME_PROMPT,
-    title: 'New folder',
+    title: 'Create a folder',
     confirmLabel: 'Create',
     submission: { submit: (name) => createFolder(queryClient, roomId, { name, parentId }), getErrorMessage },
   });

@@ -20,15 +20,18 @@ export function openLocation(folderId?: string): void {
   router.setParams({ folderId });
 }
 
+function useBackToParent(path: FileLocation['path']): void {
+  const parentId = path.at(-2)?.id;
+  const openParent = useCallback(() => openLocation(parentId), [parentId]);
+  useHardwareBack(path.length > 0, openParent);
+}
+
 /** Reads the open folder from the route. One that has been deleted resolves to the top level. */
 export function useFileLocation(folders: Folder[]): FileLocation {
   const { folderId } = useLocalSearchParams<{ folderId?: string }>();
   const isChat = folderId === CHAT_LOCATION.id;
   const path = isChat ? [CHAT_LOCATION] : getFolderPath(folders, folderId);
-
-  const parentId = path.at(-2)?.id;
-  const openParent = useCallback(() => openLocation(parentId), [parentId]);
-  useHardwareBack(path.length > 0, openParent);
+  useBackToParent(path);
 
   return { path, filter: isChat ? { purpose: 'attachment' } : { folderId: path.at(-1)?.id } };
 }

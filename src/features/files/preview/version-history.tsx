@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { getFileVersionsQuery } from '../../../api/files/file-queries';
 import { updateFile } from '../../../api/files/file-requests';
-import { useUser } from '../../../api/users/user-queries';
 import { QueryState } from '../../../components/query-state';
 import { runAction } from '../../../components/run-action';
 import { UserAvatar } from '../../../components/user-avatar';
@@ -17,6 +16,7 @@ import { ListRow, type ListRowProps } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { ListSkeleton } from '../../../ui/skeleton';
 import { UploadRow } from '../upload-row';
+import { useUploaderName } from '../use-uploader-name';
 import { useVersionUpload } from './use-version-upload';
 
 interface VersionHistoryProps {
@@ -28,11 +28,11 @@ interface VersionHistoryProps {
 }
 
 function VersionRow({ fileVersion, ...rowProps }: Partial<ListRowProps> & { fileVersion: FileVersion }): ReactNode {
-  const uploader = useUser(fileVersion.uploadedBy);
+  const uploaderName = useUploaderName(fileVersion.uploadedBy);
   return (
     <ListRow
       title={`Version ${fileVersion.version}`}
-      subtitle={[uploader?.displayName, formatDateTime(fileVersion.createdAt)].filter(Boolean).join(' · ')}
+      subtitle={[uploaderName, formatDateTime(fileVersion.createdAt)].filter(Boolean).join(' · ')}
       leading={<UserAvatar userId={fileVersion.uploadedBy} size={34} />}
       {...rowProps}
     />
