@@ -8,10 +8,13 @@ import { useSessionStore } from '../../../store/session-store';
 import { useTheme } from '../../../theme/theme';
 import type { FileVersion } from '../../../types/files';
 import { Spinner } from '../../../ui/spinner';
+import { canShowFullSize } from './image-limits';
 import { ZoomableView } from './zoomable-view';
 
 /** The version of a file that is on screen. */
-export type FileContent = Pick<FileVersion, 'fileId' | 'version' | 'mime' | 'sizeBytes'> & { name: string };
+export type FileContent = Pick<FileVersion, 'fileId' | 'version' | 'mime' | 'sizeBytes' | 'imageSize'> & {
+  name: string;
+};
 
 interface ViewerProps {
   content: FileContent;
@@ -30,8 +33,7 @@ function ImageContent({ content, onError }: ViewerProps): ReactNode {
         accessibilityLabel={content.name}
         contentFit="contain"
         cachePolicy="memory"
-        // A copy at the size of the view would blur when zoomed.
-        allowDownscaling={false}
+        allowDownscaling={!canShowFullSize(content.imageSize)}
         style={StyleSheet.absoluteFill}
         onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
         onError={onError}
