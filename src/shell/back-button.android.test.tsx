@@ -28,3 +28,13 @@ it('asks before closing a form with unsaved changes', async () => {
 
   expect(await findHeading('Discard changes?')).toBeOnTheScreen();
 });
+
+it('cancels an open dialog and stays on the screen', async () => {
+  await renderApp({ user: await createUser(server, 'Kit Vale'), route: '/profile' });
+  await pressButton('Sign out');
+  await findHeading('Sign out?');
+
+  await pressHardwareBack();
+
+  expect(await findHeading('Profile')).toBeOnTheScreen();
+});

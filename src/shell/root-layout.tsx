@@ -4,7 +4,7 @@ import { useRef, type ReactNode } from 'react';
 
 import { useCurrentUserId } from '../store/session-store';
 import { useTheme } from '../theme/theme';
-import { OverlayHost } from '../ui/overlay';
+import { ContentBelowOverlays, OverlayHost } from '../ui/overlay';
 import { ToastHost } from '../ui/toast';
 import { PendingLinkContext } from './pending-link';
 
@@ -21,7 +21,9 @@ export function RootLayout(): ReactNode {
     <NavigationThemeProvider value={navigationTheme}>
       <BottomSheetModalProvider>
         <PendingLinkContext value={pendingLinkRef}>
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          <ContentBelowOverlays>
+            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          </ContentBelowOverlays>
         </PendingLinkContext>
         {/* The key closes a user's open dialogs and sheets when their session ends. */}
         <OverlayHost key={userId} />

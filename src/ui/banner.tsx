@@ -10,18 +10,29 @@ import { TextButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
+const OUTCOME_TONES: Tone[] = ['danger', 'warning', 'success'];
+
 interface BannerProps {
   message: string;
   tone?: Tone;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
+  /** Whether screen readers speak `message` as it appears. By default they do for the tones of an outcome. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ message, tone = 'warning', icon = CircleAlert, action, style }: BannerProps): ReactNode {
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = CircleAlert,
+  action,
+  isAnnounced = OUTCOME_TONES.includes(tone),
+  style,
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
-  useAnnouncement(tone === 'danger' || tone === 'warning' ? message : undefined);
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} size={16} color={foreground} />

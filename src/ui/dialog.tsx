@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { createStyles } from '../theme/create-styles';
-import { durations, radii, spacing } from '../theme/metrics';
+import { durations, radii, spacing, zIndices } from '../theme/metrics';
 import { Button, ButtonRow } from './button';
 import { Card } from './card';
 import { Text } from './text';
+import { useHardwareBack } from './use-hardware-back';
 
 export interface DialogOptions {
   /** A question that names the object, such as `Delete "design"?`. */
@@ -25,6 +26,10 @@ interface DialogProps extends DialogOptions {
   children?: ReactNode;
 }
 
+/**
+ * Not a native Modal, which on Android is a window of its own: it does not open the keyboard for an `autoFocus` field,
+ * and the screen below it misses the keyboard's events.
+ */
 export function Dialog({
   title,
   message,
@@ -37,42 +42,47 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
+  useHardwareBack(true, onCancel);
   return (
-    // The Modal itself is not animated: iOS refuses to present a second one during the first one's exit animation.
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
-      <Animated.View entering={FadeIn.duration(durations.short)} style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.viewport}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            <Card style={styles.card}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {message ? <Text color="textSecondary">{message}</Text> : null}
-              {children}
-              <ButtonRow>
-                <Button label={cancelLabel} variant="neutral" size="small" onPress={onCancel} />
-                <Button
-                  label={confirmLabel}
-                  variant={destructive ? 'destructive' : 'filled'}
-                  size="small"
-                  loading={isSubmitting}
-                  onPress={onConfirm}
-                />
-              </ButtonRow>
-            </Card>
-          </ScrollView>
-        </KeyboardAvoidingView>
-      </Animated.View>
-    </Modal>
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onCancel}
+      entering={FadeIn.duration(durations.short)}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.viewport}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <Card style={styles.card}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {message ? <Text color="textSecondary">{message}</Text> : null}
+            {children}
+            <ButtonRow>
+              <Button label={cancelLabel} variant="neutral" size="small" onPress={onCancel} />
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'destructive' : 'filled'}
+                size="small"
+                loading={isSubmitting}
+                onPress={onConfirm}
+              />
+            </ButtonRow>
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { zIndex: zIndices.dialog, backgroundColor: colors.scrim },
   viewport: { flex: 1 },
   content: {
     flexGrow: 1,

@@ -1,4 +1,5 @@
 import { Fragment, useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 interface Overlay {
@@ -27,3 +28,21 @@ export function OverlayHost(): ReactNode {
   useEffect(() => () => useOverlayStore.setState({ overlays: [] }), []);
   return overlays.map(({ id, element }) => <Fragment key={id}>{element}</Fragment>);
 }
+
+/** Hides `children` from screen readers while an overlay is open, which moves their focus into the overlay. */
+export function ContentBelowOverlays({ children }: { children: ReactNode }): ReactNode {
+  const isCovered = useOverlayStore((state) => state.overlays.length > 0);
+  return (
+    <View
+      // A flattened view would be created when these props change, and its native children moved into it.
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={styles.content}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -143,7 +143,7 @@ function ApprovalStatus({ approval }: { approval: Approval }): ReactNode {
 }
 
 function StatusBanner(bannerProps: ComponentProps<typeof Banner>): ReactNode {
-  return <Banner tone="neutral" style={styles.status} {...bannerProps} />;
+  return <Banner tone="neutral" isAnnounced={false} style={styles.status} {...bannerProps} />;
 }
 
 const styles = StyleSheet.create({

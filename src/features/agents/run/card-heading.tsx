@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme/metrics';
+import { useAnnouncement } from '../../../ui/announce';
 import { Text } from '../../../ui/text';
 
 interface CardHeadingProps {
@@ -12,10 +13,11 @@ interface CardHeadingProps {
 
 /** The first line of a run's card. Screen readers announce a change of `title`. */
 export function CardHeading({ leading, title, trailing }: CardHeadingProps): ReactNode {
+  useAnnouncement(title);
   return (
     <View style={styles.heading}>
       {leading}
-      <Text aria-live="polite" weight="bold" numberOfLines={2} style={styles.title}>
+      <Text weight="bold" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       {trailing}

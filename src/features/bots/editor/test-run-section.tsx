@@ -8,6 +8,7 @@ import { MessagePreviewRow } from '../../../components/message-preview-row';
 import { formatCount } from '../../../lib/format-count';
 import { spacing } from '../../../theme/metrics';
 import type { BotAction, BotDefinition, BotTestRun } from '../../../types/bots';
+import { useAnnouncement } from '../../../ui/announce';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { ListSection, SectionHeader } from '../../../ui/list-section';
@@ -111,10 +112,11 @@ function ResultLines({ definition, result }: { definition: BotDefinition; result
 }
 
 function OutcomeLine({ text, isSuccess }: { text: string; isSuccess?: boolean }): ReactNode {
+  useAnnouncement(text);
   return (
     <View style={styles.line}>
       <Icon icon={isSuccess ? Check : X} size={18} color={isSuccess ? 'success' : 'danger'} />
-      <Text aria-live="polite" variant="subhead" numberOfLines={6} style={styles.lineText}>
+      <Text variant="subhead" numberOfLines={6} style={styles.lineText}>
         {text}
       </Text>
     </View>
