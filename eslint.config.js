@@ -46,6 +46,30 @@ const featureZones = FEATURES.map((feature) => ({
 }));
 const productionZone = { target: ['./index.ts', './src'], from: ['./dev', './e2e', './test', './server'] };
 
+// Each of these works in the browser preview and in Jest, and fails only on a phone.
+const BROWSER_GLOBALS = ['window', 'document', 'localStorage', 'location', 'navigator', 'crypto'];
+const PHONE_FAULTS = [
+  {
+    selector: "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+    message: 'Hermes lacks this Intl member.',
+  },
+  { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag.' },
+  { selector: "MemberExpression[property.name='throwIfAborted']", message: "React Native's AbortSignal lacks this." },
+  {
+    selector: 'Property[key.name=/^font(Weight|Style)$/]',
+    message: 'Android replaces Nunito with the system font: use getFontFamily.',
+  },
+  {
+    selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+    message: 'iOS has no live regions: use useAnnouncement.',
+  },
+];
+const REPLACED_COMPONENTS = {
+  name: 'react-native',
+  importNames: ['Alert', 'KeyboardAvoidingView', 'Modal', 'SafeAreaView'],
+  message: 'Use src/ui, react-native-keyboard-controller or react-native-safe-area-context. See docs/phones.md.',
+};
+
 module.exports = defineConfig(
   globalIgnores(['server', '**/dist', '**/.expo', 'test-results', 'src/types/api.generated.ts']),
   expoConfig,
@@ -71,7 +95,9 @@ module.exports = defineConfig(
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, productionZone] }],
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', '__DEV__'],
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS, '__DEV__'],
+      'no-restricted-imports': ['error', REPLACED_COMPONENTS],
+      'no-restricted-syntax': ['error', ...PHONE_FAULTS],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
