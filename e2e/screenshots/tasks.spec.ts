@@ -37,7 +37,7 @@ test('Board during a drag', async ({ sampleUsers, openApp }) => {
 
 test('Table', async ({ sampleUsers, openApp }) => {
   const page = await openApp(await createLaunchOptions(sampleUsers.maya));
-  await page.getByRole('tab', { name: 'Table' }).tap();
+  await page.getByRole('tab', { name: 'Table' }).or(page.getByLabel('Show as table')).tap();
   await chooseFilter(page, 'Stage', 'To do');
   await page.getByRole('button', { name: 'Sort by priority' }).tap();
   await captureScreen(page, 'table');
@@ -108,7 +108,7 @@ test('Loading, failed and deleted states', async ({ server, openApp }) => {
   const skeletonCaptured = new Promise<void>((resolve) => (reportSkeletonCaptured = resolve));
   await page.route('**/lists/*/tasks', (route) => skeletonCaptured.then(() => route.abort()));
   await page.getByRole('tab', { name: 'Lists' }).tap();
-  await page.getByRole('tab', { name: 'Board' }).waitFor();
+  await page.getByRole('button', { name: 'New task' }).waitFor();
   await captureScreen(page, 'board-loading');
 
   reportSkeletonCaptured();
