@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { truncateText } from '../../lib/text.js';
-import { convertSlackText } from './convert-slack-text.js';
+import { convertExportedText } from './convert-exported-text.js';
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
 import { parseContent, type MessageContent } from '../messages/message-content.js';
 import type { Message } from '../messages/schemas.js';
@@ -37,7 +37,7 @@ export function convertText({ userDirectory, channelNamesBySlackId }: ImportCont
   }
 
   const options = { formatReference, transformText: replaceShortcodes };
-  return parseContent(convertSlackText(truncateText(text, MAX_SLACK_TEXT_LENGTH), options), mentionedUsers);
+  return parseContent(convertExportedText(truncateText(text, MAX_SLACK_TEXT_LENGTH), options), mentionedUsers);
 }
 
 /** Returns the message's `mrkdwn`, followed by that of its app cards and by a link to each of its files. */

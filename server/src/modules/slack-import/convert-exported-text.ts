@@ -11,7 +11,7 @@ const CODE_BLOCK_PATTERN = /```\n?([^]+?)```/;
 const REFERENCE_PATTERN = /<(?<target>[^<>|\s]+)(?:\|(?<label>[^<>]*))?>/g;
 // A delimiter inside a reference, or inside a word as in snake_case, does not end the span.
 const SPAN_CONTENT = String.raw`(?:<[^<>]+>|(?!\k<delimiter>)[^<]|(?<=[\p{L}\p{N}])\k<delimiter>(?=[\p{L}\p{N}]))+`;
-const SPAN = String.raw`(?<![\p{L}\p{N}])(?<delimiter>[*_~])(?!\s)(?<content>${SPAN_CONTENT})\k<delimiter>(?![\p{L}\p{N}])`;
+const SPAN = String.raw`(?<![\p{L}\p{N}\\])(?<delimiter>[*_~])(?!\s)(?<content>${SPAN_CONTENT})\k<delimiter>(?![\p{L}\p{N}])`;
 const INLINE_PATTERN = new RegExp(`\`(?<code>[^\`]+)\`|${REFERENCE_PATTERN.source}|${SPAN}`, 'gu');
 const LINE_PREFIX_PATTERN = /^(?<quote>(?:&gt;|>) ?)?(?<listMarker> *(?:[•◦▪]\uFE0E?|\d+\.) )?/u;
 // `@username` is a mention only if no word touches it.
@@ -69,8 +69,11 @@ function convertLine(line: string, options: SlackTextOptions): string {
   return (quote ? '> ' : '') + listMarker.replace(/[^ \d.]+/, '-') + convertInlines(text, options);
 }
 
-/** Converts Slack's `mrkdwn` to the Markdown of a message. Whatever is not Slack syntax stays literal text. */
-export function convertSlackText(text: string, options: SlackTextOptions = {}): string {
+/**
+ * Converts exported `mrkdwn` to Markdown that looks as the message did in Slack, so all other syntax is escaped.
+ * `convertSlackText` differs: it lets Markdown through, because webhook senders mix the two.
+ */
+export function convertExportedText(text: string, options: SlackTextOptions = {}): string {
   // split() puts the captured code at the odd indexes.
   const segments = text.split(CODE_BLOCK_PATTERN).map((segment, index) => {
     if (index % 2 === 1) return `\`\`\`\n${decodeCode(segment).trimEnd()}\n\`\`\``;
