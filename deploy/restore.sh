@@ -15,8 +15,8 @@ exit_with_error() {
 table_count=$(psql --no-psqlrc --no-align --tuples-only --dbname "$DATABASE_URL" \
   --command "SELECT count(*) FROM pg_tables WHERE schemaname = 'public'")
 [ "$table_count" -eq 0 ] || exit_with_error "the database at DATABASE_URL has $table_count tables, expected 0"
-mkdir --parents "$STORAGE_DIRECTORY"
-[ -z "$(ls --almost-all "$STORAGE_DIRECTORY")" ] || exit_with_error "STORAGE_DIRECTORY $STORAGE_DIRECTORY is not empty"
+mkdir -p "$STORAGE_DIRECTORY"
+[ -z "$(ls -A "$STORAGE_DIRECTORY")" ] || exit_with_error "STORAGE_DIRECTORY $STORAGE_DIRECTORY is not empty"
 
 pg_restore --no-owner --no-privileges --single-transaction --dbname "$DATABASE_URL" "$backup_directory/database.dump"
 psql --no-psqlrc --quiet --dbname "$DATABASE_URL" --command 'ANALYZE'

@@ -28,6 +28,14 @@ describe('a Slack archive', () => {
     expect(counts.messages).toBe(1);
   });
 
+  it('is reported if no list names one of its directories', async () => {
+    const { importFiles } = await createImportFixture(server);
+
+    const { warnings } = await importFiles({ ...createExportFiles(), 'hiring/2023-11-14.json': [] });
+
+    expect(warnings).toEqual([expect.stringContaining('The directory hiring was skipped')]);
+  });
+
   it.each([
     [{ 'notes.txt': 'Hello' }, 'it has no users.json and no channels.json'],
     [{ 'users.json': [] }, 'it has no channels.json'],

@@ -69,7 +69,7 @@ describe('an imported message', () => {
 
     await fixture.importMessages(createSlackMessage(0, '', fields));
 
-    expect(await fixture.fetchMessages()).toMatchObject([{ senderKind: 'bot', senderName: 'CI', text: 'Build passed' }]);
+    expect(await fixture.fetchMessages()).toMatchObject([{ senderKind: 'bot', senderName: 'CI', plainText: 'Build passed' }]);
   });
 });
 

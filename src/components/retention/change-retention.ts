@@ -53,7 +53,7 @@ async function pickSetting({
   const { retentionDays: currentDays, inheritsRetention } = currentSetting;
   const customDays = inheritsRetention || PRESET_DAYS.includes(currentDays) ? undefined : currentDays;
   const ownValue = customDays ? 'custom' : currentDays;
-  const value = await showOptionSheet({
+  const value = await showOptionSheet<OptionValue>({
     title,
     options: createOptions(defaultDays, customDays),
     selectedValue: inheritsRetention ? 'default' : ownValue,

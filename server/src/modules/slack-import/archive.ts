@@ -17,6 +17,7 @@ export interface SlackArchive {
   readList<Item>(filePath: string, itemSchema: z.ZodType<Item>): Promise<Item[]>;
   /** Returns the paths of a conversation's day files, oldest first. */
   listDayFiles(directoryName: string): string[];
+  listDirectoryNames(): string[];
   close(): void;
 }
 
@@ -58,7 +59,7 @@ async function readJsonEntry(zipFile: yauzl.ZipFile, entry: yauzl.Entry): Promis
 async function createArchive(zipFile: yauzl.ZipFile): Promise<SlackArchive> {
   const index = await indexJsonEntries(zipFile);
   const rootDirectory = findRootDirectory(index);
-  const findEntries = (directory: string) => index.get(path.join(rootDirectory, directory.normalize('NFC')));
+  const findEntries = (directory: string) => index.get(path.join(rootDirectory, directory));
 
   return {
     async readList(filePath, itemSchema) {
@@ -77,6 +78,7 @@ async function createArchive(zipFile: yauzl.ZipFile): Promise<SlackArchive> {
       const dayFileNames = fileNames.filter((fileName) => /^\d{4}-\d\d-\d\d/.test(fileName));
       return dayFileNames.sort().map((fileName) => path.join(directoryName, fileName));
     },
+    listDirectoryNames: () => [...index.keys()].map((directory) => path.relative(rootDirectory, directory)),
     close: () => zipFile.close(),
   };
 }

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 
 import { truncateText } from '../../lib/text.js';
-import { convertExportedText } from './convert-exported-text.js';
+import { formatSlackPayload } from '../integrations/incoming/format-slack-payload.js';
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
+import { joinParagraphs } from '../messages/markdown/format-markdown.js';
 import { parseContent, type MessageContent } from '../messages/message-content.js';
 import type { Message } from '../messages/schemas.js';
 import type { User } from '../users/schemas.js';
+import { convertExportedText } from './convert-exported-text.js';
 import { findEmoji, replaceShortcodes } from './emoji.js';
 import type { ImportContext } from './import-context.js';
 import type { SlackMessage } from './schemas.js';
@@ -21,7 +23,7 @@ export function deriveId(key: string): string {
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-export function convertText({ userDirectory, channelNamesBySlackId }: ImportContext, text: string): MessageContent {
+export function convertText({ userDirectory, channelNamesBySlackId }: ImportContext, text: string, appendedMarkdown = ''): MessageContent {
   const mentionedUsers: User[] = [];
 
   function formatReference(target: string): string | undefined {
@@ -37,18 +39,30 @@ export function convertText({ userDirectory, channelNamesBySlackId }: ImportCont
   }
 
   const options = { formatReference, transformText: replaceShortcodes };
-  return parseContent(convertExportedText(truncateText(text, MAX_SLACK_TEXT_LENGTH), options), mentionedUsers);
+  const markdown = convertExportedText(truncateText(text, MAX_SLACK_TEXT_LENGTH), options);
+  return parseContent(joinParagraphs([markdown, appendedMarkdown]), mentionedUsers);
 }
 
-/** Returns the message's `mrkdwn`, followed by that of its app cards and by a link to each of its files. */
-export function collectText({ text, attachments, files }: SlackMessage): string {
+/** Returns the message's `mrkdwn`, followed by a link to each of its files. */
+function collectText({ text, files }: SlackMessage): string {
+  const fileLines = (files ?? []).map(({ name, permalink }) => (name && permalink ? `<${permalink}|${name}>` : name));
+  return [text, ...fileLines].filter(Boolean).join('\n').trim();
+}
+
+/** Returns the Markdown of what an app attached. `blocks` beside a text only repeat it. */
+function formatCards({ text, blocks, attachments }: SlackMessage): string {
   // An attachment with `from_url` previews a link. Without text it is a shared message, and all that there is.
   const cards = (attachments ?? []).filter((attachment) => !attachment.from_url || !text);
-  const cardLines = cards.flatMap(({ pretext, title, text, fallback }) =>
-    title || text ? [pretext, title, text] : [pretext || fallback],
-  );
-  const fileLines = (files ?? []).map(({ name, permalink }) => (name && permalink ? `<${permalink}|${name}>` : name));
-  return [text, ...cardLines, ...fileLines].filter(Boolean).join('\n').trim();
+  if (text && cards.length === 0) return '';
+  return truncateText(formatSlackPayload({ blocks: text ? [] : blocks, attachments: cards }), MAX_SLACK_TEXT_LENGTH);
+}
+
+export function hasContent(message: SlackMessage): boolean {
+  return Boolean(collectText(message) || formatCards(message));
+}
+
+export function convertContent(importContext: ImportContext, message: SlackMessage): MessageContent {
+  return convertText(importContext, collectText(message), formatCards(message));
 }
 
 export function convertSender(

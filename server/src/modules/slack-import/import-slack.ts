@@ -37,13 +37,27 @@ async function readConversations(archive: SlackArchive): Promise<SlackConversati
   return conversations;
 }
 
+function getDirectoryName({ id, name }: SlackConversation): string {
+  return (name || id).normalize('NFC');
+}
+
+/** Without its entry in a list, a conversation's members and privacy are unknown. */
+function reportUnlistedDirectories({ archive, report }: ImportContext, conversations: SlackConversation[]): void {
+  const listedNames = new Set(conversations.map(getDirectoryName));
+  const listFileNames = Object.keys(ROOM_TYPES_BY_FILE_NAME).join(', ');
+  for (const name of archive.listDirectoryNames()) {
+    if (listedNames.has(name) || archive.listDayFiles(name).length === 0) continue;
+    report.warnings.push(`The directory ${name} was skipped, because none of ${listFileNames} lists it`);
+  }
+}
+
 async function importConversation(
   importContext: ImportContext,
   conversation: SlackConversation,
   onBatch: () => void,
 ): Promise<void> {
   const { context, archive, userDirectory } = importContext;
-  const dayFilePaths = archive.listDayFiles(conversation.name || conversation.id);
+  const dayFilePaths = archive.listDayFiles(getDirectoryName(conversation));
   // Slack lists a direct conversation as soon as someone opens it.
   if (conversation.type === 'direct' && dayFilePaths.length === 0) return;
   const importedConversation = await importRoom(importContext, conversation);
@@ -78,6 +92,7 @@ async function importArchive(
   const channelNamesBySlackId = new Map(channels.map(({ id, name }) => [id, name ?? id]));
   const importContext = { context, archive, userDirectory, channelNamesBySlackId, report };
 
+  reportUnlistedDirectories(importContext, conversations);
   await recordAuditEvent(context, context.database, { action: 'workspace.slackImported', actorId: null });
   for (const slackUser of slackUsers) await userDirectory.importUser(slackUser);
   for (const [index, conversation] of conversations.entries()) {

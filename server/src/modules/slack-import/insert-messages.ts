@@ -8,7 +8,7 @@ import type { MessageContent } from '../messages/message-content.js';
 import { MAX_REPLIER_COUNT } from '../messages/refresh-thread-summary.js';
 import { createMessageSearchVector } from '../messages/search-vector.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
-import { collectText, convertReactions, convertSender, convertText, deriveId } from './convert-message.js';
+import { convertContent, convertReactions, convertSender, deriveId } from './convert-message.js';
 import type { ImportContext } from './import-context.js';
 import { isTombstone } from './read-messages.js';
 import type { SlackMessage } from './schemas.js';
@@ -28,7 +28,7 @@ function convertTimestamp(microseconds: number): Date {
 function createMessageColumns(importContext: ImportContext, message: SlackMessage) {
   const createdAt = convertTimestamp(message.ts);
   const isDeleted = isTombstone(message);
-  const content = isDeleted ? EMPTY_CONTENT : convertText(importContext, collectText(message));
+  const content = isDeleted ? EMPTY_CONTENT : convertContent(importContext, message);
   return {
     ...convertSender(importContext, message),
     ...content,

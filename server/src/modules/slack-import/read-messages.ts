@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { collectText } from './convert-message.js';
+import { hasContent } from './convert-message.js';
 import type { ImportContext } from './import-context.js';
 import { slackMessageSchema, type SlackMessage } from './schemas.js';
 
@@ -36,7 +36,7 @@ export async function* readMessageBatches(
   for (const filePath of dayFilePaths) {
     for (const message of await readDayFile(importContext, filePath)) {
       if (NOTICE_SUBTYPE_PATTERN.test(message.subtype ?? '')) report.addCount('notices');
-      else if (!collectText(message) && !isTombstone(message)) report.addCount('emptyMessages');
+      else if (!hasContent(message) && !isTombstone(message)) report.addCount('emptyMessages');
       else if (message.ts <= importedUntil) report.addCount('earlierMessages');
       else batch.push(message);
 

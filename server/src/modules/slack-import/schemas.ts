@@ -51,17 +51,8 @@ export const slackMessageSchema = z.object({
   edited: z.object({ ts: timestampSchema }).optional().catch(undefined),
   reactions: z.array(z.object({ name: z.string(), users: z.array(z.string()) })).nullish(),
   files: z.array(z.object({ name: textSchema, permalink: textSchema })).nullish(),
-  attachments: z
-    .array(
-      z.object({
-        pretext: textSchema,
-        title: textSchema,
-        text: textSchema,
-        fallback: textSchema,
-        from_url: textSchema,
-      }),
-    )
-    .nullish(),
+  attachments: z.array(z.looseObject({ from_url: textSchema })).nullish(),
+  blocks: z.unknown().optional(),
 });
 
 export type SlackUser = z.infer<typeof slackUserSchema>;
