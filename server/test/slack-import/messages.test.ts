@@ -115,7 +115,7 @@ describe('the import', () => {
   it('notifies no one', async () => {
     await fixture.importMessages(createSlackMessage(0, '<!channel> <@UADA>'));
 
-    expect((await fixture.ada.get('/me/alerts')).json().items).toEqual([]);
+    expect((await fixture.ada.get('/notifications')).json().items).toEqual([]);
   });
 
   it('triggers no bot', async () => {

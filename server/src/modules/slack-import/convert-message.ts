@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { truncateText } from '../../lib/text.js';
+import { sanitizeText, truncateText } from '../../lib/text.js';
 import { formatSlackPayload } from '../integrations/incoming/format-slack-payload.js';
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
 import { joinParagraphs } from '../messages/markdown/format-markdown.js';
@@ -54,7 +54,8 @@ function formatCards({ text, blocks, attachments }: SlackMessage): string {
   // An attachment with `from_url` previews a link. Without text it is a shared message, and all that there is.
   const cards = (attachments ?? []).filter((attachment) => !attachment.from_url || !text);
   if (text && cards.length === 0) return '';
-  return truncateText(formatSlackPayload({ blocks: text ? [] : blocks, attachments: cards }), MAX_SLACK_TEXT_LENGTH);
+  const markdown = formatSlackPayload({ blocks: text ? [] : blocks, attachments: cards });
+  return truncateText(sanitizeText(markdown), MAX_SLACK_TEXT_LENGTH);
 }
 
 export function hasContent(message: SlackMessage): boolean {
