@@ -4,7 +4,7 @@ import { insertUser, type NewUser } from '../../src/modules/users/insert-user.js
 import type { User } from '../../src/modules/users/schemas.js';
 import type { TestWorkspace } from './workspace.js';
 
-interface CreateUserInput extends Pick<NewUser, 'displayName' | 'email' | 'role' | 'username'> {
+interface CreateUserInput extends Pick<NewUser, 'claimed' | 'displayName' | 'email' | 'role' | 'username'> {
   password?: string;
 }
 

@@ -11,7 +11,9 @@ it('is ready while the database answers', async () => {
 
 it('returns 503 once the database is gone', async () => {
   const database = await createTestDatabase();
-  const { anonymous, stop } = await startTestServer({ environment: { DATABASE_URL: database.url, LOG_LEVEL: 'silent' } });
+  const { anonymous, stop } = await startTestServer({
+    environment: { DATABASE_URL: database.url, LOG_LEVEL: 'silent' },
+  });
   onTestFinished(stop);
 
   await database.drop();

@@ -6,7 +6,12 @@ import { expect, it } from 'vitest';
 import { addTestAgent } from '../support/agents.js';
 import { createRoutingFixture, createTestBot } from '../support/bots.js';
 import { uploadTestFile } from '../support/files.js';
-import { ALLOW_LOOPBACK_TARGETS, createOutgoingWebhook, createTestWebhook, postToWebhook } from '../support/integrations.js';
+import {
+  ALLOW_LOOPBACK_TARGETS,
+  createOutgoingWebhook,
+  createTestWebhook,
+  postToWebhook,
+} from '../support/integrations.js';
 import { runDueJobs } from '../support/jobs.js';
 import { sendTestMessage, sendTestReply } from '../support/messages.js';
 import { advanceDays, runNightlyRetention } from '../support/retention.js';
@@ -52,7 +57,15 @@ it('leaves no word of an expired message in a database dump', async () => {
   const { admin, room, message } = await createCopiesOfWord();
   await admin.patch(`/rooms/${room.id}`, { retentionDays: 1 });
   expect(await listTablesWithWord()).toEqual(
-    expect.arrayContaining(['agent_runs', 'bot_runs', 'files', 'messages', 'notifications', 'room_events', 'webhook_deliveries']),
+    expect.arrayContaining([
+      'agent_runs',
+      'bot_runs',
+      'files',
+      'messages',
+      'notifications',
+      'room_events',
+      'webhook_deliveries',
+    ]),
   );
   advanceDays(server, 2);
   await sendTestReply(admin, message, 'This reply keeps its parent as a tombstone');

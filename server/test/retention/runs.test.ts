@@ -58,7 +58,11 @@ describe('a retention run', () => {
       if (transaction.room.id === room.id) throw new Error('Injected failure');
     }
 
-    const run = await runRetention({ ...server.context, logger: createLogger('silent'), roomEventListeners: [failInRoom] });
+    const run = await runRetention({
+      ...server.context,
+      logger: createLogger('silent'),
+      roomEventListeners: [failInRoom],
+    });
 
     expect(run).toMatchObject({ status: 'failed', messageCount: 1 });
   });
@@ -66,7 +70,10 @@ describe('a retention run', () => {
   it('prints its counts when run-retention starts it', async () => {
     await createExpiredFixture();
 
-    expect(await runCli(['run-retention'])).toEqual({ exitCode: 0, output: 'Messages deleted: 1\nRooms affected: 1\n' });
+    expect(await runCli(['run-retention'])).toEqual({
+      exitCode: 0,
+      output: 'Messages deleted: 1\nRooms affected: 1\n',
+    });
   });
 });
 

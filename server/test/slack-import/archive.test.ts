@@ -2,16 +2,28 @@ import { describe, expect, it } from 'vitest';
 
 import { runCli } from '../support/processes.js';
 import { useTestServer } from '../support/server.js';
-import { createArchive, createExportFiles, createImportFixture, createSlackMessage, SLACK_CHANNEL } from '../support/slack-export.js';
+import {
+  createArchive,
+  createExportFiles,
+  createImportFixture,
+  createSlackMessage,
+  SLACK_CHANNEL,
+} from '../support/slack-export.js';
 
 const server = useTestServer();
 
 describe('a Slack archive', () => {
   it('may have a top-level directory and macOS metadata', async () => {
     const { importFiles } = await createImportFixture(server);
-    const entries = Object.entries(createExportFiles()).map(([filePath, content]) => [`My export/${filePath}`, content]);
+    const entries = Object.entries(createExportFiles()).map(([filePath, content]) => [
+      `My export/${filePath}`,
+      content,
+    ]);
 
-    const { counts } = await importFiles({ '__MACOSX/My export/._users.json': 'binary', ...Object.fromEntries(entries) });
+    const { counts } = await importFiles({
+      '__MACOSX/My export/._users.json': 'binary',
+      ...Object.fromEntries(entries),
+    });
 
     expect(counts.messages).toBe(1);
   });

@@ -69,7 +69,9 @@ describe('an imported message', () => {
 
     await fixture.importMessages(createSlackMessage(0, '', fields));
 
-    expect(await fixture.fetchMessages()).toMatchObject([{ senderKind: 'bot', senderName: 'CI', plainText: 'Build passed' }]);
+    expect(await fixture.fetchMessages()).toMatchObject([
+      { senderKind: 'bot', senderName: 'CI', plainText: 'Build passed' },
+    ]);
   });
 });
 

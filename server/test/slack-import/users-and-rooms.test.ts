@@ -4,7 +4,13 @@ import { acceptInvitation } from '../support/accounts.js';
 import { runDueJobs } from '../support/jobs.js';
 import { createTestRoom } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
-import { createExportFiles, createImportFixture, createSlackMessage, SLACK_CHANNEL, SLACK_USERS } from '../support/slack-export.js';
+import {
+  createExportFiles,
+  createImportFixture,
+  createSlackMessage,
+  SLACK_CHANNEL,
+  SLACK_USERS,
+} from '../support/slack-export.js';
 import { createUser } from '../support/users.js';
 
 const BEN_EMAIL = 'okri@work.test';
@@ -25,7 +31,10 @@ function importWithBen(fields: object) {
 }
 
 function importDirectConversation(members: string[]) {
-  return importWithFiles({ 'dms.json': [{ id: 'D1', members }], 'D1/2023-11-14.json': [createSlackMessage(0, 'Psst')] });
+  return importWithFiles({
+    'dms.json': [{ id: 'D1', members }],
+    'D1/2023-11-14.json': [createSlackMessage(0, 'Psst')],
+  });
 }
 
 describe('an imported user', () => {
@@ -84,7 +93,9 @@ describe('an imported user', () => {
   });
 
   it('is named from their message if users.json lacks them', async () => {
-    await fixture.importMessages(createSlackMessage(0, 'Hi', { user: 'UGUEST', user_profile: { real_name: 'Kit Vale' } }));
+    await fixture.importMessages(
+      createSlackMessage(0, 'Hi', { user: 'UGUEST', user_profile: { real_name: 'Kit Vale' } }),
+    );
 
     expect(await fixture.fetchUser('uguest@slack.invalid')).toMatchObject({ displayName: 'Kit Vale', active: false });
   });

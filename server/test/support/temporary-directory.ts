@@ -10,4 +10,3 @@ export async function createTemporaryDirectory() {
   onTestFinished(() => rm(directory, { recursive: true }));
   return directory;
 }
-

@@ -23,7 +23,11 @@ export function deriveId(key: string): string {
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-export function convertText({ userDirectory, channelNamesBySlackId }: ImportContext, text: string, appendedMarkdown = ''): MessageContent {
+export function convertText(
+  { userDirectory, channelNamesBySlackId }: ImportContext,
+  text: string,
+  appendedMarkdown = '',
+): MessageContent {
   const mentionedUsers: User[] = [];
 
   function formatReference(target: string): string | undefined {

@@ -29,6 +29,15 @@ it('filters users by email', async () => {
   expect(screen.getByText('Kit Vale')).toBeOnTheScreen();
 });
 
+it('invites an imported user', async () => {
+  await createUser(server, 'Ben Okri', { claimed: false });
+  await renderUsers();
+
+  await selectUserAction(/^Ben Okri.*Not joined/, /Slack history$/);
+
+  expect(await screen.findByText('Invitation sent to ben@work.test')).toBeOnTheScreen();
+});
+
 it('offers to clear a search without matches', async () => {
   await renderUsers();
   await fillField('Search by name or email', 'nobody');
