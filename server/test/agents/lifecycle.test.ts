@@ -103,6 +103,17 @@ describe('the 60 s deadline', () => {
     expect((await fetchRun(run)).status).toBe('done');
   });
 
+  it('posts the answer without a proposal that would miss it', async () => {
+    const { model, startPausedRun, fetchAnswers } = await createAgentFixture(server);
+    const { execution } = await startPausedRun();
+
+    server.clock.advanceTime(58.5 * SECOND_MS);
+    model.setBehavior({ errors: Array(1000).fill({ status: 503 }) });
+    await execution;
+
+    expect(await fetchAnswers()).toMatchObject([{ agentAnswer: { proposal: null } }]);
+  });
+
   it('fails the run of a crashed process', async () => {
     const { run, fetchRun } = await createCrashedRunFixture();
 

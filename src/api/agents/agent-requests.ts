@@ -6,7 +6,7 @@ import { refreshAutomations } from '../automations/automation-cache';
 import { api } from '../client';
 import { getModelsQuery } from './agent-queries';
 
-// The server waits 3 minutes for a model to load.
+// The server waits 170 s for a model to load.
 const CONNECTION_TEST_TIMEOUT_MS = 200_000;
 
 /** Creates an agent, or with `agentId` edits one. */

@@ -38,5 +38,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.capsule,
     backgroundColor: colors.agentContainer,
+    // An inline view rests on the text's baseline.
+    transform: [{ translateY: spacing.xxs }],
   },
 }));

@@ -73,8 +73,6 @@ export function AgentForm({ agent }: { agent?: Agent }): ReactNode {
         label="Description"
         placeholder="What members can ask it (optional)"
       />
-      <ModelField form={form} />
-      <CapabilitiesField control={form.control} />
       <FormTextField
         control={form.control}
         name="systemPrompt"
@@ -83,6 +81,8 @@ export function AgentForm({ agent }: { agent?: Agent }): ReactNode {
         hint="Sent to the model with every request."
         multiline
       />
+      <ModelField form={form} />
+      <CapabilitiesField control={form.control} />
     </FormScreen>
   );
 }

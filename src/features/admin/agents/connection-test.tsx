@@ -23,7 +23,7 @@ const FAILURE_MESSAGES: Partial<Record<AgentFailureReason, string>> = {
   unauthorized: 'The model server refused the API key.',
   notFound: 'No model was found at that address. It usually ends in /v1.',
   emptyAnswer: 'That server has no models yet. Add one there, then test again.',
-  timeout: "The model didn't load within 3 minutes.",
+  timeout: 'The model took too long to load. Try a smaller one.',
 };
 
 /** Tests the form's current values, whether or not they are saved. */

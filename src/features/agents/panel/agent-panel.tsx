@@ -65,7 +65,6 @@ export function AgentPanel({ header, modelHost, ...options }: AgentPanelProps): 
         ))}
       </ListSection>
       <SuggestedPrompts capabilities={agent.capabilities} disabled={isBusy} onSelect={submitSuggestion} />
-      {!run && <Footnote text="Your question and its answer are posted in the room." />}
       {run && isActiveRun(run) && (
         <View onLayout={() => scrollRef.current?.scrollToEnd()}>
           <ActiveRunCard run={run} lineCount={10} />
@@ -73,6 +72,7 @@ export function AgentPanel({ header, modelHost, ...options }: AgentPanelProps): 
       )}
       {run?.status === 'failed' && <FailedRunCard run={run} />}
       {run?.resultMessageId && <PostedAnswer messageId={run.resultMessageId} />}
+      <Footnote text="Your question and its answer are posted in the room." />
     </FormScreen>
   );
 }

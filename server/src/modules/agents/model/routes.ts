@@ -69,7 +69,7 @@ export const modelProviderRoutes: RoutePlugin = async (app, { context }) => {
       schema: {
         tags,
         operationId: 'testModelProvider',
-        summary: 'List the models at an address and prompt one, waiting up to 3 minutes',
+        summary: 'List the models at an address and prompt one, waiting up to 170 s',
         body: modelConnectionSchema,
         response: { 200: connectionTestSchema },
       },

@@ -1,7 +1,7 @@
 import { and, eq, not } from 'drizzle-orm';
 
 import { agentCapability, agents, modelProviders } from '../../../db/schema/agents.js';
-import { MINUTE_MS } from '../../../lib/clock.js';
+import { SECOND_MS } from '../../../lib/clock.js';
 import { ConflictError } from '../../../lib/errors.js';
 import type { List } from '../../../lib/schemas.js';
 import type { Actor, ServerContext } from '../../context.js';
@@ -13,7 +13,8 @@ import type { ConnectionTest, ModelConnection } from './schemas.js';
 import { runWithTimeout } from './run-with-timeout.js';
 
 // Ollama abandons loading a model when the client disconnects, so a short timeout would never succeed.
-const MODEL_LOAD_TIMEOUT_MS = 3 * MINUTE_MS;
+// This one ends just before the HTTP server would close the admin's inactive connection.
+const MODEL_LOAD_TIMEOUT_MS = 170 * SECOND_MS;
 
 export const DEFAULT_AGENT = {
   name: 'Assistant',
