@@ -63,7 +63,10 @@ describe('the agent form', () => {
     await pressButton('Create agent');
 
     await screen.findByText(/^Agent created/);
-    expect((await listAgents(ada))[1]).toMatchObject({ model: 'fake-model', capabilities: ['summarise', 'answer', 'generate'] });
+    expect((await listAgents(ada))[1]).toMatchObject({
+      model: 'fake-model',
+      capabilities: ['summarise', 'answer', 'generate'],
+    });
   });
 
   it('needs at least one capability', async () => {
@@ -76,7 +79,7 @@ describe('the agent form', () => {
     expect(await screen.findByText('Turn on at least one')).toBeOnTheScreen();
   });
 
-  it("takes a typed model name while the model server is stopped", async () => {
+  it('takes a typed model name while the model server is stopped', async () => {
     await renderAgents();
     await stopModel(server);
 
