@@ -83,9 +83,10 @@ test('An approval in Activity, in its room and offline', async ({ sampleUsers: {
   await captureWithText(page, 'Campaign updates stopped', 'approval-activity');
   await tapButton(page, /Icon set licence/);
   await captureWithText(page, 'Requested by Tom Reyes', 'approval-card');
-  await page.getByLabel('Message #design').fill('/');
   await setOnline(page, false);
   await captureWithText(page, 'Deciding needs a connection', 'approval-card-offline');
+  await page.getByLabel('Message #design').fill('/');
+  await captureWithText(page, /^\/purchase$/, 'bot-command');
 });
 
 test('Approval outcomes', async ({ server, openApp }) => {

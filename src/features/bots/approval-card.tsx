@@ -35,7 +35,7 @@ interface ApprovalCardProps {
   onLongPress: () => void;
 }
 
-/** The content of a bot's message that requests an approval. It has the same height in every state. */
+/** The content of a bot's message that requests an approval. A status is as high as the buttons that it replaces. */
 export function ApprovalCard({ message, approvalId, canWrite, onLongPress }: ApprovalCardProps): ReactNode {
   const userId = useCurrentUserId();
   const formatUserNames = useUserNames();
@@ -148,5 +148,5 @@ function StatusBanner(bannerProps: ComponentProps<typeof Banner>): ReactNode {
 
 const styles = StyleSheet.create({
   footer: { paddingTop: spacing.xxs },
-  status: { minHeight: sizes.touchTarget, borderRadius: radii.taskCard },
+  status: { minHeight: sizes.touchTarget, alignContent: 'center', borderRadius: radii.taskCard },
 });

@@ -43,7 +43,7 @@ export async function showActionEditor(form: BotFormApi, index: number): Promise
   setActions(form, otherActions);
   if (result === 'moveUp') insertAction(form, action, index - 1);
   if (result === 'moveDown') insertAction(form, action, index + 1);
-  if (result === 'remove') showUndoToast('Action removed', () => insertAction(form, action, index));
+  if (result === 'remove' && !isEmpty) showUndoToast('Action removed', () => insertAction(form, action, index));
 }
 
 interface ActionEditorProps {

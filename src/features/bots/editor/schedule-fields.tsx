@@ -9,7 +9,6 @@ import { Chip } from '../../../ui/chip';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { showOptionSheet } from '../../../ui/option-sheet';
-import { SegmentedControl } from '../../../ui/segmented-control';
 import { FieldMessage, TextField } from '../../../ui/text-field';
 import { useTimePicker } from '../../../ui/use-date-picker';
 import { formatRunTime } from '../definition/describe-activity';
@@ -66,11 +65,17 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
 
   return (
     <>
-      <SegmentedControl
-        segments={FREQUENCIES}
-        value={frequency}
-        onChange={(value) => changeRule({ frequency: value })}
-      />
+      <ChipBar>
+        {FREQUENCIES.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            selected={value === frequency}
+            onPress={() => changeRule({ frequency: value })}
+          />
+        ))}
+      </ChipBar>
       {frequency === 'daily' && (
         <ChipBar>
           {WEEKDAYS.map(({ name, value }) => (
