@@ -4,7 +4,9 @@ import { runRetention, sendOldMessages } from '../../../test/fixtures/retention'
 import { createSharedRoom } from '../../../test/fixtures/shared-room';
 import { startHeadlessApp } from '../../../test/jest/headless-app';
 import { readStorage } from '../../../test/jest/read-storage';
+import { dropRequests } from '../../../test/jest/request-faults';
 import { setUpServer } from '../../../test/jest/set-up-server';
+import { getSyncedSequences } from '../../api/rooms/synced-sequences';
 
 const server = setUpServer();
 
@@ -35,4 +37,13 @@ it('drops the saved copy of a message that expired while the device was offline'
   await app.network.setOnline(true);
 
   await waitFor(async () => expect(await readStorage()).not.toContain('kingfisher'));
+});
+
+it('marks the room as behind if its resync fails', async () => {
+  const app = await startAppWithExpiredMessage();
+  dropRequests(/^GET .*\/messages/);
+
+  await runRetention(server);
+
+  await waitFor(() => expect(getSyncedSequences(app.queryClient)).toEqual({}));
 });
