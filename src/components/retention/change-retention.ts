@@ -36,7 +36,7 @@ function createOptions(defaultDays?: RetentionDays, customDays?: RetentionDays):
 
 async function promptForDays(initialDays?: RetentionDays): Promise<number | undefined> {
   const text = await showPromptDialog({
-    title: 'Keep messages for how long?',
+    title: 'Custom period',
     confirmLabel: 'Continue',
     field: { label: 'Number of days', keyboardType: 'number-pad' },
     initialValue: initialDays?.toString(),
@@ -68,7 +68,7 @@ async function pickSetting({
 function confirmShortening(retentionDays: number, { messageCount }: RetentionPreview): Promise<boolean> {
   const period = formatRetentionDays(retentionDays);
   return showConfirmDialog({
-    title: `Keep messages for only ${period}?`,
+    title: `Shorten to ${period}?`,
     message:
       messageCount > 0
         ? `${formatCount(messageCount, 'message')} will be deleted for everyone at the next cleanup. That can't be undone.`
