@@ -92,6 +92,14 @@ describe('an imported user', () => {
     expect(await fixture.fetchUser(BEN_EMAIL)).toMatchObject({ id });
   });
 
+  it('is invited by a link to share if the export has no address', async () => {
+    await importWithBen({ profile: {} });
+
+    const response = await fixture.ada.post('/invitations', { email: 'uben@slack.invalid' });
+
+    expect(response.json().isMailed).toBe(false);
+  });
+
   it('is named from their message if users.json lacks them', async () => {
     await fixture.importMessages(
       createSlackMessage(0, 'Hi', { user: 'UGUEST', user_profile: { real_name: 'Kit Vale' } }),

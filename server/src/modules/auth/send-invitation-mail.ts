@@ -11,7 +11,8 @@ export async function sendInvitationMail(
   context: ServerContext,
   invitation: Omit<IssuedInvitation, 'isMailed'>,
 ): Promise<boolean> {
-  if (!context.mailer) return false;
+  // An account that was imported without an address has one in the reserved `.invalid` domain.
+  if (!context.mailer || invitation.email.endsWith('.invalid')) return false;
 
   const workspace = await getWorkspace(context);
   const inviter = await getUser(context.database, invitation.invitedBy);
