@@ -17,5 +17,7 @@ export async function deleteAllRows(client: Pick<pg.Pool, 'query'>): Promise<voi
   );
   const deletions = rows.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
   await client.query(`WITH ${deletions.join(', ')} SELECT`);
+  // complete_jobs skips a locked job, which a killed process leaves behind.
+  await client.query('SELECT graphile_worker.force_unlock_workers(array_agg(locked_by)) FROM graphile_worker.jobs');
   await client.query('SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))');
 }

@@ -75,8 +75,9 @@ async function runWorkerPool(
   const runnerId = new Promise<string>((resolve) => {
     events.once('pool:create', ({ workerPool }) => resolve(workerPool.id));
   });
-  // A fetch whose response was lost may have locked a job that no worker runs. Only a stopped pool's jobs are released.
-  const fetchFailure = once(events, 'worker:getJob:error');
+  const runningJobIds = new Set<string>();
+  events.on('job:start', ({ job }) => runningJobIds.add(job.id));
+  events.on('job:complete', ({ job }) => runningJobIds.delete(job.id));
   const runner = await run({
     ...createRunnerOptions(logger, handlers),
     pgPool: database.$client,
@@ -86,9 +87,10 @@ async function runWorkerPool(
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 
-  const stopHeartbeat = startHeartbeat(database, logger, await runnerId);
-  const requestedStop = Promise.race([stopRequest, fetchFailure]).then(() => runner.stop());
-  await Promise.race([runner.promise, requestedStop]).finally(stopHeartbeat);
+  const heartbeat = startHeartbeat(database, logger, { id: await runnerId, runningJobIds });
+  // graphile-worker unlocks jobs only by pool, so releasing a stranded job takes stopping its pool.
+  const requestedStop = Promise.race([stopRequest, heartbeat.strandedJobDetection]).then(() => runner.stop());
+  await Promise.race([runner.promise, requestedStop]).finally(heartbeat.stop);
 }
 
 /** Runs jobs in the background, and replaces the worker pool when a database outage has stopped it. */

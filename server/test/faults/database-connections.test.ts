@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { jobRunners } from '../../src/db/schema/job-runners.js';
 import { createJobHandler } from '../../src/jobs/handlers.js';
+import { HEARTBEAT_INTERVAL_MS } from '../../src/jobs/heartbeat.js';
 import { defineJob, enqueueJob } from '../../src/jobs/queue.js';
 import { startJobRunner } from '../../src/jobs/runner.js';
 import { MINUTE_MS } from '../../src/lib/clock.js';
@@ -12,8 +13,9 @@ import { expireJobLocks } from '../support/jobs.js';
 import { fetchMessagePage, sendTestMessage } from '../support/messages.js';
 import { createRoomFixture } from '../support/rooms.js';
 import { startTestServer, useTestServer } from '../support/server.js';
-import { connectSocket } from '../support/sockets.js';
+import { connectSocket, useFakeIntervals } from '../support/sockets.js';
 
+useFakeIntervals();
 const directServer = useTestServer();
 
 async function startProxiedServer() {
@@ -60,9 +62,14 @@ describe('a database connection that closes', () => {
     proxy.closeOnResponse(payload.id);
 
     await enqueueJob(directServer.database, job, payload);
-    await expect.poll(() => expireJobLocks(directServer)).toBe(1);
 
-    await expect.poll(() => run).toHaveBeenCalledWith(payload, expect.objectContaining({ attemptNumber: 2 }));
+    await vi.waitUntil(async () => {
+      await expireJobLocks(directServer);
+      vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+      return run.mock.calls.length > 0;
+    }, { timeout: 20_000, interval: 200 });
+
+    expect(run).toHaveBeenCalledWith(payload, expect.objectContaining({ attemptNumber: 2 }));
   });
 });
 

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 
 import { jobRunners } from '../../src/db/schema/job-runners.js';
@@ -29,12 +29,6 @@ async function createLockedJob(runnerId: string, heartbeatAge: string) {
     WHERE locked_by IS NULL
   `);
 }
-
-afterEach(async () => {
-  await server.database.execute(
-    sql`SELECT graphile_worker.force_unlock_workers(array_agg(locked_by)) FROM graphile_worker.jobs`,
-  );
-});
 
 describe('the job runner', () => {
   it('locks a job under the id of its heartbeat', async () => {
