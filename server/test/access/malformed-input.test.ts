@@ -2,37 +2,14 @@ import { expect, it } from 'vitest';
 
 import { ALLOW_LOOPBACK_TARGETS } from '../support/integrations.js';
 import { useTestServer } from '../support/server.js';
-import { createRouteFixture, openApiDocument, routes, sendRequest } from './route-cases.js';
+import { MALFORMED_VALUES } from './malformed-values.js';
+import { createRouteFixture, resolveSchema, routes, sendRequest } from './route-cases.js';
 
 const server = useTestServer(ALLOW_LOOPBACK_TARGETS);
 
-const UNKNOWN_ID = '7d444840-9dc0-41d1-b245-5ffdce74fad2';
-
-const MALFORMED_VALUES = [
-  null,
-  true,
-  -1,
-  1.5,
-  2 ** 31,
-  1e30,
-  '',
-  'a\0b',
-  '\uD800',
-  `'"%_\\`,
-  'x'.repeat(20_000),
-  '0000-01-01',
-  '0000-01-01T00:00:00Z',
-  UNKNOWN_ID,
-  [],
-  [null],
-  [UNKNOWN_ID, UNKNOWN_ID],
-  {},
-];
-
 function listBodyFields(route) {
   const schema = route.requestBody?.content['application/json']?.schema ?? {};
-  const { properties = {} } = schema.$ref ? openApiDocument.components.schemas[schema.$ref.split('/').at(-1)] : schema;
-  return Object.keys(properties);
+  return Object.keys(resolveSchema(schema).properties ?? {});
 }
 
 const inputs = routes.flatMap((route) => [

@@ -35,6 +35,10 @@ export type RouteCases = Record<string, RouteCase>;
 
 export const openApiDocument = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
+export function resolveSchema(schema) {
+  return schema.$ref ? openApiDocument.components.schemas[schema.$ref.split('/').at(-1)] : schema;
+}
+
 export const operations = Object.entries(openApiDocument.paths).flatMap(([pathTemplate, operationsByMethod]) =>
   Object.entries(operationsByMethod).map(([method, operation]) => ({ ...operation, method, pathTemplate })),
 );
