@@ -6,7 +6,6 @@ import { getAttachmentQuery, getFilesQuery, getFoldersQuery } from '../../src/ap
 import { createRoomKey } from '../../src/api/query-keys';
 import type { FileEntry } from '../../src/types/files';
 import { createFolder, listFiles, listFolders, uploadFile } from '../fixtures/files';
-import { listRooms } from '../fixtures/rooms';
 import type { ConvergenceDomain, Simulation } from './simulation';
 
 /** Makes an action on a random top-level file. It does nothing in a room without one. */
@@ -68,8 +67,8 @@ export const filesDomain: ConvergenceDomain = {
     }),
     receiveFileDelete: actOnFile(({ id }, { teammate }) => teammate.api.delete(`/files/${id}`)),
   },
-  async assertConverged(simulation) {
-    for (const room of await listRooms(simulation.user)) {
+  async assertConverged(simulation, joinedRooms) {
+    for (const room of joinedRooms) {
       await assertLists(simulation, room);
       await assertAttachments(simulation, room);
     }

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { InfiniteQueryObserver, noop } from '@tanstack/react-query';
+import { differenceInDays } from 'date-fns/differenceInDays';
 
 import { getMessagesQuery } from '../../src/api/messages/message-queries';
 import { useOutboxStore } from '../../src/store/outbox-store';
 import * as writes from '../../src/sync/messages/message-writes';
 import type { Message, MessagePage } from '../../src/types/messages';
 import { listMessages, sendMessage } from '../fixtures/messages';
-import { listRooms } from '../fixtures/rooms';
 import { openFeed } from '../jest/headless-app';
 import { ignoreConcurrentDeletion, type ConvergenceDomain, type Simulation } from './simulation';
 
@@ -56,9 +56,13 @@ async function sendFromApp(simulation: Simulation, conversation: Conversation): 
   });
 }
 
-async function assertConversation(simulation: Simulation, conversation: Conversation): Promise<void> {
+function getCachedMessages({ app }: Simulation, conversation: Conversation): Message[] | undefined {
   const { queryKey } = getMessagesQuery({ ...conversation, isMember: true });
-  const cachedMessages = simulation.app.queryClient.getQueryData(queryKey)?.pages.flatMap((page) => page.items);
+  return app.queryClient.getQueryData(queryKey)?.pages.flatMap((page) => page.items);
+}
+
+async function assertConversation(simulation: Simulation, conversation: Conversation): Promise<void> {
+  const cachedMessages = getCachedMessages(simulation, conversation);
   // A thread is cached only once it has been opened.
   if (conversation.threadParentId && !cachedMessages) return;
   expect(cachedMessages?.slice(0, 50)).toEqual(await fetchMessages(simulation, conversation));
@@ -89,18 +93,20 @@ export const messagesDomain: ConvergenceDomain = {
     receiveReply: actOnMessage('teammate', ({ id, roomId }, simulation) =>
       sendMessage(simulation.teammate, { id: roomId }, createText(simulation), { threadParentId: id }),
     ),
-    receiveEdit: actOnMessage('teammate', ({ id }, simulation) =>
-      simulation.teammate.api.patch(`/messages/${id}`, { text: createText(simulation) }),
-    ),
+    receiveEdit: actOnMessage('teammate', async ({ id, createdAt }, simulation) => {
+      // The retention domain's old messages are past the edit window.
+      if (differenceInDays(new Date(), createdAt) > 0) return;
+      await simulation.teammate.api.patch(`/messages/${id}`, { text: createText(simulation) });
+    }),
     receiveDelete: actOnMessage('teammate', ({ id }, { teammate }) => teammate.api.delete(`/messages/${id}`)),
     receiveReaction: actOnMessage('user', ({ id }, { teammate, pickOne }) =>
       teammate.api.put(`/messages/${id}/reactions/${pickOne(EMOJI)}`),
     ),
   },
-  async assertConverged(simulation) {
-    for (const room of await listRooms(simulation.user)) {
+  async assertConverged(simulation, joinedRooms) {
+    for (const room of joinedRooms) {
       await assertConversation(simulation, { roomId: room.id });
-      for (const { id } of await listMessages(simulation.user, room)) {
+      for (const { id } of getCachedMessages(simulation, { roomId: room.id }) ?? []) {
         await assertConversation(simulation, { roomId: room.id, threadParentId: id });
       }
     }

@@ -23,8 +23,7 @@ export const roomsDomain: ConvergenceDomain = {
       await user.api.put(`/rooms/${pickOne(await listRooms(user)).id}/preferences`, { muted: pickOne([true, false]) });
     },
   },
-  async assertConverged({ app, user }) {
-    const expectedRooms = summarizeRooms(await listRooms(user));
-    expect(summarizeRooms(getCachedRooms(app.queryClient))).toEqual(expectedRooms);
+  async assertConverged({ app }, joinedRooms) {
+    expect(summarizeRooms(getCachedRooms(app.queryClient))).toEqual(summarizeRooms(joinedRooms));
   },
 };

@@ -1,4 +1,4 @@
-import type { Room } from '../../src/types/rooms';
+import type { Room, RoomListEntry } from '../../src/types/rooms';
 import type { TestUser } from '../fixtures/users';
 import type { HeadlessApp } from '../jest/headless-app';
 
@@ -20,8 +20,8 @@ export interface Simulation {
 
 export interface ConvergenceDomain {
   actions: Record<string, (simulation: Simulation) => unknown>;
-  /** Throws unless the app's cache equals what the server returns now. */
-  assertConverged?(simulation: Simulation): Promise<void>;
+  /** Throws unless the app's cache equals what the server returns now. `joinedRooms` is the user's room list. */
+  assertConverged?(simulation: Simulation, joinedRooms: RoomListEntry[]): Promise<void>;
 }
 
 /** Waits for an action on an entity that the app's outbox may delete between its selection and the request. */

@@ -6,7 +6,6 @@ import { getTaskListsQuery, getTasksQuery } from '../../src/api/tasks/task-queri
 import { createTaskFields } from '../../src/features/tasks/create-task-fields';
 import * as writes from '../../src/sync/tasks/task-writes';
 import type { Task, TaskDestination, TaskList } from '../../src/types/tasks';
-import { listRooms } from '../fixtures/rooms';
 import { createTask, getFirstTaskList, listTasks, updateTask } from '../fixtures/tasks';
 import { ignoreConcurrentDeletion, type ConvergenceDomain, type Simulation } from './simulation';
 
@@ -75,8 +74,8 @@ export const tasksDomain: ConvergenceDomain = {
       teammate.api.patch(`/lists/${list.id}`, { renamedStages: { [pickOne(list.stages)]: randomUUID() } }),
     ),
   },
-  async assertConverged({ app: { queryClient }, user }) {
-    for (const { id: roomId } of await listRooms(user)) {
+  async assertConverged({ app: { queryClient }, user }, joinedRooms) {
+    for (const { id: roomId } of joinedRooms) {
       const list = await getFirstTaskList(user, { id: roomId });
       // Each is cached only once it has been opened.
       const cachedLists = queryClient.getQueryData(getTaskListsQuery(roomId).queryKey);
