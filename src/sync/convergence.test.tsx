@@ -67,5 +67,6 @@ it.each(SEEDS)('holds the same data as the server after random actions and fault
 
   await Promise.all(simulation.assertions.map((assertion) => assertion()));
   // A later seed's retention runs would otherwise visit these rooms.
-  for (const room of simulation.rooms) await simulation.teammate.api.patch(`/rooms/${room.id}`, { retentionDays: null });
+  for (const room of simulation.rooms)
+    await simulation.teammate.api.patch(`/rooms/${room.id}`, { retentionDays: null });
 });

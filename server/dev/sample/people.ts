@@ -2,6 +2,7 @@ import { createOrResetAdmin } from '../../src/modules/auth/create-admin.js';
 import { createInvitation } from '../../src/modules/auth/invitations.js';
 import { hashPassword } from '../../src/modules/auth/passwords.js';
 import type { ServerContext } from '../../src/modules/context.js';
+import { storePreferences } from '../../src/modules/notifications/preferences.js';
 import { createTeam } from '../../src/modules/teams/create-team.js';
 import type { Team } from '../../src/modules/teams/schemas.js';
 import { insertUser } from '../../src/modules/users/insert-user.js';
@@ -47,6 +48,15 @@ export async function seedUsers(context: ServerContext): Promise<SampleUsers> {
     sofia: await addMember('sofia', 'Sofía Duarte'),
     noor: await addMember('noor', 'Noor Haddad'),
   };
+}
+
+/** The sample's unread messages are backdated, so they would be mailed within a minute. Later messages still are. */
+export async function suppressUnreadMails(
+  context: ServerContext,
+  users: SampleUsers,
+  mailedUntil: Date,
+): Promise<void> {
+  for (const user of Object.values(users)) await storePreferences(context.database, user.id, { mailedUntil });
 }
 
 export async function seedTeams(context: ServerContext, users: SampleUsers): Promise<SampleTeams> {

@@ -7,7 +7,7 @@ import { seedBots } from './bots.js';
 import type { SampleContext } from './context.js';
 import { seedCodeReviewWebhook, seedIntegrations } from './integrations.js';
 import { seedMessages } from './messages.js';
-import { seedInvitations, seedTeams, seedUsers } from './people.js';
+import { seedInvitations, seedTeams, seedUsers, suppressUnreadMails } from './people.js';
 import { seedRooms } from './rooms.js';
 import { seedTasks } from './tasks.js';
 
@@ -18,6 +18,7 @@ export async function seedSampleWorkspace(serverContext: ServerContext, modelUrl
 
   context.clock.setTime(addMilliseconds(currentTime, -30 * DAY_MS));
   const users = await seedUsers(context);
+  await suppressUnreadMails(context, users, currentTime);
   await updateWorkspace(context, users.maya, { name: 'Fernhill Studio' });
   const teams = await seedTeams(context, users);
   const rooms = await seedRooms(context, users, teams);

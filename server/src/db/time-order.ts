@@ -30,5 +30,7 @@ export function matchRowsAfterCursor(
   { createdAt, sequence, id }: TimeOrderColumns,
   cursor?: TimeCursor,
 ): SQL | undefined {
-  return cursor && sql`(${createdAt}, ${sequence}, ${id}) < (${cursor.createdAt}, ${cursor.sequence}::bigint, ${cursor.id})`;
+  return (
+    cursor && sql`(${createdAt}, ${sequence}, ${id}) < (${cursor.createdAt}, ${cursor.sequence}::bigint, ${cursor.id})`
+  );
 }

@@ -28,7 +28,9 @@ function getBodySchema({ requestBody }) {
 }
 
 function hasInputFields(route) {
-  return [getQuerySchema(route), getBodySchema(route)].some(({ properties = {} }) => Object.keys(properties).length > 0);
+  return [getQuerySchema(route), getBodySchema(route)].some(
+    ({ properties = {} }) => Object.keys(properties).length > 0,
+  );
 }
 
 function encodeQuery(query: object) {

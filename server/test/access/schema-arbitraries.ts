@@ -56,9 +56,13 @@ function createIntegerArbitrary({ minimum = 0, exclusiveMaximum, maximum = exclu
 export function createObjectArbitrary(schema, options: GenerationOptions): fc.Arbitrary<object> {
   const { properties = {}, required = [], propertyNames, additionalProperties } = schema;
   if (propertyNames) {
-    return fc.dictionary(createStringArbitrary(propertyNames, options), createArbitrary(additionalProperties, options), {
-      maxKeys: MAX_GENERATED_ITEM_COUNT,
-    });
+    return fc.dictionary(
+      createStringArbitrary(propertyNames, options),
+      createArbitrary(additionalProperties, options),
+      {
+        maxKeys: MAX_GENERATED_ITEM_COUNT,
+      },
+    );
   }
   const fields = Object.entries(properties).map(([name, fieldSchema]) => {
     const isAddress = ADDRESS_FIELD_PATTERN.test(name) || fieldSchema.format === 'uri';

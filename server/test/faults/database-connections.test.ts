@@ -63,11 +63,14 @@ describe('a database connection that closes', () => {
 
     await enqueueJob(directServer.database, job, payload);
 
-    await vi.waitUntil(async () => {
-      await expireJobLocks(directServer);
-      vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
-      return run.mock.calls.length > 0;
-    }, { timeout: 20_000, interval: 200 });
+    await vi.waitUntil(
+      async () => {
+        await expireJobLocks(directServer);
+        vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+        return run.mock.calls.length > 0;
+      },
+      { timeout: 20_000, interval: 200 },
+    );
 
     expect(run).toHaveBeenCalledWith(payload, expect.objectContaining({ attemptNumber: 2 }));
   });

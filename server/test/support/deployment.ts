@@ -13,7 +13,11 @@ const NODE_ARGUMENTS = ['--import', 'tsx', fileURLToPath(new URL('../../src/serv
 /** Runs server processes from source until the test ends. They reach this worker's database through a proxy. */
 export async function createTestDeployment({ context }: TestServer): Promise<Deployment> {
   const proxy = await startDatabaseProxy();
-  const baseEnvironment = createTestEnvironment({ ...ALLOW_LOOPBACK_TARGETS.environment, DATABASE_URL: proxy.url, LOG_LEVEL: 'fatal' });
+  const baseEnvironment = createTestEnvironment({
+    ...ALLOW_LOOPBACK_TARGETS.environment,
+    DATABASE_URL: proxy.url,
+    LOG_LEVEL: 'fatal',
+  });
   return {
     context,
     restartDatabase: proxy.simulateRestart,
