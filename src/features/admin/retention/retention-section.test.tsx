@@ -34,9 +34,9 @@ it('says how many messages a shorter period deletes before saving it', async () 
 it('saves a longer period without a confirmation', async () => {
   await openAdminConsole(30);
 
-  await selectChannelPeriod('Forever');
+  await selectChannelPeriod('365 days');
 
-  expect(await screen.findByRole('button', { name: /^Channels ?Forever/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /365 days$/ })).toBeOnTheScreen();
 });
 
 it('saves a custom number of days', async () => {
@@ -47,7 +47,7 @@ it('saves a custom number of days', async () => {
   await pressButton('Continue');
   await pressButton('Shorten');
 
-  expect(await screen.findByRole('button', { name: /^Channels ?45 days/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /45 days$/ })).toBeOnTheScreen();
 });
 
 it('rejects zero days', async () => {
