@@ -33,7 +33,7 @@ it('invites an imported user', async () => {
   await createUser(server, 'Ben Okri', { claimed: false });
   await renderUsers();
 
-  await selectUserAction(/^Ben Okri.*Not joined/, /Slack history$/);
+  await selectUserAction(/Not joined$/, /Slack history$/);
 
   expect(await screen.findByText('Invitation sent to ben@work.test')).toBeOnTheScreen();
 });
