@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { Socket } from 'node:net';
 import path from 'node:path';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../server');
@@ -32,10 +33,14 @@ interface CommandResponse {
 
 /** Starts the real server in a child process, on a database of its own. */
 export function forkServerProcess(): ServerProcess {
-  const child = fork('dev/test-server/main.ts', { cwd: SERVER_DIRECTORY, execArgv: ['--import', 'tsx'] });
+  const child = fork('dev/test-server/main.ts', { cwd: SERVER_DIRECTORY, execArgv: ['--import', 'tsx'], silent: true });
   // Jest has no hook for the end of a worker, so the child must not keep its parent running.
   child.unref();
   child.channel?.unref();
+  // Jest waits for a worker's output to close, which a child that inherited it delays while it drops its database.
+  for (const output of [child.stdout, child.stderr]) {
+    if (output instanceof Socket) output.unref().pipe(process.stderr);
+  }
 
   const exit = once(child, 'exit');
   const responseListeners = new Map<number, (response: CommandResponse) => void>();
