@@ -77,8 +77,10 @@ it('says that deciding needs a connection', async () => {
 });
 
 it('offers a retry when the approval fails to load', async () => {
-  const restoreRequests = dropRequests(/^GET .*\/approvals\//);
-  await renderRequest('ben');
+  const { ben, room, route } = await createBotFixture(server);
+  await renderApp({ user: ben, route });
+  const restoreRequests = dropRequests(/^GET \/approvals/);
+  await sendMessage(ben, room, '/purchase Monitor');
   await findInFeed("Couldn't load this request");
   restoreRequests();
 
