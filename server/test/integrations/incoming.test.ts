@@ -122,6 +122,7 @@ it.each([
 it.each([
   ['empty', ''],
   ['not JSON', '{"text":'],
+  ['an array of 100,000 values', JSON.stringify(Array(100_000).fill(0))],
   ['nested 10,000 levels deep', '['.repeat(10_000) + ']'.repeat(10_000)],
 ])('returns 400 for a signed body that is %s', async (_description, body) => {
   const { webhook } = await createIncomingFixture(server);

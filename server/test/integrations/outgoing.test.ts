@@ -1,5 +1,6 @@
+import pg from 'pg';
 import { Webhook as WebhookVerifier } from 'standardwebhooks';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { DAY_MS } from '../../src/lib/clock.js';
 import { RETRY_DELAYS_MS } from '../../src/modules/integrations/outgoing/attempt-delivery.js';
@@ -8,6 +9,7 @@ import { uploadTestFile } from '../support/files.js';
 import {
   ALLOW_LOOPBACK_TARGETS,
   createDeliveryFixture,
+  createIntegrationFixture,
   createOutgoingFixture,
   fetchDeliveries,
   runJobsAfter,
@@ -56,6 +58,18 @@ it('queues nothing while the webhook is disabled', async () => {
   await sendTestMessage(admin, room);
 
   expect(await fetchDeliveries(admin, webhook)).toEqual([]);
+});
+
+it('queries no webhook table for a message in a room without webhooks', async () => {
+  const { member, room } = await createIntegrationFixture(server);
+  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
+  onTestFinished(() => querySpy.mockRestore());
+
+  await sendTestMessage(member, room);
+
+  const statements = querySpy.mock.calls.map(([query]) => query.text).join('\n');
+  expect(statements).toContain('insert into "messages"');
+  expect(statements).not.toContain('webhook');
 });
 
 it('retries a failed delivery with the same webhook-id', async () => {

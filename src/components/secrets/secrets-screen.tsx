@@ -82,9 +82,10 @@ const useStyles = createStyles(({ colors }) => ({
   secret: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.md,
     borderRadius: radii.field,
     borderCurve: 'continuous',
     backgroundColor: colors.surface,

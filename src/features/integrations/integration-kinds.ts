@@ -6,19 +6,19 @@ import Blocks from 'lucide-react-native/icons/blocks';
 export const INTEGRATION_KINDS = {
   in: {
     label: 'Incoming webhook',
-    description: 'Lets GitHub, Grafana or a script post in a room',
+    description: 'Posts from GitHub, Grafana or a script',
     icon: ArrowDownToLine,
     tone: 'primary',
   },
   out: {
     label: 'Outgoing webhook',
-    description: 'Sends what happens in a room to another service',
+    description: 'Sends room events to another service',
     icon: ArrowUpFromLine,
     tone: 'info',
   },
   serviceAccount: {
     label: 'App',
-    description: 'Reads and posts in its rooms through the API',
+    description: 'Reads and posts through the API',
     icon: Blocks,
     tone: 'pink',
   },

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { repeatDelivery } from '../../../api/webhooks/webhook-requests';
 import { formatCount } from '../../../lib/format-count';
@@ -62,9 +63,11 @@ function Payload({ payload }: { payload: string }): ReactNode {
     <View>
       <SectionHeader title="Payload" action={copyAction} />
       <Card>
-        <Text variant="code" color="textSecondary">
-          {JSON.stringify(JSON.parse(payload), null, 2)}
-        </Text>
+        <ScrollView horizontal>
+          <Text variant="code" color="textSecondary">
+            {JSON.stringify(JSON.parse(payload), null, 2)}
+          </Text>
+        </ScrollView>
       </Card>
     </View>
   );

@@ -97,7 +97,7 @@ function McpSection(): ReactNode {
       footer="Add this MCP server in your tool, with a token as its Bearer token."
     >
       <ListRow
-        leading={<IconTile icon={Sparkles} tone="agent" />}
+        leading={<IconTile icon={Sparkles} />}
         title="MCP address"
         subtitle={mcpUrl}
         control={

@@ -10,15 +10,25 @@ export interface IncomingRequest {
 
 // Serializing recurses once per level, so a much deeper payload would overflow the stack.
 const MAX_PAYLOAD_DEPTH = 64;
+// Formatting visits every value, and blocks other requests meanwhile.
+const MAX_PAYLOAD_VALUES = 25_000;
 
 /** Returns an empty string for an absent header. */
 export function getHeader({ headers }: IncomingRequest, name: string): string {
   return String(headers[name] ?? '');
 }
 
-function isWithinDepth(value: unknown, maxDepth: number): boolean {
-  if (typeof value !== 'object' || value === null) return true;
-  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
+function requireBoundedPayload(payload: unknown): void {
+  let valueCount = 0;
+  let levelValues = [payload];
+  for (let depth = 0; levelValues.length > 0; depth++) {
+    valueCount += levelValues.length;
+    if (depth > MAX_PAYLOAD_DEPTH || valueCount > MAX_PAYLOAD_VALUES) {
+      const detail = `The payload has more than ${MAX_PAYLOAD_DEPTH} levels or more than ${MAX_PAYLOAD_VALUES} values`;
+      throw new HttpError(400, 'invalid_payload', detail);
+    }
+    levelValues = levelValues.flatMap((value) => (value && typeof value === 'object' ? Object.values(value) : []));
+  }
 }
 
 function parseJson(text: string): unknown {
@@ -28,8 +38,8 @@ function parseJson(text: string): unknown {
   } catch {
     throw new HttpError(400, 'invalid_payload', 'The payload is not valid JSON, expected for example {"text":"Hello"}');
   }
-  if (isWithinDepth(payload, MAX_PAYLOAD_DEPTH)) return payload;
-  throw new HttpError(400, 'invalid_payload', `The payload is nested more than ${MAX_PAYLOAD_DEPTH} levels deep`);
+  requireBoundedPayload(payload);
+  return payload;
 }
 
 /** Reads JSON, a form whose `payload` field holds JSON, or a form's own fields. */
