@@ -1,11 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
-import { rooms } from '../../src/db/schema/rooms.js';
 import { teamMembers, teams } from '../../src/db/schema/teams.js';
 import { listAuditEvents } from '../support/accounts.js';
 import { runDueJobs } from '../support/jobs.js';
-import { createRoomFixture, createTestRoom, fetchRolesByUserId } from '../support/rooms.js';
+import { createRoomFixture, createTestRoom, deleteNextWrittenRoom, fetchRolesByUserId } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
 import { createAdmin, createUser } from '../support/users.js';
 
@@ -14,14 +13,6 @@ const server = useTestServer({ environment: { LOG_LEVEL: 'silent' } });
 /** Ends the next request before its first room transaction, as if its process had died. */
 function failNextRoomWrite() {
   vi.spyOn(server.context.roomWriteQueue, 'run').mockRejectedValueOnce(new Error('The process was killed'));
-}
-
-function deleteNextWrittenRoom() {
-  const { roomWriteQueue } = server.context;
-  vi.spyOn(roomWriteQueue, 'run').mockImplementationOnce(async (roomId, operation) => {
-    await server.database.delete(rooms).where(eq(rooms.id, roomId));
-    return roomWriteQueue.run(roomId, operation);
-  });
 }
 
 function countBlockedQueries() {
@@ -63,7 +54,7 @@ describe("deactivating a room's last owner", () => {
     const { owner, member } = await createRoomFixture(server);
     await createTestRoom(server, owner, { memberIds: [member.id] });
     const admin = await createAdmin(server);
-    deleteNextWrittenRoom();
+    deleteNextWrittenRoom(server);
 
     await admin.patch(`/users/${owner.id}`, { active: false });
 

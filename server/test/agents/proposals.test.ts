@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import type { FakeToolCall } from '../../dev/fake-model/compose-tool-calls.js';
+import { messages } from '../../src/db/schema/messages.js';
 import { createAgentFixture } from '../support/agents.js';
 import { sendTestMessage } from '../support/messages.js';
 import { createTestRoom } from '../support/rooms.js';
@@ -94,6 +96,15 @@ describe('applying a proposal', () => {
     await applyChanges([0]);
 
     expect((await fetchTasks(owner, list))[1].sourceMessageId).toBe(answer.id);
+  });
+
+  it('links a task to the answer if retention has deleted its source', async () => {
+    const { owner, list, answer, sourceMessage, applyChanges } = await createProposalFixture();
+    await server.database.delete(messages).where(eq(messages.id, sourceMessage.id));
+
+    await applyChanges([0]);
+
+    expect((await fetchTasks(owner, list))[1]).toMatchObject({ sourceMessageId: answer.id });
   });
 
   it('makes only the chosen changes', async () => {

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { addTestAgent } from '../support/agents.js';
 import {
   createBotFixture,
   createBotRoomFixture,
@@ -13,7 +12,8 @@ import {
 } from '../support/bots.js';
 import { uploadTestFile } from '../support/files.js';
 import { runDueJobs } from '../support/jobs.js';
-import { fetchMessage, fetchMessagePage, sendTestMessage } from '../support/messages.js';
+import { fetchMessage, sendTestMessage } from '../support/messages.js';
+import { createTestRoom } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
@@ -149,6 +149,26 @@ describe('routeToRoom', () => {
     expect(await fetchBotTexts(admin, destination)).toEqual([]);
   });
 
+  it("erases the copy when the original's room is deleted", async () => {
+    const { admin, room, destination, sendAndRunJobs } = await createRoutingFixture(server);
+    await sendAndRunJobs('/echo Monitor');
+
+    await admin.delete(`/rooms/${room.id}`);
+    await runDueJobs(server);
+
+    expect(await fetchBotMessages(admin, destination)).toMatchObject([{ text: '', deletedAt: expect.any(String) }]);
+  });
+
+  it('keeps the copy when an unrelated room is deleted', async () => {
+    const { admin, destination, sendAndRunJobs } = await createRoutingFixture(server);
+    await sendAndRunJobs('/echo Monitor');
+
+    await admin.delete(`/rooms/${(await createTestRoom(server, admin)).id}`);
+    await runDueJobs(server);
+
+    expect(await fetchBotMessages(admin, destination)).toMatchObject([{ deletedAt: null }]);
+  });
+
   it('erases the copy when the original is deleted', async () => {
     const { admin, member, destination, sendAndRunJobs } = await createRoutingFixture(server);
     const message = await sendAndRunJobs('/echo Monitor');
@@ -157,35 +177,5 @@ describe('routeToRoom', () => {
     await runDueJobs(server);
 
     expect(await fetchBotMessages(admin, destination)).toMatchObject([{ text: '', deletedAt: expect.any(String) }]);
-  });
-});
-
-describe('runAgent', () => {
-  async function createAgentBotFixture() {
-    const fixture = await createBotRoomFixture(server);
-    const { admin, room } = fixture;
-    const { agent, model } = await addTestAgent(server, { owner: admin, room });
-    const bot = await createTestBot(admin, [room], {
-      actions: [{ kind: 'runAgent', agentId: agent.id, prompt: 'Explain {{match.1}}' }],
-    });
-    return { ...fixture, agent, model, bot };
-  }
-
-  it('has the agent answer the filled-in prompt in the room', async () => {
-    const { admin, room, model, sendAndRunJobs } = await createAgentBotFixture();
-
-    await sendAndRunJobs('/echo kerning');
-
-    expect(JSON.stringify(model.requests)).toContain('Explain kerning');
-    expect((await fetchMessagePage(admin, room)).items[0].senderKind).toBe('agent');
-  });
-
-  it('fails unless the agent is in the room', async () => {
-    const { admin, room, agent, bot, sendAndRunJobs } = await createAgentBotFixture();
-    await admin.delete(`/rooms/${room.id}/agents/${agent.id}`);
-
-    await sendAndRunJobs('/echo kerning');
-
-    expect(await fetchBotRuns(admin, bot)).toMatchObject([{ status: 'failed', errorCode: 'agent_not_in_room' }]);
   });
 });

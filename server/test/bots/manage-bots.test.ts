@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createBotFixture, createBotRoomFixture, ECHO_BOT, fetchBotRuns, fetchBotTexts } from '../support/bots.js';
 import { sendTestMessage } from '../support/messages.js';
-import { createRoomFixture } from '../support/rooms.js';
+import { createRoomFixture, deleteNextWrittenRoom } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
 import { createAdmin } from '../support/users.js';
 
@@ -94,6 +94,13 @@ it('keeps the messages of a deleted bot', async () => {
   await sendAndRunJobs('/echo after');
 
   expect(await fetchBotTexts(admin, room)).toEqual(['before']);
+});
+
+it('deletes a bot while one of its rooms is being deleted', async () => {
+  const { admin, bot } = await createBotFixture(server);
+  deleteNextWrittenRoom(server);
+
+  expect((await admin.delete(`/bots/${bot.id}`)).statusCode).toBe(204);
 });
 
 it('audits creating, changing and deleting a bot', async () => {

@@ -3,13 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { fetchNoticeTexts } from '../support/messages.js';
 import { createRoomFixture, createTestRoom, fetchRolesByUserId, fetchRoomEntry } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
-import { createAdmin, createUser } from '../support/users.js';
+import { createUser, deactivateUser } from '../support/users.js';
 
 const server = useTestServer();
-
-async function deactivateUser(user: { id: string }) {
-  await (await createAdmin(server)).patch(`/users/${user.id}`, { active: false });
-}
 
 describe('adding members', () => {
   it.each([
@@ -51,7 +47,7 @@ describe('adding members', () => {
 
   it('refuses a deactivated user', async () => {
     const { room, owner, outsider } = await createRoomFixture(server);
-    await deactivateUser(outsider);
+    await deactivateUser(server, outsider);
 
     const response = await owner.put(`/rooms/${room.id}/members/${outsider.id}`);
 
@@ -115,15 +111,26 @@ describe('ownership', () => {
     const { room, owner, member, outsider } = await createRoomFixture(server);
     await owner.put(`/rooms/${room.id}/members/${outsider.id}`);
 
-    await deactivateUser(owner);
+    await deactivateUser(server, owner);
 
     expect(await fetchRolesByUserId(member, room)).toMatchObject({ [member.id]: 'owner', [outsider.id]: 'member' });
+  });
+
+  it('skips an imported member who cannot sign in yet', async () => {
+    const [owner, member] = [await createUser(server), await createUser(server)];
+    const importedUser = await createUser(server, { claimed: false });
+    const room = await createTestRoom(server, owner, { memberIds: [importedUser.id] });
+    await owner.put(`/rooms/${room.id}/members/${member.id}`);
+
+    await deactivateUser(server, owner);
+
+    expect((await fetchRoomEntry(member, room)).role).toBe('owner');
   });
 
   it('passes to the first user who joins a channel with no active member', async () => {
     const [creator, newcomer] = [await createUser(server), await createUser(server)];
     const room = await createTestRoom(server, creator, { type: 'channel' });
-    await deactivateUser(creator);
+    await deactivateUser(server, creator);
 
     await newcomer.put(`/rooms/${room.id}/members/${newcomer.id}`);
 
@@ -158,7 +165,7 @@ describe('the last owner', () => {
 
   it('cannot name a deactivated successor', async () => {
     const { room, owner, member } = await createRoomFixture(server);
-    await deactivateUser(member);
+    await deactivateUser(server, member);
 
     const response = await owner.delete(`/rooms/${room.id}/members/${owner.id}?successorId=${member.id}`);
 

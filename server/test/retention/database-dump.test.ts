@@ -35,10 +35,12 @@ async function createCopiesOfWord() {
   await createTestBot(admin, [room], {
     actions: [{ kind: 'requestApproval', text: '{{match.1}}', approverIds: [admin.id] }],
   });
-  await createTestBot(admin, [room, destination], {
-    trigger: { kind: 'webhookReceived' },
-    actions: [{ kind: 'routeToRoom', roomId: destination.id }],
-  });
+  for (const kind of ['webhookReceived', 'fileUploaded'] as const) {
+    await createTestBot(admin, [room, destination], {
+      trigger: { kind },
+      actions: [{ kind: 'routeToRoom', roomId: destination.id }],
+    });
+  }
   await createOutgoingWebhook(admin, room, [...WEBHOOK_EVENT_TYPES]);
   await createOutgoingWebhook(admin, destination);
   const { agent } = await addTestAgent(server, { owner: admin, room });

@@ -64,6 +64,14 @@ describe('an imported message', () => {
     expect(await fixture.fetchMessages()).toMatchObject([{ text: '[plan.pdf](<https://slack.test/F1>)' }]);
   });
 
+  it("keeps a file name that holds Slack's control characters", async () => {
+    const file = { name: 'v1 -> v2 <draft>.pdf', permalink: 'https://slack.test/F1' };
+
+    await fixture.importMessages(createSlackMessage(0, '', { files: [file] }));
+
+    expect(await fixture.fetchMessages()).toMatchObject([{ plainText: file.name }]);
+  });
+
   it("shows a bot's name and the text of its card", async () => {
     const fields = { user: undefined, bot_id: 'B1', username: 'CI', attachments: [{ title: 'Build passed' }] };
 

@@ -1,3 +1,7 @@
+import { eq } from 'drizzle-orm';
+import { vi } from 'vitest';
+
+import { rooms } from '../../src/db/schema/rooms.js';
 import { createRoom } from '../../src/modules/membership/create-room.js';
 import type { CreateRoomInput, RoomListEntry } from '../../src/modules/membership/schemas.js';
 import type { RoomMember } from '../../src/modules/rooms/schemas.js';
@@ -28,4 +32,13 @@ export async function fetchRoomEntry(client: TestClient, room: { id: string }): 
 export async function fetchRolesByUserId(client: TestClient, room: { id: string }) {
   const { items } = (await client.get(`/rooms/${room.id}/members`)).json<{ items: RoomMember[] }>();
   return Object.fromEntries(items.map((member) => [member.userId, member.role]));
+}
+
+/** Deletes the room of the next room transaction just before that transaction starts. */
+export function deleteNextWrittenRoom(server: TestServer) {
+  const { roomWriteQueue } = server.context;
+  vi.spyOn(roomWriteQueue, 'run').mockImplementationOnce(async (roomId, operation) => {
+    await server.database.delete(rooms).where(eq(rooms.id, roomId));
+    return roomWriteQueue.run(roomId, operation);
+  });
 }

@@ -35,3 +35,7 @@ export async function createUser(server: TestServer, fields: Partial<NewUser> = 
 export function createAdmin(server: TestServer, fields: Partial<NewUser> = {}) {
   return createUser(server, { ...fields, role: 'admin' });
 }
+
+export async function deactivateUser(server: TestServer, user: { id: string }) {
+  await (await createAdmin(server)).patch(`/users/${user.id}`, { active: false });
+}

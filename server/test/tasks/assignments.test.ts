@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import type { TestClient } from '../support/client.js';
+import { createServiceAccountFixture } from '../support/integrations.js';
 import { createTestRoom } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
 import { createTaskFixture, createTestTask, fetchTaskLists, fetchTasks, updateTestTask } from '../support/tasks.js';
+import { deactivateUser } from '../support/users.js';
 
 const server = useTestServer();
 
@@ -26,6 +28,24 @@ describe('assignees', () => {
     expect(response.json()).toMatchObject({ status: 400, code: 'unknown_assignee' });
   });
 
+  it('refuses a deactivated member', async () => {
+    const { owner, member, tasks } = await createTaskFixture(server, ['First']);
+    await deactivateUser(server, member);
+
+    const response = await updateTestTask(owner, tasks[0], { assigneeIds: [member.id] });
+
+    expect(response.json()).toMatchObject({ status: 400, code: 'unknown_assignee' });
+  });
+
+  it('adds a member beside an assignee who has since been deactivated', async () => {
+    const { owner, member, task } = await createAssignmentFixture();
+    await deactivateUser(server, member);
+
+    const response = await updateTestTask(owner, task, { assigneeIds: [member.id, owner.id] });
+
+    expect(response.json().assigneeIds).toEqual([member.id, owner.id]);
+  });
+
   it('unassigns a member who leaves the room', async () => {
     const { owner, member, room, list } = await createAssignmentFixture();
 
@@ -44,6 +64,15 @@ describe('notifications', () => {
     expect(await fetchItems(member, '/notifications')).toMatchObject([
       { kind: 'taskAssigned', subjectId: task.id, title: 'Maya Lind assigned you a task', body: task.title },
     ]);
+  });
+
+  it('names the app that assigned the task', async () => {
+    const { account, member, room } = await createServiceAccountFixture(server);
+    const [list] = await fetchTaskLists(account, room);
+
+    await createTestTask(account, list, { assigneeIds: [member.id] });
+
+    expect(await fetchItems(member, '/notifications')).toMatchObject([{ title: 'Alerts assigned you a task' }]);
   });
 
   it('does not notify users who assign themselves', async () => {

@@ -1,16 +1,14 @@
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 
 import { roomMembers } from '../../db/schema/rooms.js';
 import type { Actor, ServerContext } from '../context.js';
 import { notifyMembers } from '../notifications/write-notifications.js';
 import { matchRoomMember } from '../rooms/access.js';
-import { changeRoom } from '../rooms/change-room.js';
+import { isRoomOwner } from '../rooms/member-filters.js';
 import { getUser } from '../users/read-users.js';
+import { changeAttachedRooms } from './change-attached-rooms.js';
 import type { AutomationReference } from './events.js';
-import { listAttachedRoomIds } from './read-room-automations.js';
 import { detachAutomation } from './write-room-automations.js';
-
-export const isRoomOwner = eq(roomMembers.role, 'owner');
 
 /**
  * Detaches an automation from each private room that `editor` does not own, and tells that room's owners. Call it
@@ -20,28 +18,27 @@ export async function detachFromUnownedPrivateRooms(
   context: ServerContext,
   editor: Actor,
   automation: AutomationReference & { name: string },
+  actionText = 'changed it',
 ): Promise<void> {
   const { displayName } = await getUser(context.database, editor.id);
-  for (const roomId of await listAttachedRoomIds(context.database, automation.id)) {
-    await changeRoom(context, roomId, async (transaction) => {
-      const { database, room } = transaction;
-      if (room.type === 'channel') return;
-      const isOwner = (await database.$count(roomMembers, and(matchRoomMember(roomId, editor.id), isRoomOwner))) > 0;
-      if (isOwner || !(await detachAutomation(transaction, automation))) return;
+  await changeAttachedRooms(context, automation.id, async (transaction) => {
+    const { database, room } = transaction;
+    if (room.type === 'channel') return;
+    const isOwner = (await database.$count(roomMembers, and(matchRoomMember(room.id, editor.id), isRoomOwner))) > 0;
+    if (isOwner || !(await detachAutomation(transaction, automation))) return;
 
-      await notifyMembers(transaction, isRoomOwner, {
-        kind: 'automationDetached',
-        subjectId: automation.id,
-        title: `${automation.name} was removed from ${room.name}`,
-        body: `${displayName} changed it. Review it before you add it again.`,
-      });
+    await notifyMembers(transaction, isRoomOwner, {
+      kind: 'automationDetached',
+      subjectId: automation.id,
+      title: `${automation.name} was removed from ${room.name}`,
+      body: `${displayName} ${actionText}. Review it before you add it again.`,
     });
-  }
+  });
 }
 
 /** Call it before deleting an automation. */
-export async function detachFromAllRooms(context: ServerContext, automation: AutomationReference): Promise<void> {
-  for (const roomId of await listAttachedRoomIds(context.database, automation.id)) {
-    await changeRoom(context, roomId, (transaction) => detachAutomation(transaction, automation));
-  }
+export function detachFromAllRooms(context: ServerContext, automation: AutomationReference): Promise<void> {
+  return changeAttachedRooms(context, automation.id, async (transaction) => {
+    await detachAutomation(transaction, automation);
+  });
 }

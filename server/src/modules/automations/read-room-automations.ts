@@ -28,12 +28,3 @@ export async function isAutomationAttached(
 ): Promise<boolean> {
   return (await database.$count(roomAutomations, matchRoomAutomation(automationId, roomId))) > 0;
 }
-
-/** Includes private rooms, so the result must not reach a user. */
-export async function listAttachedRoomIds(database: Queryable, automationId: string): Promise<string[]> {
-  const rows = await database
-    .select({ roomId: roomAutomations.roomId })
-    .from(roomAutomations)
-    .where(eq(roomAutomations.automationId, automationId));
-  return rows.map((row) => row.roomId);
-}

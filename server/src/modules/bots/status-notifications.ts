@@ -2,11 +2,10 @@ import { z } from 'zod';
 
 import type { Queryable } from '../../db/connection.js';
 import { defineJob, enqueueJob } from '../../jobs/queue.js';
-import { isRoomOwner } from '../automations/detach-from-rooms.js';
-import { listAttachedRoomIds } from '../automations/read-room-automations.js';
+import { changeAttachedRooms } from '../automations/change-attached-rooms.js';
 import type { ServerContext } from '../context.js';
 import { notifyMembers, resolveNotifications } from '../notifications/write-notifications.js';
-import { changeRoom } from '../rooms/change-room.js';
+import { isRoomOwner } from '../rooms/member-filters.js';
 import { requireBot } from './read-bots.js';
 
 export const MAX_CONSECUTIVE_FAILURES = 5;
@@ -24,18 +23,16 @@ export function enqueueStatusNotifications(database: Queryable, botId: string): 
 
 /** Tells the owners of the bot's rooms that it has stopped, or resolves that notification if it no longer applies. */
 export async function updateStatusNotifications(context: ServerContext, botId: string): Promise<void> {
-  for (const roomId of await listAttachedRoomIds(context.database, botId)) {
-    await changeRoom(context, roomId, async (transaction) => {
-      const { name, status } = await requireBot(transaction.database, botId);
-      await resolveNotifications(transaction, botId);
-      if (status !== 'error' || transaction.room.archived) return;
-      await notifyMembers(transaction, isRoomOwner, {
-        kind: 'botStopped',
-        subjectId: botId,
-        title: `${name} stopped`,
-        body: `It failed ${MAX_CONSECUTIVE_FAILURES} times in a row and no longer runs in “${transaction.room.name}”`,
-        needsAction: true,
-      });
+  await changeAttachedRooms(context, botId, async (transaction) => {
+    const { name, status } = await requireBot(transaction.database, botId);
+    await resolveNotifications(transaction, botId);
+    if (status !== 'error' || transaction.room.archived) return;
+    await notifyMembers(transaction, isRoomOwner, {
+      kind: 'botStopped',
+      subjectId: botId,
+      title: `${name} stopped`,
+      body: `It failed ${MAX_CONSECUTIVE_FAILURES} times in a row and no longer runs in “${transaction.room.name}”`,
+      needsAction: true,
     });
-  }
+  });
 }

@@ -2,10 +2,10 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { definePreparedStatement } from '../../db/prepared-statement.js';
 import { bots } from '../../db/schema/bots.js';
-import { files, fileVersions } from '../../db/schema/files.js';
 import { users } from '../../db/schema/users.js';
 import { matchAttachedAutomation } from '../automations/read-room-automations.js';
-import { isCurrentVersion } from '../files/read-files.js';
+import { findAttachingMessageId } from '../files/attachments.js';
+import { findUnrestrictedFile } from '../files/read-files.js';
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
 import type { Message } from '../messages/schemas.js';
 import type { RoomEventListener, RoomTransaction } from '../rooms/change-room.js';
@@ -83,18 +83,16 @@ function triggerTaskBots(transaction: RoomTransaction, task: Task & { previousSt
   });
 }
 
-/** A restricted file never reaches a bot. */
 async function triggerFileBots(transaction: RoomTransaction, fileId: string): Promise<void> {
-  const [file] = await transaction.database
-    .select({ name: files.name, uploadedBy: fileVersions.uploadedBy })
-    .from(files)
-    .innerJoin(fileVersions, isCurrentVersion)
-    .where(and(eq(files.id, fileId), eq(files.access, 'room')));
+  const file = await findUnrestrictedFile(transaction.database, fileId);
   if (!file) return;
   await startMatchingRuns(transaction, 'fileUploaded', {
     subject: file.name,
     values: { 'file.name': file.name, [ROUTED_TEXT_VALUE]: escapeMarkdown(`Uploaded ${file.name}`) },
     actorId: file.uploadedBy,
+    // An attachment is deleted with its message, and so are the run's copies of its name.
+    sourceMessageId:
+      file.purpose === 'attachment' ? await findAttachingMessageId(transaction.database, fileId) : undefined,
   });
 }
 

@@ -1,11 +1,12 @@
-import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, lt, sql } from 'drizzle-orm';
 
+import type { Queryable } from '../../db/connection.js';
 import { files, fileVersions } from '../../db/schema/files.js';
 import { hasAttachments, messages, type PhotoSize } from '../../db/schema/messages.js';
 import { addMilliseconds, DAY_MS } from '../../lib/clock.js';
 import { ValidationError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
-import { changeRoom, type RoomTransaction } from '../rooms/change-room.js';
+import { changeRooms, type RoomTransaction } from '../rooms/change-room.js';
 import { matchOpenableFiles } from './access.js';
 import { deleteFiles } from './delete-files.js';
 import { isCurrentVersion } from './read-files.js';
@@ -45,6 +46,15 @@ export async function requireAttachments(
   };
 }
 
+/** Returns the id of a message that has the file among its attachments. */
+export async function findAttachingMessageId(database: Queryable, fileId: string): Promise<string | undefined> {
+  const [message] = await database
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(hasAttachments, arrayContains(messages.attachmentIds, [fileId])));
+  return message?.id;
+}
+
 /** Deletes the attachments that only `messageIds` refer to. Call it before their `attachmentIds` are cleared. */
 export async function deleteMessageAttachments(transaction: RoomTransaction, messageIds: string[]): Promise<void> {
   const isErasedMessage = inArray(messages.id, messageIds);
@@ -70,13 +80,8 @@ export async function deleteMessageAttachments(transaction: RoomTransaction, mes
 /** Deletes the attachments that were uploaded from a composer and never sent. */
 export async function deleteUnsentAttachments(context: ServerContext): Promise<void> {
   const cutoff = addMilliseconds(context.clock.getCurrentTime(), -UNSENT_ATTACHMENT_LIFETIME_MS);
-  const rows = await context.database
-    .select({ id: files.id, roomId: files.roomId })
-    .from(files)
-    .innerJoin(fileVersions, isCurrentVersion)
-    .where(and(isNull(files.sequence), lt(fileVersions.createdAt, cutoff)));
-  for (const { id, roomId } of rows) {
-    const isStillUnsent = sql`${files.id} = ${id} and ${files.sequence} is null`;
-    await changeRoom(context, roomId, (transaction) => deleteFiles(transaction, isStillUnsent));
-  }
+  const isExpiredVersion = and(isCurrentVersion, lt(fileVersions.createdAt, cutoff));
+  const isExpired = sql`${files.sequence} is null and exists (select from ${fileVersions} where ${isExpiredVersion})`;
+  const affectedRooms = await context.database.selectDistinct({ id: files.roomId }).from(files).where(isExpired);
+  await changeRooms(context, affectedRooms, (transaction) => deleteFiles(transaction, isExpired));
 }

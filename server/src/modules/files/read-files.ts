@@ -122,3 +122,13 @@ export async function requireFileVersion(
   if (!row) throw new NotFoundError('FileVersion', `${fileId}/${versionNumber}`);
   return { file, version: row };
 }
+
+/** Returns undefined for a restricted file, which never reaches a bot or a webhook. Checks no access to the room. */
+export async function findUnrestrictedFile(database: Queryable, fileId: string): Promise<RoomFile | undefined> {
+  const [row] = await database
+    .select({ file: files, version: fileVersions })
+    .from(files)
+    .innerJoin(fileVersions, isCurrentVersion)
+    .where(and(eq(files.id, fileId), eq(files.access, 'room')));
+  return row && serializeFile(row);
+}

@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
 
 import { roomMembers, rooms } from '../../db/schema/rooms.js';
 import { users } from '../../db/schema/users.js';
@@ -9,13 +9,13 @@ import { changeMemberRole } from './member-changes.js';
 
 /** Promotes the longest-standing active member if every owner of the locked room is deactivated. */
 export async function ensureActiveOwner(transaction: RoomTransaction): Promise<void> {
-  // Owners sort first, as the enum declares them first.
+  // Owners sort first, as the enum declares them first. An unclaimed account cannot sign in, so it sorts last.
   const [candidate] = await transaction.database
     .select({ member: roomMembers })
     .from(roomMembers)
     .innerJoin(users, and(eq(users.id, roomMembers.userId), eq(users.active, true)))
     .where(eq(roomMembers.roomId, transaction.room.id))
-    .orderBy(roomMembers.role, roomMembers.joinedSequence, users.createdAt)
+    .orderBy(roomMembers.role, desc(users.claimed), roomMembers.joinedSequence, users.createdAt)
     .limit(1);
   if (!candidate || candidate.member.role === 'owner') return;
 

@@ -1,7 +1,10 @@
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
+import type { Transaction } from '../../db/connection.js';
 import { approvals, botRuns, isUnfinishedRun, routedMessages } from '../../db/schema/bots.js';
+import { messages } from '../../db/schema/messages.js';
 import { defineJob, enqueueJob } from '../../jobs/queue.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
 
@@ -40,4 +43,16 @@ export async function eraseBotCopies({ database, room }: RoomTransaction, messag
     .from(botRuns)
     .where(and(eq(botRuns.roomId, room.id), isUnfinishedRun, dependsOnMessages));
   for (const run of runs) await enqueueJob(database, cancelBotRunJob, run);
+}
+
+/** Enqueues the erasure of each routed copy whose original no longer exists. Call it after deleting a room. */
+export async function eraseOrphanedCopies(database: Transaction): Promise<void> {
+  const originals = alias(messages, 'originals');
+  const copies = await database
+    .select({ messageId: routedMessages.messageId })
+    .from(routedMessages)
+    .innerJoin(messages, eq(messages.id, routedMessages.messageId))
+    .leftJoin(originals, eq(originals.id, routedMessages.sourceMessageId))
+    .where(and(isNull(originals.id), isNull(messages.deletedAt)));
+  for (const copy of copies) await enqueueJob(database, eraseRoutedMessageJob, copy);
 }

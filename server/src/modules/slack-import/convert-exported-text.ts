@@ -1,4 +1,5 @@
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
+import { decodeSlackEntities } from '../messages/markdown/slack-entities.js';
 
 export interface SlackTextOptions {
   /** Returns the Markdown for a reference such as `@U123`, `#C123` or `!here`. By default its label is shown as text. */
@@ -20,13 +21,9 @@ const LINK_TARGET_PATTERN = /^(?:https?:\/\/|mailto:)/i;
 
 const MARKDOWN_DELIMITERS: Record<string, string> = { '*': '**', _: '_', '~': '~~' };
 
-function decodeEntities(text: string): string {
-  return text.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&amp;', '&');
-}
-
 /** Slack also turns the URLs inside code into references. */
 function decodeCode(code: string): string {
-  return decodeEntities(code.replace(REFERENCE_PATTERN, (_match, target, label) => label ?? target));
+  return decodeSlackEntities(code.replace(REFERENCE_PATTERN, (_match, target, label) => label ?? target));
 }
 
 function convertReference(target: string, label: string | undefined, options: SlackTextOptions): string {
@@ -42,8 +39,8 @@ function convertToken(groups: Partial<Record<string, string>>, options: SlackTex
   const { code, target, label, delimiter = '', content = '' } = groups;
   if (code) return `\`${decodeCode(code)}\``;
   if (target) {
-    const distinctLabel = label && label !== target ? decodeEntities(label) : undefined;
-    return convertReference(decodeEntities(target), distinctLabel, options);
+    const distinctLabel = label && label !== target ? decodeSlackEntities(label) : undefined;
+    return convertReference(decodeSlackEntities(target), distinctLabel, options);
   }
 
   // Slack allows a space before the closing delimiter, and Markdown does not.
@@ -53,7 +50,7 @@ function convertToken(groups: Partial<Record<string, string>>, options: SlackTex
 }
 
 function convertInlines(text: string, options: SlackTextOptions): string {
-  const convertPlainText = (part: string) => escapeMarkdown(decodeEntities(options.transformText?.(part) ?? part));
+  const convertPlainText = (part: string) => escapeMarkdown(decodeSlackEntities(options.transformText?.(part) ?? part));
   let markdown = '';
   let offset = 0;
   for (const match of text.matchAll(INLINE_PATTERN)) {

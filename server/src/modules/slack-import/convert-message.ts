@@ -4,6 +4,7 @@ import { sanitizeText, truncateText } from '../../lib/text.js';
 import { formatSlackPayload } from '../integrations/incoming/format-slack-payload.js';
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
 import { joinParagraphs } from '../messages/markdown/format-markdown.js';
+import { encodeSlackEntities } from '../messages/markdown/slack-entities.js';
 import { parseContent, type MessageContent } from '../messages/message-content.js';
 import type { Message } from '../messages/schemas.js';
 import type { User } from '../users/schemas.js';
@@ -49,7 +50,10 @@ export function convertText(
 
 /** Returns the message's `mrkdwn`, followed by a link to each of its files. */
 function collectText({ text, files }: SlackMessage): string {
-  const fileLines = (files ?? []).map(({ name, permalink }) => (name && permalink ? `<${permalink}|${name}>` : name));
+  const fileLines = (files ?? []).map(({ name, permalink }) => {
+    const label = encodeSlackEntities(name ?? '');
+    return label && permalink ? `<${permalink}|${label}>` : label;
+  });
   return [text, ...fileLines].filter(Boolean).join('\n').trim();
 }
 

@@ -64,7 +64,7 @@ export async function insertTask(
 
   const task = serializeTask(row);
   await transaction.appendEvent({ type: 'task.created', data: task });
-  await notifyAssignees(transaction, task);
+  await notifyAssignees(transaction, actor, task);
   return task;
 }
 

@@ -21,22 +21,23 @@ export async function deleteAssignmentNotifications(
 /** Notifies the task's new assignees, other than whoever assigned them, and withdraws the notification of former ones. */
 export async function notifyAssignees(
   transaction: RoomTransaction,
-  { id, title, assigneeIds, updatedBy }: Task,
+  actor: Actor,
+  { id, title, assigneeIds }: Task,
   previousAssigneeIds: string[] = [],
 ): Promise<void> {
   const removedIds = previousAssigneeIds.filter((userId) => !assigneeIds.includes(userId));
   await deleteAssignmentNotifications(transaction, id, removedIds);
 
-  const addedIds = assigneeIds.filter((userId) => userId !== updatedBy && !previousAssigneeIds.includes(userId));
+  const addedIds = assigneeIds.filter((userId) => userId !== actor.id && !previousAssigneeIds.includes(userId));
   if (addedIds.length === 0) return;
   const [assigner] = await transaction.database
     .select({ displayName: users.displayName })
     .from(users)
-    .where(eq(users.id, updatedBy));
+    .where(eq(users.id, actor.id));
   await notifyUsers(transaction, addedIds, {
     kind: 'taskAssigned',
     subjectId: id,
-    title: `${assigner?.displayName ?? 'A bot'} assigned you a task`,
+    title: `${assigner?.displayName ?? actor.serviceAccountName ?? 'A bot'} assigned you a task`,
     body: title,
   });
 }

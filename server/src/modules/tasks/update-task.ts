@@ -48,7 +48,7 @@ export async function applyTaskChange(
   }
 
   if (changes.stage) requireStage(await requireRoomTaskList(transaction, row.listId), changes.stage);
-  await requireAssignees(transaction, changes.assigneeIds);
+  await requireAssignees(transaction, changes.assigneeIds, row.assigneeIds);
   const changedRow = { ...row, ...changes };
   const range = isMoved ? await findPositionRange(database, changedRow, neighbors) : undefined;
   const updatedRows = await database
@@ -69,7 +69,7 @@ export async function applyTaskChange(
   if (isMoved) await transaction.appendEvent({ type: 'task.moved', data: { ...task, previousStage: row.stage } });
   if (Object.keys(changes).some((field) => field !== 'stage')) {
     await transaction.appendEvent({ type: 'task.updated', data: task });
-    await notifyAssignees(transaction, task, row.assigneeIds);
+    await notifyAssignees(transaction, actor, task, row.assigneeIds);
   }
   if (!range || !needsRenumbering(range)) return { ...task, rejectedFields };
 

@@ -1,9 +1,7 @@
-import { and, eq, inArray } from 'drizzle-orm';
-
-import { roomMembers } from '../../db/schema/rooms.js';
 import { ValidationError } from '../../lib/errors.js';
 import { findMessage } from '../messages/read-message.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
+import { filterActiveMembers } from '../rooms/member-filters.js';
 import type { TaskList } from './schemas.js';
 
 /** Returns `stage`, or the list's first stage if it is undefined. */
@@ -13,14 +11,17 @@ export function requireStage(list: TaskList, stage = list.stages[0]): string {
   throw new ValidationError('stage', 'unknown_stage', detail);
 }
 
-export async function requireAssignees({ database, room }: RoomTransaction, assigneeIds: string[] = []): Promise<void> {
-  if (assigneeIds.length === 0) return;
-  const memberCount = await database.$count(
-    roomMembers,
-    and(eq(roomMembers.roomId, room.id), inArray(roomMembers.userId, assigneeIds)),
-  );
-  if (memberCount === assigneeIds.length) return;
-  const detail = `assigneeIds names a user who is not a member of room "${room.id}"`;
+/** Checks only the added assignees, so that a task keeps one who has since been deactivated. */
+export async function requireAssignees(
+  transaction: RoomTransaction,
+  assigneeIds: string[] = [],
+  previousAssigneeIds: string[] = [],
+): Promise<void> {
+  const addedIds = assigneeIds.filter((userId) => !previousAssigneeIds.includes(userId));
+  if (addedIds.length === 0) return;
+  const memberIds = await filterActiveMembers(transaction, addedIds);
+  if (memberIds.length === addedIds.length) return;
+  const detail = `assigneeIds names a user who is not an active member of room "${transaction.room.id}"`;
   throw new ValidationError('assigneeIds', 'unknown_assignee', detail);
 }
 

@@ -1,9 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { agents, modelProviders } from '../../../db/schema/agents.js';
+import { bots } from '../../../db/schema/bots.js';
 import { defineJob, enqueueJob } from '../../../jobs/queue.js';
 import { encryptSecret } from '../../../lib/encryption.js';
 import { recordAuditEvent } from '../../audit/record-audit-event.js';
+import { detachFromUnownedPrivateRooms } from '../../automations/detach-from-rooms.js';
 import { announceAutomationChange } from '../../automations/write-room-automations.js';
 import type { Actor, ServerContext } from '../../context.js';
 import { getModelProvider, resolveApiKey } from './read-provider.js';
@@ -15,6 +18,17 @@ export const testSavedProviderJob = defineJob({
   maxAttempts: 3,
 });
 
+/** A bot asks its agent unattended, so no member would see the new host before a private room's messages went there. */
+async function detachBotsThatAskAgents(context: ServerContext, actor: Actor): Promise<void> {
+  const askingBots = await context.database
+    .select({ id: bots.id, name: bots.name })
+    .from(bots)
+    .where(sql`${bots.actions} @> '[{"kind": "runAgent"}]'`);
+  for (const bot of askingBots) {
+    await detachFromUnownedPrivateRooms(context, actor, { kind: 'bot', ...bot }, 'changed the model that it asks');
+  }
+}
+
 export async function saveModelProvider(
   context: ServerContext,
   actor: Actor,
@@ -24,6 +38,8 @@ export async function saveModelProvider(
   const apiKey = await resolveApiKey(context, input);
   const encryptedApiKey = apiKey ? encryptSecret(context.config.encryptionKey, apiKey) : null;
   const fields = { baseUrl, encryptedApiKey, maxContextTokens };
+  const previousProvider = await getModelProvider(context);
+  if (baseUrl !== previousProvider.baseUrl) await detachBotsThatAskAgents(context, actor);
 
   await context.database.transaction(async (database) => {
     await database.insert(modelProviders).values(fields).onConflictDoUpdate({ target: modelProviders.id, set: fields });

@@ -5,7 +5,7 @@ import { idSchema } from '../../../lib/schemas.js';
 import type { Actor, ServerContext } from '../../context.js';
 import type { ProposedChange } from '../../messages/agent-answer-schema.js';
 import { changeMessageAs, updateMessage } from '../../messages/change-message.js';
-import { requireUndeletedMessage } from '../../messages/read-message.js';
+import { findMessage, requireUndeletedMessage } from '../../messages/read-message.js';
 import type { Message } from '../../messages/schemas.js';
 import type { RoomTransaction } from '../../rooms/change-room.js';
 import { insertTask } from '../../tasks/create-task.js';
@@ -32,7 +32,9 @@ async function applyChange(
   const { taskId, title } = change;
   if (change.kind === 'createTask') {
     const assigneeIds = change.assigneeId ? [change.assigneeId] : [];
-    const sourceMessageId = change.sourceMessageId ?? messageId;
+    // Retention deletes the source before the answer, which is newer.
+    const source = change.sourceMessageId ? await findMessage(transaction.database, change.sourceMessageId) : undefined;
+    const sourceMessageId = source?.id ?? messageId;
     await insertTask(transaction, actor, {
       id: taskId,
       listId,

@@ -1,10 +1,10 @@
 import { MAX_PROMPT_LENGTH } from '../../agents/runs/schemas.js';
 import { enqueueAgentRun } from '../../agents/runs/start-run.js';
+import { filterActiveMembers } from '../../rooms/member-filters.js';
 import { insertTask } from '../../tasks/create-task.js';
 import { MAX_TASK_TITLE_LENGTH } from '../../tasks/schemas.js';
 import type { ActionOfKind, BotAction } from '../schemas.js';
 import type { ActionContext } from './action-context.js';
-import { filterRoomMembers } from './filter-room-members.js';
 import { postBotMessage, renderMessageContent, renderRequiredText } from './post-bot-message.js';
 import { requestApproval } from './request-approval.js';
 import { routeToRoom } from './route-to-room.js';
@@ -26,7 +26,7 @@ async function createBotTask(actionContext: ActionContext, action: ActionOfKind<
   const fields = {
     title: renderRequiredText(actionContext, action.title, MAX_TASK_TITLE_LENGTH).replace(/\s+/g, ' '),
     priority: action.priority,
-    assigneeIds: await filterRoomMembers(transaction, action.assigneeIds ?? []),
+    assigneeIds: await filterActiveMembers(transaction, action.assigneeIds ?? []),
     sourceMessageId: sourceMessage?.id,
   };
   await insertTask(transaction, { id: run.botId }, fields);

@@ -5,12 +5,12 @@ import { approvals } from '../../../db/schema/bots.js';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../../lib/clock.js';
 import { ConflictError } from '../../../lib/errors.js';
+import { filterActiveMembers } from '../../rooms/member-filters.js';
 import { escalateApprovalJob, expireApprovalJob } from '../approvals/approval-deadlines.js';
 import { notifyApprovers } from '../approvals/approval-notifications.js';
 import { serializeApproval } from '../approvals/read-approvals.js';
 import { APPROVAL_LIFETIME_HOURS, type ActionOfKind } from '../schemas.js';
 import type { ActionContext } from './action-context.js';
-import { filterRoomMembers } from './filter-room-members.js';
 import { postBotMessage, renderMessageContent } from './post-bot-message.js';
 
 /** Posts an approval card, notifies the approvers who are in the room, and schedules the escalation and the expiry. */
@@ -20,7 +20,7 @@ export async function requestApproval(
 ): Promise<void> {
   const { transaction, run, sourceMessage } = actionContext;
   const { database, room, currentTime } = transaction;
-  const memberApproverIds = await filterRoomMembers(transaction, approverIds);
+  const memberApproverIds = await filterActiveMembers(transaction, approverIds);
   if (memberApproverIds.length === 0) {
     throw new ConflictError('no_approver_in_room', `approverIds names no active member of room "${room.id}"`);
   }
@@ -43,7 +43,7 @@ export async function requestApproval(
       updatedSequence: transaction.getNextSequence(),
       requestedBy: run.requestedBy,
       approverIds: memberApproverIds,
-      escalationApproverIds: await filterRoomMembers(transaction, escalation?.approverIds ?? []),
+      escalationApproverIds: await filterActiveMembers(transaction, escalation?.approverIds ?? []),
       expiresAt: addMilliseconds(currentTime, APPROVAL_LIFETIME_HOURS * HOUR_MS),
       createdAt: currentTime,
     })

@@ -3,15 +3,13 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../db/connection.js';
 import { definePreparedStatement } from '../../../db/prepared-statement.js';
 import { getSingleRow } from '../../../db/rows.js';
-import { files, fileVersions } from '../../../db/schema/files.js';
 import {
   WEBHOOK_EVENT_TYPES,
   webhookDeliveries,
   webhooks,
   type WebhookDeliveryRow,
 } from '../../../db/schema/webhooks.js';
-import { isCurrentVersion, serializeFile } from '../../files/read-files.js';
-import type { RoomFile } from '../../files/schemas.js';
+import { findUnrestrictedFile } from '../../files/read-files.js';
 import { eraseDeliveryPayloads } from '../../messages/erase-delivery-payloads.js';
 import type { RoomEventListener, RoomTransaction } from '../../rooms/change-room.js';
 import { isAttachedWebhook } from '../webhooks/read-webhooks.js';
@@ -47,16 +45,6 @@ export async function insertDelivery(
 ): Promise<WebhookDeliveryRow> {
   const values = { ...references, eventType: event.type, payload: JSON.stringify(event), createdAt: event.timestamp };
   return getSingleRow(await database.insert(webhookDeliveries).values(values).returning());
-}
-
-/** A restricted file never reaches a webhook. */
-async function findUnrestrictedFile(database: Queryable, fileId: string): Promise<RoomFile | undefined> {
-  const [row] = await database
-    .select({ file: files, version: fileVersions })
-    .from(files)
-    .innerJoin(fileVersions, isCurrentVersion)
-    .where(and(eq(files.id, fileId), eq(files.access, 'room')));
-  return row && serializeFile(row);
 }
 
 /** Stores a delivery for each subscribed webhook, in the event's transaction. A room without webhooks costs no query. */

@@ -1,11 +1,5 @@
 import { formatCodeBlock, formatLink } from './format-markdown.js';
-
-interface SlackTextOptions {
-  /** Returns Markdown for a `target` such as `@U024BE7LH` or `#C024BE7LR`, or undefined for the default. */
-  formatReference?: (target: string, label: string) => string | undefined;
-}
-
-const ENTITIES: Record<string, string> = { '&amp;': '&', '&lt;': '<', '&gt;': '>' };
+import { decodeSlackEntities } from './slack-entities.js';
 
 const ROOM_MENTION_PATTERN = /^!(channel|here|everyone)$/;
 
@@ -24,35 +18,29 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 
-function decodeEntities(text: string): string {
-  return text.replace(/&\w+;/g, (entity) => ENTITIES[entity] ?? entity);
-}
-
 /** Converts `<url|label>`, `<!channel>`, `<@name>` and `<#id|name>`. */
-function convertReference(target: string, label: string, { formatReference }: SlackTextOptions): string {
-  const customMarkdown = formatReference?.(target, label);
-  if (customMarkdown !== undefined) return customMarkdown;
+function convertReference(target: string, label: string): string {
   if (ROOM_MENTION_PATTERN.test(target)) return '@all';
   if (target.startsWith('!')) return label || target;
   if (/^[@#]/.test(target)) return label ? target.charAt(0) + label : target;
   return formatLink(label || target, target);
 }
 
-function convertToken({ 0: token, groups = {} }: RegExpExecArray, options: SlackTextOptions): string {
+function convertToken({ 0: token, groups = {} }: RegExpExecArray): string {
   const { codeBlock, target, label = '', marker, styledText } = groups;
-  if (codeBlock) return `\n${formatCodeBlock(decodeEntities(codeBlock.replace(/^\n|\n$/g, '')))}\n`;
-  if (target) return convertReference(decodeEntities(target), decodeEntities(label), options);
-  if (!marker || !styledText || !token.endsWith(marker)) return decodeEntities(token);
+  if (codeBlock) return `\n${formatCodeBlock(decodeSlackEntities(codeBlock.replace(/^\n|\n$/g, '')))}\n`;
+  if (target) return convertReference(decodeSlackEntities(target), decodeSlackEntities(label));
+  if (!marker || !styledText || !token.endsWith(marker)) return decodeSlackEntities(token);
   // Slack's single `*` and `~` are doubled in Markdown.
-  return marker.repeat(2) + convertSlackText(styledText, options) + marker.repeat(2);
+  return marker.repeat(2) + convertSlackText(styledText) + marker.repeat(2);
 }
 
 /** Converts Slack's "mrkdwn" to Markdown. What the two share, and Markdown's own syntax, passes through. */
-export function convertSlackText(text: string, options: SlackTextOptions = {}): string {
+export function convertSlackText(text: string): string {
   let markdown = '';
   let offset = 0;
   for (const match of text.matchAll(TOKEN_PATTERN)) {
-    markdown += text.slice(offset, match.index) + convertToken(match, options);
+    markdown += text.slice(offset, match.index) + convertToken(match);
     offset = match.index + match[0].length;
   }
   return (markdown + text.slice(offset)).trim();
