@@ -65,12 +65,11 @@ export function AgentPanel({ header, modelHost, ...options }: AgentPanelProps): 
         ))}
       </ListSection>
       <SuggestedPrompts capabilities={agent.capabilities} disabled={isBusy} onSelect={submitSuggestion} />
-      {run && isActiveRun(run) && (
+      {run && (isActiveRun(run) || run.status === 'failed') && (
         <View onLayout={() => scrollRef.current?.scrollToEnd()}>
-          <ActiveRunCard run={run} lineCount={10} />
+          {isActiveRun(run) ? <ActiveRunCard run={run} lineCount={10} /> : <FailedRunCard run={run} />}
         </View>
       )}
-      {run?.status === 'failed' && <FailedRunCard run={run} />}
       {run?.resultMessageId && <PostedAnswer messageId={run.resultMessageId} />}
       <Footnote text="Your question and its answer are posted in the room." />
     </FormScreen>

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { cancelRun } from '../../../api/agents/run-requests';
 import { showErrorToast } from '../../../components/show-error-toast';
@@ -20,6 +20,7 @@ const SECOND_MS = 1000;
 /** Shows the last `lineCount` lines of the answer as it streams. */
 export function ActiveRunCard({ run, lineCount }: { run: NamedRun; lineCount: number }): ReactNode {
   const queryClient = useQueryClient();
+  const { fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const text = formatStreamedText(useStreamedText(run.id));
   const cancellation = useMutation({ mutationFn: () => cancelRun(queryClient, run), onError: showErrorToast });
@@ -37,7 +38,7 @@ export function ActiveRunCard({ run, lineCount }: { run: NamedRun; lineCount: nu
           nestedScrollEnabled
           showsVerticalScrollIndicator={false}
           onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
-          style={{ maxHeight: lineCount * typography.body.lineHeight }}
+          style={{ maxHeight: Math.ceil(lineCount / fontScale) * fontScale * typography.body.lineHeight }}
         >
           <Text color="textSecondary">{text}</Text>
         </ScrollView>

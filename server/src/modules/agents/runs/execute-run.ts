@@ -67,8 +67,10 @@ export async function executeAgentRun(
     const answer = await generateAnswer(context, run, signal);
     await changeRoom(context, run.roomId, (transaction) => completeRun(transaction, run, answer));
   } catch (error) {
-    if (!signal.aborted) context.logger.warn({ err: error, runId }, 'Agent run failed');
-    await finishRun(context, runId, { status: 'failed', failureReason: convertToModelError(error, signal).reason });
+    const failureReason = convertToModelError(error, signal).reason;
+    // A cancelled run also ends here with `timeout`, and keeps its status.
+    if (failureReason !== 'timeout') context.logger.warn({ err: error, runId }, 'Agent run failed');
+    await finishRun(context, runId, { status: 'failed', failureReason });
   } finally {
     abortRequest();
     await statusPolling;
