@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, ne, notExists, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, notExists, or, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/connection.js';
 import { insertRows } from '../../db/insert-rows.js';
@@ -77,10 +77,15 @@ async function advanceReadMarkers({ database, room }: RoomTransaction, sequence:
     gt(messages.sequence, roomMembers.lastReadSequence),
     ne(messages.senderId, roomMembers.userId),
   );
+  // The first condition holds for everyone during a first import, and spares a scan of the room per member.
+  const hasReadEverything = or(
+    eq(roomMembers.lastReadSequence, room.lastSequence),
+    notExists(database.select().from(messages).where(isUnread)),
+  );
   await database
     .update(roomMembers)
     .set({ lastReadSequence: sequence })
-    .where(and(eq(roomMembers.roomId, room.id), notExists(database.select().from(messages).where(isUnread))));
+    .where(and(eq(roomMembers.roomId, room.id), hasReadEverything));
 }
 
 /**
