@@ -1,5 +1,5 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { MINUTE_MS } from './lib/clock.js';
 import { createActorFinder } from './modules/auth/find-actor.js';
@@ -8,6 +8,7 @@ import { routePlugins } from './modules/routes.js';
 import { authenticationPlugin } from './plugins/authentication.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
 import { rateLimitsPlugin } from './plugins/rate-limits.js';
+import { compileResponseSerializer } from './plugins/response-serializer.js';
 import { securityHeadersPlugin } from './plugins/security-headers.js';
 import { socketPlugin } from './realtime/socket-plugin.js';
 
@@ -28,7 +29,7 @@ export async function buildApp(
     frameworkErrors: sendProblem,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileResponseSerializer);
 
   await app.register(errorsPlugin);
   for (const plugin of entryPlugins) await app.register(plugin);

@@ -9,26 +9,37 @@ export const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
+type QueryMethods = Omit<NodePgDatabase, 'transaction'>;
 
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Transaction = QueryMethods & { $client: pg.PoolClient };
+
+export type Database = QueryMethods & {
+  $client: pg.Pool;
+  transaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+};
 
 /** The parameter type of a query that can run inside or outside a transaction. */
 export type Queryable = Database | Transaction;
 
-const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+const databasesByClient = new WeakMap<pg.PoolClient, Transaction>();
 
 /**
  * Replaces Drizzle's method, which never returns a connection to the pool if BEGIN fails on it. This one also keeps one
- * Drizzle session per connection, so that prepared statements are reused across transactions.
+ * Drizzle session per connection, so that prepared statements are reused across transactions, and sends BEGIN
+ * together with the first statement.
  */
 function createTransactionMethod(pool: pg.Pool): Database['transaction'] {
-  return async (callback, config) => {
+  return async (callback) => {
     const client = await pool.connect();
     try {
       const clientDatabase = databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
       databasesByClient.set(client, clientDatabase);
-      return await clientDatabase.transaction(callback, config);
+      const [, result] = await Promise.all([client.query('begin'), callback(clientDatabase)]);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback');
+      throw error;
     } finally {
       client.release();
     }
@@ -40,6 +51,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    // Statements that a transaction starts together share one round trip. PostgreSQL still runs them in order.
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // A host that loses power or its network closes no connection. Without keepalive, a query to it would wait forever.
     keepAlive: true,
@@ -52,9 +65,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.debug({ reason: error.message }, 'Database connection failed'));
   });
-  const database = drizzle({ client: pool, casing: 'snake_case' });
-  database.transaction = createTransactionMethod(pool);
-  return database;
+  return Object.assign(drizzle({ client: pool, casing: 'snake_case' }), { transaction: createTransactionMethod(pool) });
 }
 
 /** Runs `callback` on a connection of its own, outside the pool, and closes that connection afterwards. */

@@ -37,6 +37,8 @@ export class Connection {
   readonly sessionId: string;
   /** Whether `connection.ready` has been sent. No other frame may precede it. */
   isReady = false;
+  /** Identifies the memberships that the socket was last reconciled with. */
+  membershipDigest: string | null = null;
   readonly #webSocket: WebSocket;
   readonly #stream: Writable;
   readonly #writeCoalescer: WriteCoalescer;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -10,6 +11,7 @@ import type { TransientEvent } from './connection.js';
 const CHANNEL_NAME = 'roomstead_realtime';
 export const EVENT_BUS_APPLICATION_NAME = 'roomstead-event-bus';
 const QUERY_TIMEOUT_MS = 10 * SECOND_MS;
+const MIN_NOTIFY_INTERVAL_MS = 5;
 
 export type BusMessage =
   | { kind: 'roomCommitted'; roomId: string; sequence: number }
@@ -44,6 +46,7 @@ export class EventBus {
   readonly #processId = randomUUID();
   readonly #publishQueue = new BatchQueue<BusMessage>((messages) => this.#notifyProcesses(messages));
   #client: Promise<pg.Client> | undefined;
+  #lastNotifyTimeMs = -Infinity;
   #isClosed = false;
 
   constructor(options: EventBusOptions) {
@@ -68,6 +71,11 @@ export class EventBus {
   }
 
   async #notifyProcesses(messages: BusMessage[]): Promise<void> {
+    // During a burst, the wait lets the next batch grow, so that many writes share one statement.
+    const delayMs = this.#lastNotifyTimeMs + MIN_NOTIFY_INTERVAL_MS - performance.now();
+    if (delayMs > 0) await delay(delayMs);
+    this.#lastNotifyTimeMs = performance.now();
+
     const payloads = coalesceMessages(messages).map((message) =>
       JSON.stringify({ processId: this.#processId, message }),
     );

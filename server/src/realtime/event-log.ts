@@ -58,7 +58,7 @@ export async function appendLogEntry(
   entry: LogEntry,
   createdAt: Date,
 ): Promise<void> {
-  await getAppendStatement(transaction).execute({ ...entry, roomId, createdAt });
+  await getAppendStatement(transaction).execute({ roomId, createdAt, ...entry });
 }
 
 export function readLogEntries(database: Queryable, roomId: string, afterSequence: number): Promise<LogEntry[]> {

@@ -13,7 +13,7 @@ import { WriteCoalescer } from './write-coalescer.js';
 
 export const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 export const RECONCILE_INTERVAL_MS = 15 * SECOND_MS;
-const RECONCILE_BATCH_SIZE = 100;
+const RECONCILE_BATCH_SIZE = 200;
 
 interface RealtimeDependencies {
   config: Config;
@@ -31,6 +31,7 @@ export class RealtimeHub<Event extends TransientEvent> {
   readonly #timers: NodeJS.Timeout[];
   readonly #writeCoalescer = new WriteCoalescer();
   readonly #reconcileQueue = new BatchQueue<Connection>((connections) => this.#reconcileBatch(connections));
+  readonly #periodicQueue = new BatchQueue<void>(() => this.#reconcileAllConnections());
   readonly #inboundQueue = new BatchQueue<BusMessage>(async (messages) => {
     // One at a time, so that a socket whose session ended is closed before a later event is delivered.
     for (const message of messages) await this.#handleMessage(message);
@@ -51,7 +52,7 @@ export class RealtimeHub<Event extends TransientEvent> {
     this.#timers = [
       setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS).unref(),
       // Covers a process that died between its commit and its NOTIFY, and sessions that expired.
-      setInterval(() => void this.#reconcileAllConnections(), RECONCILE_INTERVAL_MS).unref(),
+      setInterval(() => void this.#periodicQueue.add(), RECONCILE_INTERVAL_MS).unref(),
     ];
   }
 
@@ -89,6 +90,7 @@ export class RealtimeHub<Event extends TransientEvent> {
 
   async close(): Promise<void> {
     for (const timer of this.#timers) clearInterval(timer);
+    await this.#periodicQueue.drain();
     await this.#reconcileQueue.drain();
     await this.#eventBus.close();
   }
@@ -115,7 +117,17 @@ export class RealtimeHub<Event extends TransientEvent> {
 
   async #reconcileAllConnections(): Promise<void> {
     const connections = this.#registry.listConnections();
-    while (connections.length > 0) await this.#reconcileConnections(connections.splice(0, RECONCILE_BATCH_SIZE));
+    if (connections.length === 0) return;
+    try {
+      await this.#reconciler.announceLastSequences();
+      for (let index = 0; index < connections.length; index += RECONCILE_BATCH_SIZE) {
+        const batch = connections.slice(index, index + RECONCILE_BATCH_SIZE);
+        const currentTime = this.#dependencies.clock.getCurrentTime();
+        await this.#reconcileConnections(await this.#reconciler.findStaleConnections(batch, currentTime));
+      }
+    } catch (error) {
+      this.#handleReconcileError(error, connections);
+    }
   }
 
   async #reconcileConnections(connections: Connection[]): Promise<void> {
@@ -128,9 +140,13 @@ export class RealtimeHub<Event extends TransientEvent> {
       await this.#eventBus.startListening();
       await this.#reconciler.reconcileSubscriptions(connections, this.#dependencies.clock.getCurrentTime());
     } catch (error) {
-      this.#dependencies.logger.error({ err: error }, 'Failed to reconcile subscriptions');
-      interruptConnections(connections);
+      this.#handleReconcileError(error, connections);
     }
+  }
+
+  #handleReconcileError(error: unknown, connections: Connection[]): void {
+    this.#dependencies.logger.error({ err: error }, 'Failed to reconcile subscriptions');
+    interruptConnections(connections);
   }
 }
 

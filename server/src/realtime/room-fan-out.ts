@@ -7,7 +7,7 @@ import { readLogEntries, type LogEntry } from './event-log.js';
 
 /** Delivers one room's events to this process's sockets, in sequence order. */
 export class RoomFanOut {
-  readonly #roomId: string;
+  readonly roomId: string;
   readonly #database: Database;
   readonly #logger: Logger;
   /** Each socket has its own position, so it can subscribe from a snapshot that is already behind the others. */
@@ -16,7 +16,7 @@ export class RoomFanOut {
   #lastKnownSequence = 0;
 
   constructor(roomId: string, database: Database, logger: Logger) {
-    this.#roomId = roomId;
+    this.roomId = roomId;
     this.#database = database;
     this.#logger = logger;
   }
@@ -67,12 +67,12 @@ export class RoomFanOut {
     try {
       while (this.#getLowestDeliveredSequence() < targetSequence) {
         const afterSequence = this.#getLowestDeliveredSequence();
-        const entries = await readLogEntries(this.#database, this.#roomId, afterSequence);
+        const entries = await readLogEntries(this.#database, this.roomId, afterSequence);
         if (entries[0]?.sequence !== afterSequence + 1) this.#closeConnectionsBehind(afterSequence + 1);
         this.sendEntries(entries);
       }
     } catch (error) {
-      this.#logger.error({ err: error, roomId: this.#roomId }, 'Failed to read the room event log');
+      this.#logger.error({ err: error, roomId: this.roomId }, 'Failed to read the room event log');
       this.#closeConnectionsBehind(targetSequence);
     }
   }

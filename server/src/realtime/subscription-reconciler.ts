@@ -1,44 +1,7 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
-
 import type { Database } from '../db/connection.js';
-import { roomMembers, rooms } from '../db/schema/rooms.js';
-import { sessions } from '../db/schema/sessions.js';
-import { users } from '../db/schema/users.js';
-import type { ConnectionRegistry, Subscription } from './connection-registry.js';
+import type { ConnectionRegistry } from './connection-registry.js';
 import { CloseCode, encodeFrame, type Connection } from './connection.js';
-
-interface Membership extends Subscription {
-  lastSequence: number;
-}
-
-type MembershipsByRoomId = Map<string, Membership>;
-
-/** Reads in one snapshot. A session that has expired or been revoked, or whose user is deactivated, has no entry. */
-async function readMembershipsBySessionId(
-  database: Database,
-  sessionIds: string[],
-  currentTime: Date,
-): Promise<Map<string, MembershipsByRoomId>> {
-  const rows = await database
-    .select({
-      sessionId: sessions.id,
-      subscription: { roomId: roomMembers.roomId, joinedSequence: roomMembers.joinedSequence },
-      room: { lastSequence: rooms.lastSequence },
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(roomMembers, eq(roomMembers.userId, sessions.userId))
-    .leftJoin(rooms, eq(rooms.id, roomMembers.roomId))
-    .where(and(inArray(sessions.id, sessionIds), gt(sessions.expiresAt, currentTime), eq(users.active, true)));
-
-  const membershipsBySessionId = new Map<string, MembershipsByRoomId>();
-  for (const { sessionId, subscription, room } of rows) {
-    const memberships: MembershipsByRoomId = membershipsBySessionId.get(sessionId) ?? new Map();
-    if (subscription && room) memberships.set(subscription.roomId, { ...subscription, ...room });
-    membershipsBySessionId.set(sessionId, memberships);
-  }
-  return membershipsBySessionId;
-}
+import { readDigestsBySessionId, readLastSequences, readSnapshotsBySessionId, type Membership } from './read-subscriptions.js';
 
 /** The only code that decides which sockets stay open and which rooms they receive. */
 export class SubscriptionReconciler {
@@ -56,29 +19,42 @@ export class SubscriptionReconciler {
     this.#concurrentCommits?.set(roomId, Math.max(sequence, this.#concurrentCommits.get(roomId) ?? 0));
   }
 
+  /** Starts delivering each commit that no process has announced. */
+  async announceLastSequences(): Promise<void> {
+    const rows = await readLastSequences(this.#database, this.#registry.listSubscribedRoomIds());
+    for (const { roomId, lastSequence } of rows) this.#registry.findFanOut(roomId)?.announceSequence(lastSequence);
+  }
+
+  /** Returns the connections whose session has ended or whose memberships have changed, reading one row for each. */
+  async findStaleConnections(connections: readonly Connection[], currentTime: Date): Promise<Connection[]> {
+    const digestsBySessionId = await readDigestsBySessionId(this.#database, connections, currentTime);
+    return connections.filter(({ sessionId, membershipDigest }) => digestsBySessionId.get(sessionId) !== membershipDigest);
+  }
+
   /** Makes `connections` match the database. Calls must not overlap, or an older snapshot could undo a newer one. */
   async reconcileSubscriptions(connections: readonly Connection[], currentTime: Date): Promise<void> {
     this.#concurrentCommits = new Map();
     try {
-      const sessionIds = connections.map((connection) => connection.sessionId);
-      const membershipsBySessionId = await readMembershipsBySessionId(this.#database, sessionIds, currentTime);
+      const snapshotsBySessionId = await readSnapshotsBySessionId(this.#database, connections, currentTime);
       for (const connection of connections) {
-        const memberships = membershipsBySessionId.get(connection.sessionId);
-        if (!memberships) {
+        const snapshot = snapshotsBySessionId.get(connection.sessionId);
+        if (!snapshot) {
           connection.close(CloseCode.sessionEnded);
           continue;
         }
-        await this.#removeEndedSubscriptions(connection, memberships);
-        if (connection.isOpen) this.#addMissingSubscriptions(connection, memberships, currentTime);
+        connection.membershipDigest = snapshot.digest;
+        await this.#removeEndedSubscriptions(connection, snapshot.memberships);
+        if (connection.isOpen) this.#addMissingSubscriptions(connection, snapshot.memberships, currentTime);
       }
     } finally {
       this.#concurrentCommits = undefined;
     }
   }
 
-  async #removeEndedSubscriptions(connection: Connection, memberships: MembershipsByRoomId): Promise<void> {
+  async #removeEndedSubscriptions(connection: Connection, memberships: Membership[]): Promise<void> {
+    const membershipsByRoomId = new Map(memberships.map((membership) => [membership.roomId, membership]));
     for (const { roomId, joinedSequence } of this.#registry.listSubscriptions(connection)) {
-      if (memberships.get(roomId)?.joinedSequence === joinedSequence) continue;
+      if (membershipsByRoomId.get(roomId)?.joinedSequence === joinedSequence) continue;
       // The socket is still due the events up to its removal.
       await this.#registry.findFanOut(roomId)?.deliverKnownEvents();
       this.#registry.removeSubscription(connection, roomId);
@@ -86,14 +62,14 @@ export class SubscriptionReconciler {
     }
   }
 
-  #addMissingSubscriptions(connection: Connection, memberships: MembershipsByRoomId, currentTime: Date): void {
+  #addMissingSubscriptions(connection: Connection, memberships: Membership[], currentTime: Date): void {
     const isNewConnection = !connection.isReady;
     if (isNewConnection) {
       connection.sendFrame(encodeFrame({ type: 'connection.ready', data: { serverTime: currentTime.toISOString() } }));
     }
     connection.isReady = true;
 
-    for (const { roomId, joinedSequence, lastSequence } of memberships.values()) {
+    for (const { roomId, joinedSequence, lastSequence } of memberships) {
       if (!this.#registry.hasSubscription(connection, roomId)) {
         // A new socket's client fetches the current state; an established socket is due every event since the join.
         const afterSequence = isNewConnection ? lastSequence : Math.max(joinedSequence - 1, 0);

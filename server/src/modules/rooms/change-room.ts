@@ -47,20 +47,18 @@ function createLogEntry(event: RoomEvent): LogEntry {
   };
 }
 
-/**
- * Runs `change` in a transaction that holds the room's lock, and publishes its events after the commit. It checks no
- * access; see `changeRoomAs`. Never call it from inside `change`: pass the `RoomTransaction` on instead.
- */
-export async function changeRoom<Result>(
+async function runRoomTransaction<Access, Result>(
   context: ServerContext,
   roomId: string,
-  change: (transaction: RoomTransaction) => Promise<Result>,
+  checkAccess: (database: Transaction) => Promise<Access>,
+  change: (transaction: RoomTransaction, access: Access) => Promise<Result>,
 ): Promise<Result> {
   const logEntries: LogEntry[] = [];
   const commitCallbacks: (() => void | Promise<void>)[] = [];
 
   async function lockAndChangeRoom(database: Transaction): Promise<Result> {
-    const [room] = await getLockStatement(database).execute({ roomId });
+    // Sent together. The check is a statement of its own, so it reads the memberships as they are once the lock is held.
+    const [[room], access] = await Promise.all([getLockStatement(database).execute({ roomId }), checkAccess(database)]);
     if (!room) throw new NotFoundError('Room', roomId);
 
     const transaction: RoomTransaction = {
@@ -70,7 +68,7 @@ export async function changeRoom<Result>(
       currentTime: context.clock.getCurrentTime(),
       getNextSequence: () => room.lastSequence + logEntries.length + 1,
       async appendEvent(newEvent) {
-        const event = { ...newEvent, roomId, sequence: transaction.getNextSequence() };
+        const event = { roomId, sequence: transaction.getNextSequence(), ...newEvent };
         const logEntry = createLogEntry(event);
         logEntries.push(logEntry);
         await appendLogEntry(database, roomId, logEntry, transaction.currentTime);
@@ -78,7 +76,7 @@ export async function changeRoom<Result>(
       },
       runAfterCommit: (callback) => commitCallbacks.push(callback),
     };
-    return change(transaction);
+    return change(transaction, access);
   }
 
   // A busy room's writes wait here rather than on the row lock, where each would hold a pooled connection.
@@ -89,6 +87,18 @@ export async function changeRoom<Result>(
   });
   for (const callback of commitCallbacks) await callback();
   return result;
+}
+
+/**
+ * Runs `change` in a transaction that holds the room's lock, and publishes its events after the commit. It checks no
+ * access; see `changeRoomAs`. Never call it from inside `change`: pass the `RoomTransaction` on instead.
+ */
+export function changeRoom<Result>(
+  context: ServerContext,
+  roomId: string,
+  change: (transaction: RoomTransaction) => Promise<Result>,
+): Promise<Result> {
+  return runRoomTransaction(context, roomId, async () => {}, change);
 }
 
 /** Applies `change` to each room in a transaction of its own. Skips a room that has been deleted since it was listed. */
@@ -111,7 +121,6 @@ export function changeRoomAs<Result>(
   { roomId, permission }: { roomId: string; permission: RoomPermission },
   change: (transaction: RoomTransaction, access: RoomAccess) => Promise<Result>,
 ): Promise<Result> {
-  return changeRoom(context, roomId, async (transaction) =>
-    change(transaction, await requireRoomAccess(transaction.database, actor, roomId, permission)),
-  );
+  const checkAccess = (database: Transaction) => requireRoomAccess(database, actor, roomId, permission);
+  return runRoomTransaction(context, roomId, checkAccess, change);
 }

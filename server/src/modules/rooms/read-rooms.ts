@@ -43,7 +43,7 @@ export async function listChannels({ database }: ServerContext, actor: Actor): P
     .where(eq(rooms.type, 'channel'))
     .orderBy(rooms.normalizedChannelName);
   return {
-    items: rows.map(({ room, role }) => ({ ...serializeRoom(room), isMember: role !== null })),
+    items: rows.map(({ room, role }) => ({ isMember: role !== null, ...serializeRoom(room) })),
     nextCursor: null,
   };
 }
