@@ -1,14 +1,17 @@
-import helmet from '@fastify/helmet';
 import fastifyPlugin from 'fastify-plugin';
+import helmet from 'helmet';
 
-/** No response is cached or may load anything. A route that serves a page sets its own policy in its `helmet` option. */
+// Built once. @fastify/helmet would build it again for every request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
+  // The server may share its domain with hosts that it does not control.
+  strictTransportSecurity: { includeSubDomains: false },
+});
+
+/** No response is cached or may load anything. A route that serves a page overwrites the policy header. */
 export const securityHeadersPlugin = fastifyPlugin(async (app) => {
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
-    // The server may share its domain with hosts that it does not control.
-    strictTransportSecurity: { includeSubDomains: false },
-  });
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 });

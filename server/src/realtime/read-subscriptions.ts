@@ -38,7 +38,9 @@ function defineSessionQuery<Value>(value: SQL<Value>) {
       .select({ sessionId: sessions.id, value })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
-      .where(and(sql`${sessions.id} = any(${sessionIds})`, gt(sessions.expiresAt, currentTime), eq(users.active, true)));
+      .where(
+        and(sql`${sessions.id} = any(${sessionIds})`, gt(sessions.expiresAt, currentTime), eq(users.active, true)),
+      );
     return new Map(rows.map((row) => [row.sessionId, row.value]));
   };
 }

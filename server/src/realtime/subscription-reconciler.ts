@@ -1,7 +1,12 @@
 import type { Database } from '../db/connection.js';
 import type { ConnectionRegistry } from './connection-registry.js';
 import { CloseCode, encodeFrame, type Connection } from './connection.js';
-import { readDigestsBySessionId, readLastSequences, readSnapshotsBySessionId, type Membership } from './read-subscriptions.js';
+import {
+  readDigestsBySessionId,
+  readLastSequences,
+  readSnapshotsBySessionId,
+  type Membership,
+} from './read-subscriptions.js';
 
 /** The only code that decides which sockets stay open and which rooms they receive. */
 export class SubscriptionReconciler {
@@ -28,7 +33,9 @@ export class SubscriptionReconciler {
   /** Returns the connections whose session has ended or whose memberships have changed, reading one row for each. */
   async findStaleConnections(connections: readonly Connection[], currentTime: Date): Promise<Connection[]> {
     const digestsBySessionId = await readDigestsBySessionId(this.#database, connections, currentTime);
-    return connections.filter(({ sessionId, membershipDigest }) => digestsBySessionId.get(sessionId) !== membershipDigest);
+    return connections.filter(
+      ({ sessionId, membershipDigest }) => digestsBySessionId.get(sessionId) !== membershipDigest,
+    );
   }
 
   /** Makes `connections` match the database. Calls must not overlap, or an older snapshot could undo a newer one. */

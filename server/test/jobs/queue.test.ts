@@ -30,7 +30,7 @@ describe('enqueueJob', () => {
     const { run, runJobs } = createHandlerFixture();
     const result = server.database.transaction(async (transaction) => {
       await enqueueJob(transaction, job, { value: 1 });
-      transaction.rollback();
+      throw new Error('Rollback');
     });
     await expect(result).rejects.toThrow('Rollback');
 

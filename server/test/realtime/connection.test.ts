@@ -112,6 +112,34 @@ describe('a commit that was never published', () => {
   });
 });
 
+describe('a membership change that was never published', () => {
+  function dropNextAccessChange() {
+    vi.spyOn(server.context.realtime, 'reconcileUsers').mockResolvedValueOnce();
+  }
+
+  it('subscribes an added user at the periodic reconciliation', async () => {
+    const user = await createUser(server);
+    const socket = await connectSocket(server, user);
+    dropNextAccessChange();
+    const { room } = await createRoomFixture(server, { memberIds: [user.id] });
+
+    vi.advanceTimersByTime(RECONCILE_INTERVAL_MS);
+
+    expect(await socket.waitForEvent('room.joined')).toMatchObject({ roomId: room.id });
+  });
+
+  it('unsubscribes a removed user at the periodic reconciliation', async () => {
+    const { room, owner, member } = await createRoomFixture(server);
+    const socket = await connectSocket(server, member);
+    dropNextAccessChange();
+    await owner.delete(`/rooms/${room.id}/members/${member.id}`);
+
+    vi.advanceTimersByTime(RECONCILE_INTERVAL_MS);
+
+    expect(await socket.waitForEvent('room.left')).toMatchObject({ roomId: room.id });
+  });
+});
+
 describe('losing the LISTEN connection', () => {
   it('closes every socket', async () => {
     const socket = await connectSocket(server, await createUser(server));

@@ -85,6 +85,13 @@ describe('results', () => {
     expect((await owner.get('/search/messages', { query: 'a'.repeat(201) })).statusCode).toBe(400);
   });
 
+  it('requires both a word and a one-letter prefix', async () => {
+    const { room, owner } = await createRoomFixture(server);
+    for (const text of ['budget review', 'budget plan', 'design review']) await sendTestMessage(owner, room, text);
+
+    expect(await searchTexts(owner, 'budget r')).toEqual(['budget review']);
+  });
+
   it.each([
     ['within one millisecond', 0],
     ['across weeks', 2 * DAY_MS],

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import { messages } from '../../db/schema/messages.js';
 import { addMilliseconds, DAY_MS, SECOND_MS } from '../../lib/clock.js';
@@ -23,10 +23,12 @@ export async function findRecentMatches(
 ): Promise<TestRun['recentMatches']> {
   const isRecent = gt(messages.createdAt, addMilliseconds(clock.getCurrentTime(), -SCAN_PERIOD_MS));
   const isUserMessage = and(eq(messages.senderKind, 'user'), isNull(messages.deletedAt));
+  // As a join, the planner would read and sort the whole period instead of stopping at the limit.
+  const isVisible = sql`(${matchVisibleRooms(messages.roomId, actor)}) is true`;
   const candidates = await database
     .select({ id: messages.id, plainText: messages.plainText })
     .from(messages)
-    .where(and(isRecent, isUserMessage, matchVisibleRooms(messages.roomId, actor)))
+    .where(and(isRecent, isUserMessage, isVisible))
     .orderBy(desc(messages.createdAt), desc(messages.sequence))
     .limit(MAX_SCANNED_COUNT + 1);
 

@@ -7,7 +7,7 @@ import { rooms } from '../../db/schema/rooms.js';
 import { formatTimeCursor, matchRowsAfterCursor, orderNewestFirst } from '../../db/time-order.js';
 import { createPage, type List } from '../../lib/schemas.js';
 import { createSnippet } from '../../lib/search/create-snippet.js';
-import { formatSearchQuery } from '../../lib/search/search-terms.js';
+import { formatSearchQuery, type SearchTerm } from '../../lib/search/search-terms.js';
 import type { Actor, ServerContext } from '../context.js';
 import { messageColumns, serializeMessage } from '../messages/message-columns.js';
 import { formatLexemePrefix, getSearchBucket } from '../messages/search-vector.js';
@@ -17,6 +17,7 @@ import { SEARCH_PAGE_SIZE, type MessageSearchQuery, type MessageSearchResult } f
 
 /** With more rooms than this, discarding rows costs less than looking up every room in the index. */
 const MAX_INDEXED_ROOM_COUNT = 32;
+const MAX_BROAD_PREFIX_LENGTH = 2;
 
 /** Returns the buckets that can hold a result, newest first. */
 async function listBuckets(
@@ -53,6 +54,17 @@ async function matchSearchScope(
   );
 }
 
+/** The index reads every word that begins with such a prefix, even in a bucket that lacks the other terms. */
+function isBroadPrefix({ tokenValues, isPrefix }: SearchTerm): boolean {
+  return isPrefix && tokenValues.join('').length <= MAX_BROAD_PREFIX_LENGTH;
+}
+
+// `materialized` keeps the planner on the index; it would otherwise scan the table, expecting an early match.
+const hasNarrowMatch = sql`exists (
+  with narrow_matches as materialized (select from ${messages} where ${messages.searchVector} @@ narrow_query)
+  select from narrow_matches
+)`;
+
 /** Finds messages in the rooms that `actor` may read, newest first. */
 export function searchMessages(
   context: ServerContext,
@@ -61,8 +73,11 @@ export function searchMessages(
 ): Promise<List<MessageSearchResult>> {
   return runSearch(context, input.query, async (database, terms) => {
     const buckets = await listBuckets(database, input);
-    const bucketQueries = buckets.map((bucket) => formatSearchQuery(terms, formatLexemePrefix(bucket)));
+    const formatBucketQueries = (queryTerms: SearchTerm[]) =>
+      sql`${sql.param(buckets.map((bucket) => formatSearchQuery(queryTerms, formatLexemePrefix(bucket))))}::tsquery[]`;
+    const narrowTerms = terms.every(isBroadPrefix) ? terms : terms.filter((term) => !isBroadPrefix(term));
     const indexCondition = and(
+      narrowTerms.length < terms.length ? hasNarrowMatch : undefined,
       sql`${messages.searchVector} @@ bucket_query`,
       await matchSearchScope(database, actor, input),
     );
@@ -77,7 +92,8 @@ export function searchMessages(
     // using another index for `rowCondition`, and `is true` makes it compute the visible rooms once, not per bucket.
     const resultIds = sql`(
       select bucket_results.id
-      from unnest(${sql.param(bucketQueries)}::tsquery[]) as bucket_query
+      from unnest(${formatBucketQueries(terms)}, ${formatBucketQueries(narrowTerms)})
+        as bucket_queries (bucket_query, narrow_query)
       cross join lateral (
         select id
         from (select id, room_id, sequence, created_at from ${messages} where ${indexCondition} offset 0) as messages
