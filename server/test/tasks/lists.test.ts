@@ -89,6 +89,15 @@ describe('stages', () => {
     expect(await fetchTaskTitles(owner, list, 'To do')).toEqual(['Second']);
   });
 
+  it('refuses too many renamed stages without validating each one', async () => {
+    const { owner, list } = await createTaskFixture(server);
+    const renamedStages = Object.fromEntries(Array.from({ length: 1000 }, (_, index) => [index, null]));
+
+    const response = await owner.patch(`/lists/${list.id}`, { renamedStages });
+
+    expect(response.json().errors).toMatchObject([{ field: 'renamedStages' }]);
+  });
+
   it.each([
     { body: { stages: [] }, code: 'invalid_input' },
     { body: { stages: ['To do', 'to do '] }, code: 'invalid_input' },

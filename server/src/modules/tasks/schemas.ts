@@ -70,11 +70,19 @@ export const createTaskListSchema = z.object({
     .optional(),
 });
 
+// Zod has no size limit for a record, and would validate every entry of a 1 MiB body before a refinement ran.
+const renamedStagesSchema = z.preprocess(
+  (input, context) => {
+    if (input instanceof Object && Object.keys(input).length > MAX_STAGE_COUNT) {
+      context.addIssue(`Too big: expected at most ${MAX_STAGE_COUNT} entries`);
+    }
+    return input;
+  },
+  z.record(z.string(), stageNameSchema),
+);
+
 export const updateTaskListSchema = createTaskListSchema.extend({
-  renamedStages: z
-    .record(z.string(), stageNameSchema)
-    .optional()
-    .describe('Maps old stage names to new ones. Their tasks follow.'),
+  renamedStages: renamedStagesSchema.optional().describe('Maps old stage names to new ones. Their tasks follow.'),
 });
 
 export const taskFieldsSchema = z.object({
