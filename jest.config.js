@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -30,6 +32,8 @@ function createDeviceProject(platform, testMatch) {
     testEnvironment: '<rootDir>/test/jest/environment.ts',
     setupFilesAfterEnv: ['<rootDir>/test/jest/register-mocks.ts', '<rootDir>/test/jest/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // React reads these for every element, and a global lookup is slow in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     // The React Native build of axios needs XMLHttpRequest, which Node lacks.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
   };
@@ -43,8 +47,8 @@ module.exports = {
     createDeviceProject('android', ['**/*.android.test.tsx']),
   ],
   // With an empty cache, the first test also transforms the routes that it opens.
-  testTimeout: 90_000,
-  // Each worker also runs a server.
-  maxWorkers: 2,
+  testTimeout: 180_000,
+  // Each worker's server holds 13 of PostgreSQL's 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
 };

@@ -1,10 +1,13 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['{src,test}/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
-    maxWorkers: 2,
+    // A worker with two servers holds 26 of PostgreSQL's 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 3),
     // The server keeps no state in modules, so a worker imports it once for all of its test files.
     isolate: false,
     testTimeout: 30_000,

@@ -6,6 +6,8 @@ import { DEVELOPMENT_ENVIRONMENT } from './environment.js';
 import { fakeWebhookTargetPlugin } from './fake-webhook-target.js';
 import { previewPlugin } from './preview-plugin.js';
 
+export const DEVELOPMENT_PLUGINS = [previewPlugin, fakeWebhookTargetPlugin];
+
 /** Starts the real server with the preview's hooks. `environment` needs only `DATABASE_URL`. */
 export async function startDevelopmentServer(
   environment: Environment,
@@ -13,5 +15,5 @@ export async function startDevelopmentServer(
 ): Promise<RunningServer> {
   const config = loadConfig({ ...DEVELOPMENT_ENVIRONMENT, ...environment });
   await createDatabaseIfMissing(config.databaseUrl);
-  return startServer(createServerContext(config, overrides), [previewPlugin, fakeWebhookTargetPlugin]);
+  return startServer(createServerContext(config, overrides), DEVELOPMENT_PLUGINS);
 }

@@ -12,7 +12,7 @@ import { RealtimeHub } from './realtime/realtime-hub.js';
 import { createObjectStore } from './storage/create-object-store.js';
 
 /** The dependencies that an entry point may replace. */
-export type ContextOverrides = Partial<Pick<ServerContext, 'clock' | 'logger' | 'mailer'>>;
+export type ContextOverrides = Partial<Pick<ServerContext, 'clock' | 'database' | 'logger' | 'mailer'>>;
 
 /** Wires the dependencies together without opening a connection. */
 export function createServerContext(config: Config, overrides: ContextOverrides = {}): ServerContext {
@@ -20,8 +20,8 @@ export function createServerContext(config: Config, overrides: ContextOverrides 
     clock = systemClock,
     logger = createLogger(config.logLevel),
     mailer = config.smtp && createSmtpMailer(config.smtp),
+    database = createDatabase(config.databaseUrl, logger),
   } = overrides;
-  const database = createDatabase(config.databaseUrl, logger);
   return {
     config,
     database,
@@ -42,9 +42,14 @@ export async function startServerContext(context: ServerContext): Promise<void> 
   await initializeWorkspace(context);
 }
 
-export async function stopServerContext(context: ServerContext): Promise<void> {
+/** Ends the context's background work and leaves its connection pool open. */
+export async function drainServerContext(context: ServerContext): Promise<void> {
   // A write whose client has disconnected can still be queued after the HTTP server has closed.
   await context.roomWriteQueue.drain();
   await context.realtime.close();
+}
+
+export async function stopServerContext(context: ServerContext): Promise<void> {
+  await drainServerContext(context);
   await context.database.$client.end();
 }

@@ -21,9 +21,11 @@ function startListening(app: FastifyInstance, { host, port }: Config): Promise<s
   });
 }
 
-/** Migrates the database, then runs jobs and serves requests. */
-export async function startServer(context: ServerContext, entryPlugins?: FastifyPluginAsync[]): Promise<RunningServer> {
-  await startServerContext(context);
+/** Runs jobs and serves requests on a `context` that the caller starts and stops. */
+export async function startServing(
+  context: ServerContext,
+  entryPlugins?: FastifyPluginAsync[],
+): Promise<RunningServer> {
   const app = await buildApp(context, entryPlugins);
   const url = await startListening(app, context.config);
   const handlers = createJobHandlers(context);
@@ -37,6 +39,19 @@ export async function startServer(context: ServerContext, entryPlugins?: Fastify
     context,
     async stop() {
       await Promise.all([app.close(), ...jobRunners.map((runner) => runner.stop())]);
+    },
+  };
+}
+
+/** Migrates the database, then runs jobs and serves requests. */
+export async function startServer(context: ServerContext, entryPlugins?: FastifyPluginAsync[]): Promise<RunningServer> {
+  await startServerContext(context);
+  const server = await startServing(context, entryPlugins);
+
+  return {
+    ...server,
+    async stop() {
+      await server.stop();
       await stopServerContext(context);
     },
   };

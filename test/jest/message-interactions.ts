@@ -8,7 +8,13 @@ export function findComposer(): ReturnType<typeof screen.findByPlaceholderText> 
 
 /** Finds text in the feed alone: the Room List below it previews the last message. */
 export async function findInFeed(text: string | RegExp): ReturnType<typeof screen.findByText> {
-  return waitFor(() => within(screen.getByTestId('message-feed')).getByText(text));
+  // A failed getBy query would format the whole element tree on every poll.
+  return waitFor(() => {
+    const feed = screen.queryByTestId('message-feed');
+    const element = feed && within(feed).queryByText(text);
+    if (!element) throw new Error(`Unable to find an element with text ${text} in the feed`);
+    return element;
+  });
 }
 
 export async function typeInComposer(text: string): Promise<void> {

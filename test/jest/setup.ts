@@ -3,8 +3,8 @@ import { configure } from '@testing-library/react-native';
 
 import { resetSystemEvents } from './system-events';
 
-// Covers the first reconnection and retry delays on a busy machine.
-configure({ asyncUtilTimeout: 10_000 });
+// With an empty cache, Jest transforms a route's modules while the test is waiting for its screen.
+configure({ asyncUtilTimeout: 45_000 });
 
 // expo-router's drawer reads InteractionManager on import, which would log a warning in every test file.
 const logWarning = console.warn;

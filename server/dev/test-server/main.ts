@@ -1,6 +1,9 @@
 // The server process of the app's Jest and Playwright tests, which fork it and send it commands over IPC.
 import { inspect } from 'node:util';
 
+import { createDatabase } from '../../src/db/connection.js';
+import { migrateDatabase } from '../../src/db/migrate.js';
+import { createLogger } from '../../src/lib/logger.js';
 import { createTestDatabase } from '../test-database.js';
 import { commands } from './commands.js';
 import { startWorkspace, type TestWorkspace } from './workspace.js';
@@ -12,7 +15,11 @@ interface CommandRequest {
   input: never;
 }
 
-const database = createTestDatabase();
+// Node buffers the parent's messages until the listener below is added.
+const temporaryDatabase = await createTestDatabase();
+await migrateDatabase(temporaryDatabase.url);
+// All workspaces share one pool, because opening its connections costs more than starting the server.
+const database = createDatabase(temporaryDatabase.url, createLogger('error'));
 let workspace: TestWorkspace | undefined;
 // Commands run one at a time, so that one left over from a failed test cannot write to the next test's workspace.
 let commandQueue = Promise.resolve();
@@ -26,7 +33,7 @@ async function stopWorkspace(): Promise<void> {
 async function runCommand({ name, input }: CommandRequest): Promise<unknown> {
   if (name === 'startWorkspace') {
     await stopWorkspace();
-    workspace = await startWorkspace((await database).url, input);
+    workspace = await startWorkspace(database, temporaryDatabase.url, input);
     return workspace.url;
   }
   const command = commands[name];
@@ -44,7 +51,7 @@ async function answerRequest(request: CommandRequest): Promise<void> {
 }
 
 async function shutDown(): Promise<void> {
-  await stopWorkspace().finally(async () => (await database).drop());
+  await stopWorkspace().finally(temporaryDatabase.drop);
   process.exit();
 }
 
@@ -52,5 +59,5 @@ process.on('message', (request: CommandRequest) => (commandQueue = commandQueue.
 for (const eventName of ['disconnect', 'SIGINT', 'SIGTERM']) {
   process.on(eventName, () => (commandQueue = commandQueue.then(shutDown)));
 }
-// The parent can exit while this process is still loading its modules.
+// The parent can exit while this process is still starting.
 if (!process.connected) await shutDown();
