@@ -1,4 +1,4 @@
-import { findOrInsertRun, finishRun } from '../../src/modules/retention/retention-runs.js';
+import { findOrInsertRetentionRun, finishRetentionRun } from '../../src/modules/retention/retention-runs.js';
 import { runRetention as runRetentionNow } from '../../src/modules/retention/run-retention.js';
 import type { RetentionRun } from '../../src/modules/retention/schemas.js';
 import type { TestWorkspace } from './workspace.js';
@@ -8,6 +8,6 @@ export function runRetention({ context }: TestWorkspace): Promise<RetentionRun> 
 }
 
 export async function insertFailedRetentionRun({ context }: TestWorkspace): Promise<RetentionRun> {
-  const { id } = await findOrInsertRun(context.database, context.clock.getCurrentTime());
-  return finishRun(context, id, 'failed');
+  const { id } = await findOrInsertRetentionRun(context.database, context.clock.getCurrentTime());
+  return finishRetentionRun(context, id, 'failed');
 }

@@ -31,6 +31,6 @@ export const createAdminCommand = new Command('create-admin')
     const password = parseValue(command, 'password', newPasswordSchema, passwordInput);
 
     const input = { email, displayName, password };
-    const { isNew } = await withServerContext((context) => createOrResetAdmin(context, input));
-    console.log(isNew ? `Created admin ${email}` : `Reset the password of admin ${email}`);
+    const { isCreated } = await withServerContext((context) => createOrResetAdmin(context, input));
+    console.log(isCreated ? `Created admin ${email}` : `Reset the password of admin ${email}`);
   });

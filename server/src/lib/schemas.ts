@@ -30,6 +30,8 @@ export const integerCursorSchema = z
   .regex(/^\d{1,15}$/, 'Invalid cursor: expected a cursor from a previous page')
   .transform(Number);
 
+export const cursorQuerySchema = z.object({ cursor: integerCursorSchema.optional() });
+
 export interface List<Item> {
   items: Item[];
   nextCursor: string | null;

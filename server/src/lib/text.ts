@@ -41,3 +41,8 @@ export function createNameSchema(max: number): z.ZodString {
   });
   return schema.min(1).max(max);
 }
+
+export const MAX_NAME_LENGTH = 80;
+
+/** The name of a user, room, team, bot or any other entity that has no limit of its own. */
+export const nameSchema = createNameSchema(MAX_NAME_LENGTH);

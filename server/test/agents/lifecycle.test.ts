@@ -10,7 +10,7 @@ import { SECOND_MS } from '../../src/lib/clock.js';
 import { startServer } from '../../src/start-server.js';
 import { createAgentFixture } from '../support/agents.js';
 import { createClient } from '../support/client.js';
-import { runDueJobs } from '../support/jobs.js';
+import { runDueJobs, runJobsAfter } from '../support/jobs.js';
 import { createTestEnvironment, startTestServer, useTestServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
@@ -117,8 +117,7 @@ describe('the 60 s deadline', () => {
   it('fails the run of a crashed process', async () => {
     const { run, fetchRun } = await createCrashedRunFixture();
 
-    server.clock.advanceTime(60 * SECOND_MS);
-    await runDueJobs(server);
+    await runJobsAfter(server, 60 * SECOND_MS);
 
     expect(await fetchRun(run)).toMatchObject({ status: 'failed', failureReason: 'timeout' });
   });

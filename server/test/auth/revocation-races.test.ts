@@ -61,7 +61,7 @@ describe('an admin who was demoted after their request was authenticated', () =>
   it('cannot restore their role', async () => {
     const formerAdmin = await createUser(server);
 
-    const update = updateUser(server.context, formerAdmin, formerAdmin.id, { role: 'admin' });
+    const update = updateUser(server.context, formerAdmin, { userId: formerAdmin.id, role: 'admin' });
 
     await expect(update).rejects.toThrow(ForbiddenError);
   });

@@ -11,7 +11,7 @@ import {
   fetchRoomTasks,
   postDecision,
 } from '../support/bots.js';
-import { runDueJobs } from '../support/jobs.js';
+import { runDueJobs, runJobsAfter } from '../support/jobs.js';
 import { fetchNotifications } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
@@ -148,8 +148,7 @@ describe('escalation', () => {
   it('adds and notifies further approvers after the delay', async () => {
     const { approver, approval } = await createApprovalFixture(server, { escalatesToApprover: true });
 
-    server.clock.advanceTime(30 * MINUTE_MS);
-    await runDueJobs(server);
+    await runJobsAfter(server, 30 * MINUTE_MS);
 
     expect(await fetchNotifications(approver)).toMatchObject([{ title: 'Monitor', needsAction: true }]);
     expect((await postDecision(approver, approval)).statusCode).toBe(200);
@@ -159,8 +158,7 @@ describe('escalation', () => {
     const { admin, approver, approval } = await createApprovalFixture(server, { escalatesToApprover: true });
     await postDecision(admin, approval);
 
-    server.clock.advanceTime(30 * MINUTE_MS);
-    await runDueJobs(server);
+    await runJobsAfter(server, 30 * MINUTE_MS);
 
     expect(await fetchNotifications(approver)).toEqual([]);
   });
@@ -173,8 +171,7 @@ describe('expiry', () => {
   ])('after %i hours leaves the approval %s and its run %s', async (hourCount, state, status) => {
     const { admin, room, bot } = await createApprovalFixture(server);
 
-    server.clock.advanceTime(hourCount * HOUR_MS);
-    await runDueJobs(server);
+    await runJobsAfter(server, hourCount * HOUR_MS);
 
     expect(await fetchApprovals(admin, room)).toMatchObject([{ state }]);
     expect(await fetchBotRuns(admin, bot)).toMatchObject([{ status }]);

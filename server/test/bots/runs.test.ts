@@ -99,7 +99,7 @@ describe('consecutive failures', () => {
     expect(await fetchBotRuns(admin, bot)).toHaveLength(5);
   });
 
-  it('are counted afresh after a success', async () => {
+  it('are reset by a success', async () => {
     const { admin, bot, runBot } = await createFailureFixture();
 
     await runBot(4, { fails: true });

@@ -126,11 +126,18 @@ it('refuses owners-only access in a direct room, which has no owner', async () =
   expect((await postFile(member, room, { access: 'owners' })).json().code).toBe('uploader_excluded');
 });
 
-it("keeps an archived room's files readable and refuses uploads", async () => {
+it("keeps an archived room's files readable", async () => {
   const { room, owner, member, file } = await createFileFixture(server);
 
   await owner.patch(`/rooms/${room.id}`, { archived: true });
 
   expect(await getDownloadStatus(member, file)).toBe(200);
+});
+
+it('refuses an upload to an archived room', async () => {
+  const { room, owner, member } = await createRoomFixture(server);
+
+  await owner.patch(`/rooms/${room.id}`, { archived: true });
+
   expect((await postFile(member, room)).json().code).toBe('room_archived');
 });

@@ -12,9 +12,8 @@ import {
   createIntegrationFixture,
   createOutgoingFixture,
   fetchDeliveries,
-  runJobsAfter,
 } from '../support/integrations.js';
-import { runCronJob, runDueJobs } from '../support/jobs.js';
+import { runCronJob, runDueJobs, runJobsAfter } from '../support/jobs.js';
 import { sendTestMessage } from '../support/messages.js';
 import { useTestServer } from '../support/server.js';
 import { createTestTask, fetchTaskLists, moveTestTask } from '../support/tasks.js';

@@ -10,8 +10,8 @@ import {
   createOutgoingFixture,
   fetchDeliveries,
   postToWebhook,
-  runJobsAfter,
 } from '../support/integrations.js';
+import { runJobsAfter } from '../support/jobs.js';
 import { sendTestMessage } from '../support/messages.js';
 import { fetchNotifications } from '../support/notifications.js';
 import { createTestRoom } from '../support/rooms.js';

@@ -91,12 +91,19 @@ it.each([
   expect((await account.get('/rooms')).statusCode).toBe(401);
 });
 
-it("replaces its token and keeps a private room when that room's owner issues one", async () => {
+it('gets 401 with its previous token after a new one is issued', async () => {
+  const { account, admin, room } = await createServiceAccountFixture(server);
+
+  await admin.post(`/service-accounts/${account.id}/token`);
+
+  expect((await account.get(`/rooms/${room.id}`)).statusCode).toBe(401);
+});
+
+it("keeps a private room when that room's owner issues a token", async () => {
   const { account, admin, room } = await createServiceAccountFixture(server);
 
   const { token } = (await admin.post(`/service-accounts/${account.id}/token`)).json();
 
-  expect((await account.get(`/rooms/${room.id}`)).statusCode).toBe(401);
   expect((await createClient(server.app, token).get(`/rooms/${room.id}`)).statusCode).toBe(200);
 });
 

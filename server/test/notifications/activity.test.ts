@@ -106,14 +106,21 @@ describe('read state', () => {
     expect(await fetchUnreadNotificationCount(owner)).toBe(0);
   });
 
-  it('marks one notification as read, and as unread again', async () => {
+  it('marks one notification as read', async () => {
     const { member } = await createMentionFixture(server);
     const [{ id }] = await fetchNotifications(member);
 
     await member.patch(`/notifications/${id}`, { isRead: true });
     expect(await fetchUnreadNotificationCount(member)).toBe(0);
+  });
+
+  it('marks a read notification as unread', async () => {
+    const { member } = await createMentionFixture(server);
+    const [{ id }] = await fetchNotifications(member);
+    await member.patch(`/notifications/${id}`, { isRead: true });
 
     await member.patch(`/notifications/${id}`, { isRead: false });
+
     expect(await fetchUnreadNotificationCount(member)).toBe(1);
   });
 

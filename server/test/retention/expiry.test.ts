@@ -126,7 +126,7 @@ describe('an expired parent with an expired reply and a reply from an hour ago',
     expect(await fetchRoomEntry(member, room)).toMatchObject({ lastSequence });
   });
 
-  it('goes with its last reply', async () => {
+  it('is deleted with its last reply', async () => {
     const { fetchMessages } = await createThreadFixture();
 
     await runRetentionAfterDays(1);

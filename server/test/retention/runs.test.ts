@@ -51,7 +51,7 @@ describe('a retention run', () => {
     expect(await runRetention(server.context)).toMatchObject({ status: 'succeeded', messageCount: 1, startedAt });
   });
 
-  it('goes on to the other rooms when one fails', async () => {
+  it('continues with the other rooms when one fails', async () => {
     const { room } = await createExpiredFixture();
     await createExpiredFixture();
     async function failInRoom(transaction) {

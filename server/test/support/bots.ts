@@ -1,9 +1,7 @@
-import { expect } from 'vitest';
-
 import type { Approval } from '../../src/modules/bots/approvals/schemas.js';
 import type { ActionOfKind, Bot, BotAction, BotRun, CreateBotInput } from '../../src/modules/bots/schemas.js';
 import type { CreateRoomInput } from '../../src/modules/membership/schemas.js';
-import type { TestClient } from './client.js';
+import { createEntity, type TestClient } from './client.js';
 import { runDueJobs } from './jobs.js';
 import { fetchMessagePage, sendTestMessage } from './messages.js';
 import { createTestRoom } from './rooms.js';
@@ -19,9 +17,7 @@ export const ECHO_BOT: CreateBotInput = {
 
 /** Creates `ECHO_BOT` with `fields`, and attaches it to each of `rooms`. */
 export async function createTestBot(admin: TestClient, rooms: { id: string }[], fields?: Partial<CreateBotInput>) {
-  const response = await admin.post('/bots', { ...ECHO_BOT, ...fields });
-  expect(response.statusCode, response.body).toBe(201);
-  const bot: Bot = response.json();
+  const bot: Bot = await createEntity(admin, '/bots', { ...ECHO_BOT, ...fields });
   for (const room of rooms) await admin.put(`/rooms/${room.id}/bots/${bot.id}`);
   return bot;
 }

@@ -1,4 +1,5 @@
 import type { FastifyInstance, InjectOptions } from 'fastify';
+import { expect } from 'vitest';
 
 export type TestClient = ReturnType<typeof createClient>;
 
@@ -16,4 +17,11 @@ export function createClient(app: FastifyInstance, token?: string) {
     patch: (url: string, body?: object) => request({ method: 'PATCH', url, body }),
     delete: (url: string, body?: object) => request({ method: 'DELETE', url, body }),
   };
+}
+
+/** Posts `body`, expects 201 and returns the entity. */
+export async function createEntity(client: TestClient, path: string, body: object) {
+  const response = await client.post(path, body);
+  expect(response.statusCode, response.body).toBe(201);
+  return response.json();
 }

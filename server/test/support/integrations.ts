@@ -1,11 +1,10 @@
 import { createHmac, randomUUID } from 'node:crypto';
 
 import { Webhook as WebhookSigner } from 'standardwebhooks';
-import { expect } from 'vitest';
 
 import type { WebhookDelivery } from '../../src/modules/integrations/outgoing/schemas.js';
 import type { CreateWebhookInput, IssuedWebhook } from '../../src/modules/integrations/webhooks/schemas.js';
-import { createClient, type TestClient } from './client.js';
+import { createClient, createEntity, type TestClient } from './client.js';
 import { runDueJobs } from './jobs.js';
 import { sendTestMessage } from './messages.js';
 import { createTestRoom } from './rooms.js';
@@ -15,12 +14,6 @@ import { startWebhookTarget } from './webhook-target.js';
 
 /** Options of `useTestServer` that let webhooks reach `startWebhookTarget`. */
 export const ALLOW_LOOPBACK_TARGETS = { environment: { WEBHOOK_ALLOWED_HOSTS: '127.0.0.1' } };
-
-async function createEntity(client: TestClient, path: string, body: object) {
-  const response = await client.post(path, body);
-  expect(response.statusCode, response.body).toBe(201);
-  return response.json();
-}
 
 /** Returns an ApiToken that is also an HTTP client. */
 export async function createTestApiToken(server: TestServer, user: TestClient, scope = 'write') {
@@ -105,9 +98,4 @@ export async function createDeliveryFixture(server: TestServer, status: number) 
   await runDueJobs(server);
   const [delivery] = await fetchDeliveries(fixture.admin, fixture.webhook);
   return { ...fixture, message, delivery };
-}
-
-export async function runJobsAfter(server: TestServer, delayMs: number) {
-  server.clock.advanceTime(delayMs);
-  await runDueJobs(server);
 }

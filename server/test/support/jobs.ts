@@ -32,3 +32,8 @@ export async function expireJobLocks({ database }: TestServer) {
   `);
   return rowCount;
 }
+
+export async function runJobsAfter(server: TestServer, delayMs: number) {
+  server.clock.advanceTime(delayMs);
+  await runDueJobs(server);
+}

@@ -1,23 +1,15 @@
-import { expect } from 'vitest';
-
 import type { Message, MessagePage, SendMessageInput } from '../../src/modules/messages/schemas.js';
-import type { TestClient } from './client.js';
+import { createEntity, type TestClient } from './client.js';
 import { createRoomFixture } from './rooms.js';
 import type { TestServer } from './server.js';
 
-export async function sendTestMessage(
+export function sendTestMessage(
   sender: TestClient,
   room: { id: string },
   text = 'Hello',
   fields: Partial<SendMessageInput> = {},
 ): Promise<Message> {
-  const response = await sender.post(`/rooms/${room.id}/messages`, {
-    clientTempId: crypto.randomUUID(),
-    text,
-    ...fields,
-  });
-  expect(response.statusCode, response.body).toBe(201);
-  return response.json();
+  return createEntity(sender, `/rooms/${room.id}/messages`, { clientTempId: crypto.randomUUID(), text, ...fields });
 }
 
 export function sendTestReply(sender: TestClient, parent: Message, text = 'Reply') {

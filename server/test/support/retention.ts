@@ -1,10 +1,10 @@
-import { addMilliseconds, DAY_MS } from '../../src/lib/clock.js';
+import { DAY_MS } from '../../src/lib/clock.js';
 import { runCronJob } from './jobs.js';
 import { createMessageFixture, fetchMessagePage } from './messages.js';
 import type { TestServer } from './server.js';
 
 export function advanceDays({ clock }: TestServer, dayCount: number) {
-  clock.setTime(addMilliseconds(clock.getCurrentTime(), dayCount * DAY_MS));
+  clock.advanceTime(dayCount * DAY_MS);
 }
 
 export function runNightlyRetention(server: TestServer) {

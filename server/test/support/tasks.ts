@@ -1,7 +1,5 @@
-import { expect } from 'vitest';
-
 import type { CreateTaskInput, MoveTaskInput, Task, TaskList } from '../../src/modules/tasks/schemas.js';
-import type { TestClient } from './client.js';
+import { createEntity, type TestClient } from './client.js';
 import { createRoomFixture } from './rooms.js';
 import type { TestServer } from './server.js';
 
@@ -20,14 +18,12 @@ export async function fetchTaskTitles(client: TestClient, list: { id: string }, 
   return (await fetchTasks(client, list)).filter((task) => task.stage === stage).map((task) => task.title);
 }
 
-export async function createTestTask(
+export function createTestTask(
   client: TestClient,
   list: { id: string },
   fields: Partial<CreateTaskInput> = {},
 ): Promise<Task> {
-  const response = await client.post(`/lists/${list.id}/tasks`, { title: 'Write the brief', ...fields });
-  expect(response.statusCode, response.body).toBe(201);
-  return response.json();
+  return createEntity(client, `/lists/${list.id}/tasks`, { title: 'Write the brief', ...fields });
 }
 
 export function updateTestTask(client: TestClient, task: { id: string }, fields: Partial<CreateTaskInput>) {

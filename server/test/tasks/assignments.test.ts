@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { TestClient } from '../support/client.js';
 import { createServiceAccountFixture } from '../support/integrations.js';
+import { fetchNotifications } from '../support/notifications.js';
 import { createTestRoom } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
 import { createTaskFixture, createTestTask, fetchTaskLists, fetchTasks, updateTestTask } from '../support/tasks.js';
@@ -15,8 +16,8 @@ async function createAssignmentFixture() {
   return { ...fixture, task: await createTestTask(fixture.owner, fixture.list, { assigneeIds: [fixture.member.id] }) };
 }
 
-async function fetchItems(client: TestClient, path: string) {
-  return (await client.get(path)).json().items;
+async function fetchAssignedTasks(client: TestClient) {
+  return (await client.get('/me/tasks')).json().items;
 }
 
 describe('assignees', () => {
@@ -61,7 +62,7 @@ describe('notifications', () => {
 
     await updateTestTask(owner, task, { priority: 'high', assigneeIds: [member.id, owner.id] });
 
-    expect(await fetchItems(member, '/notifications')).toMatchObject([
+    expect(await fetchNotifications(member)).toMatchObject([
       { kind: 'taskAssigned', subjectId: task.id, title: 'Maya Lind assigned you a task', body: task.title },
     ]);
   });
@@ -72,7 +73,7 @@ describe('notifications', () => {
 
     await createTestTask(account, list, { assigneeIds: [member.id] });
 
-    expect(await fetchItems(member, '/notifications')).toMatchObject([{ title: 'Alerts assigned you a task' }]);
+    expect(await fetchNotifications(member)).toMatchObject([{ title: 'Alerts assigned you a task' }]);
   });
 
   it('does not notify users who assign themselves', async () => {
@@ -80,7 +81,7 @@ describe('notifications', () => {
 
     await updateTestTask(owner, task, { assigneeIds: [owner.id] });
 
-    expect(await fetchItems(owner, '/notifications')).toEqual([]);
+    expect(await fetchNotifications(owner)).toEqual([]);
   });
 
   it('withdraws the notification of a user who is unassigned', async () => {
@@ -88,7 +89,7 @@ describe('notifications', () => {
 
     await updateTestTask(owner, task, { assigneeIds: [] });
 
-    expect(await fetchItems(member, '/notifications')).toEqual([]);
+    expect(await fetchNotifications(member)).toEqual([]);
   });
 
   it('withdraws the notification of a deleted task', async () => {
@@ -96,7 +97,7 @@ describe('notifications', () => {
 
     await owner.delete(`/tasks/${task.id}`);
 
-    expect(await fetchItems(member, '/notifications')).toEqual([]);
+    expect(await fetchNotifications(member)).toEqual([]);
   });
 });
 
@@ -107,7 +108,7 @@ describe('GET /me/tasks', () => {
     const datedTask = await createTestTask(member, otherList, { assigneeIds: [member.id], dueAt: '2027-05-10' });
     await createTestTask(member, otherList, { title: 'Unassigned' });
 
-    expect(await fetchItems(member, '/me/tasks')).toEqual([datedTask, task]);
+    expect(await fetchAssignedTasks(member)).toEqual([datedTask, task]);
   });
 
   it('leaves out the tasks of the last stage, whatever its name', async () => {
@@ -115,7 +116,7 @@ describe('GET /me/tasks', () => {
 
     await member.patch(`/lists/${list.id}`, { stages: ['Done', 'To do'] });
 
-    expect(await fetchItems(member, '/me/tasks')).toEqual([]);
+    expect(await fetchAssignedTasks(member)).toEqual([]);
   });
 
   it('leaves out the tasks of an archived room', async () => {
@@ -123,6 +124,6 @@ describe('GET /me/tasks', () => {
 
     await owner.patch(`/rooms/${room.id}`, { archived: true });
 
-    expect(await fetchItems(member, '/me/tasks')).toEqual([]);
+    expect(await fetchAssignedTasks(member)).toEqual([]);
   });
 });

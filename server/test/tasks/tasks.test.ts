@@ -120,12 +120,21 @@ describe('deleting a task', () => {
 });
 
 describe('permissions', () => {
-  it("lets a non-member read a channel's tasks but not change them", async () => {
+  async function createChannelTaskFixture() {
     const { owner, outsider, room } = await createRoomFixture(server, { type: 'channel' });
     const [list] = await fetchTaskLists(outsider, room);
-    const task = await createTestTask(owner, list);
+    return { outsider, list, task: await createTestTask(owner, list) };
+  }
+
+  it("lets a non-member read a channel's tasks", async () => {
+    const { outsider, list, task } = await createChannelTaskFixture();
 
     expect(await fetchTasks(outsider, list)).toEqual([task]);
+  });
+
+  it("refuses a non-member's change to a channel's task", async () => {
+    const { outsider, task } = await createChannelTaskFixture();
+
     expect((await updateTestTask(outsider, task, { title: 'Edited' })).statusCode).toBe(403);
   });
 

@@ -48,7 +48,7 @@ export const files = pgTable(
     id: idColumn(),
     roomId: uuid()
       .notNull()
-      // No cascade: the objects of a file must be recorded for deletion before its row goes.
+      // No cascade: the objects of a file must be recorded for deletion before its row is deleted.
       .references(() => rooms.id),
     folderId: uuid().references(() => folders.id),
     purpose: filePurpose().notNull(),

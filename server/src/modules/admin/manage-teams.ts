@@ -17,8 +17,7 @@ import type { Team, UpdateTeamInput } from '../teams/schemas.js';
 export async function updateTeam(
   context: ServerContext,
   actor: Actor,
-  teamId: string,
-  input: UpdateTeamInput,
+  { teamId, ...input }: UpdateTeamInput & { teamId: string },
 ): Promise<Team> {
   const team = await context.database.transaction(async (transaction) => {
     const [current] = await transaction.select().from(teams).where(eq(teams.id, teamId)).for('no key update');

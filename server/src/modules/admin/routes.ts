@@ -21,7 +21,7 @@ export const adminRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: userSchema },
       },
     },
-    (request) => updateUser(context, request.actor, request.params.id, request.body),
+    ({ actor, params, body }) => updateUser(context, actor, { ...body, userId: params.id }),
   );
 
   app.delete(
@@ -36,8 +36,8 @@ export const adminRoutes: RoutePlugin = async (app, { context }) => {
         response: { 204: noContentSchema },
       },
     },
-    async (request, reply) => {
-      await revokeUserSessions(context, request.actor, request.params.id);
+    async ({ actor, params }, reply) => {
+      await revokeUserSessions(context, actor, params.id);
       return reply.code(204).send();
     },
   );
@@ -55,7 +55,7 @@ export const adminRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: teamSchema },
       },
     },
-    (request) => updateTeam(context, request.actor, request.params.id, request.body),
+    ({ actor, params, body }) => updateTeam(context, actor, { ...body, teamId: params.id }),
   );
 
   app.delete(
@@ -70,8 +70,8 @@ export const adminRoutes: RoutePlugin = async (app, { context }) => {
         response: { 204: noContentSchema },
       },
     },
-    async (request, reply) => {
-      await deleteTeam(context, request.actor, request.params.id);
+    async ({ actor, params }, reply) => {
+      await deleteTeam(context, actor, params.id);
       return reply.code(204).send();
     },
   );

@@ -11,12 +11,12 @@ import { deleteCredentials } from '../auth/revoke-credentials.js';
 import type { Actor, ServerContext } from '../context.js';
 import { promoteSuccessorsJob } from '../membership/jobs.js';
 import { promoteSuccessors } from '../membership/promote-successors.js';
-import { activeAdminCondition, lockAdmin, lockUser, serializeUser } from '../users/read-users.js';
+import { isActiveAdmin, lockAdmin, lockUser, serializeUser } from '../users/read-users.js';
 import type { User } from '../users/schemas.js';
 import type { UpdateUserInput } from './schemas.js';
 
 async function requireActiveAdmin(transaction: Transaction): Promise<void> {
-  if ((await transaction.$count(users, activeAdminCondition)) === 0) {
+  if ((await transaction.$count(users, isActiveAdmin)) === 0) {
     throw new ConflictError('last_admin', 'Cannot demote or deactivate the only active admin');
   }
 }
@@ -25,8 +25,7 @@ async function requireActiveAdmin(transaction: Transaction): Promise<void> {
 export async function updateUser(
   context: ServerContext,
   actor: Actor,
-  userId: string,
-  input: UpdateUserInput,
+  { userId, ...input }: UpdateUserInput & { userId: string },
 ): Promise<User> {
   const user = await context.database.transaction(async (transaction) => {
     // Locking the workspace row serializes these updates; otherwise the last two admins could demote each other at once.

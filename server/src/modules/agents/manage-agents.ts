@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { getSingleRow } from '../../db/rows.js';
 import { agents } from '../../db/schema/agents.js';
-import { detachFromAllRooms } from '../automations/detach-from-rooms.js';
+import { deleteDefinition } from '../automations/delete-definition.js';
 import { createDefinitionWriter } from '../automations/write-definition.js';
 import { setAutomationAttached } from '../automations/write-room-automations.js';
 import type { Actor, ServerContext } from '../context.js';
@@ -32,14 +32,10 @@ export async function updateAgent(
   return getAgent(context, actor, agentId);
 }
 
-/** Its answers stay. Detaching it cancels its active runs. */
+/** Its answers stay. */
 export async function deleteAgent(context: ServerContext, actor: Actor, agentId: string): Promise<void> {
   const agent = await requireAgent(context.database, agentId);
-  await detachFromAllRooms(context, { kind: 'agent', id: agentId });
-  await writeAgent(context, actor, 'agent.deleted', async (database) => {
-    await database.delete(agents).where(eq(agents.id, agentId));
-    return agent;
-  });
+  await deleteDefinition(context, actor, 'agent', agent);
 }
 
 export async function setAgentAttached(

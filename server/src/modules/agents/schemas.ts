@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { agentCapability } from '../../db/schema/agents.js';
 import { createListSchema, idParamsSchema, idSchema } from '../../lib/schemas.js';
-import { createNameSchema, createTextSchema } from '../../lib/text.js';
+import { createNameSchema, createTextSchema, nameSchema } from '../../lib/text.js';
 
 export const capabilitySchema = z.enum(agentCapability.enumValues);
 
@@ -28,7 +28,7 @@ export const roomAgentsSchema = createListSchema(roomAgentSchema)
   .meta({ id: 'RoomAgents' });
 
 export const createAgentSchema = z.object({
-  name: createNameSchema(80),
+  name: nameSchema,
   description: createTextSchema({ min: 0, max: 120 }).optional(),
   systemPrompt: createTextSchema({ min: 0, max: 4000 }),
   model: createNameSchema(200),

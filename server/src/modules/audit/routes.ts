@@ -1,7 +1,7 @@
-import { createListSchema } from '../../lib/schemas.js';
+import { createListSchema, cursorQuerySchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
 import { listAuditEvents } from './list-audit-events.js';
-import { auditEventSchema, auditEventsQuerySchema } from './schemas.js';
+import { auditEventSchema } from './schemas.js';
 
 export const auditRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
@@ -12,10 +12,10 @@ export const auditRoutes: RoutePlugin = async (app, { context }) => {
         tags: ['Workspace'],
         operationId: 'listAuditEvents',
         summary: 'List the audit log, newest first',
-        querystring: auditEventsQuerySchema,
+        querystring: cursorQuerySchema,
         response: { 200: createListSchema(auditEventSchema) },
       },
     },
-    (request) => listAuditEvents(context.database, request.query.cursor),
+    ({ query }) => listAuditEvents(context.database, query.cursor),
   );
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { AUDIT_ACTIONS } from '../../db/schema/audit.js';
-import { idSchema, integerCursorSchema, timestampSchema } from '../../lib/schemas.js';
+import { idSchema, timestampSchema } from '../../lib/schemas.js';
 
 export const auditEventSchema = z
   .object({
@@ -15,7 +15,5 @@ export const auditEventSchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'AuditEvent' });
-
-export const auditEventsQuerySchema = z.object({ cursor: integerCursorSchema.optional() });
 
 export type AuditEvent = z.infer<typeof auditEventSchema>;

@@ -19,7 +19,7 @@ class InvalidInvitationError extends ValidationError {
   }
 }
 
-function createValidCodeCondition({ clock }: ServerContext, code: string): SQL | undefined {
+function matchValidCode({ clock }: ServerContext, code: string): SQL | undefined {
   return and(eq(invitations.codeHash, hashInvitationCode(code)), gt(invitations.expiresAt, clock.getCurrentTime()));
 }
 
@@ -29,7 +29,7 @@ export async function previewInvitation(context: ServerContext, code: string): P
     .select({ email: invitations.email, inviterName: users.displayName })
     .from(invitations)
     .innerJoin(users, eq(users.id, invitations.invitedBy))
-    .where(createValidCodeCondition(context, code));
+    .where(matchValidCode(context, code));
   if (!invitation) throw new InvalidInvitationError();
 
   const workspace = await getWorkspace(context);
@@ -50,10 +50,7 @@ export async function acceptInvitation(
   const createdAt = context.clock.getCurrentTime();
 
   const result = await context.database.transaction(async (transaction) => {
-    const [invitation] = await transaction
-      .delete(invitations)
-      .where(createValidCodeCondition(context, code))
-      .returning();
+    const [invitation] = await transaction.delete(invitations).where(matchValidCode(context, code)).returning();
     if (!invitation) throw new InvalidInvitationError();
 
     const { email, role } = invitation;

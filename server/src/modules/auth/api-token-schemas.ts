@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { apiTokenScope } from '../../db/schema/api-tokens.js';
 import { timestampSchema } from '../../lib/schemas.js';
-import { createNameSchema } from '../../lib/text.js';
+import { nameSchema } from '../../lib/text.js';
 
 const scopeSchema = z.enum(apiTokenScope.enumValues).describe('`write` includes `read`');
 
@@ -21,7 +21,7 @@ export const issuedApiTokenSchema = apiTokenSchema
   .extend({ token: z.string().describe('Returned only this once') })
   .meta({ id: 'IssuedApiToken' });
 
-export const createApiTokenSchema = z.object({ name: createNameSchema(80), scope: scopeSchema });
+export const createApiTokenSchema = z.object({ name: nameSchema, scope: scopeSchema });
 
 export type ApiToken = z.infer<typeof apiTokenSchema>;
 export type IssuedApiToken = z.infer<typeof issuedApiTokenSchema>;

@@ -20,7 +20,7 @@ interface CreateAdminInput {
 export async function createOrResetAdmin(
   context: ServerContext,
   { email, displayName, password }: CreateAdminInput,
-): Promise<{ user: User; isNew: boolean }> {
+): Promise<{ user: User; isCreated: boolean }> {
   const values = { role: 'admin', active: true, claimed: true, passwordHash: await hashPassword(password) } as const;
 
   const result = await context.database.transaction(async (transaction) => {
@@ -37,7 +37,7 @@ export async function createOrResetAdmin(
       targetId: user.id,
       targetName: user.displayName,
     });
-    return { user, isNew: !existingRow };
+    return { user, isCreated: !existingRow };
   });
   await context.realtime.reconcileUsers([result.user.id]);
   context.realtime.publishToWorkspace({ type: 'user.changed', data: { userId: result.user.id } });

@@ -32,9 +32,9 @@ export const invitationRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: issuedInvitationSchema, 201: issuedInvitationSchema },
       },
     },
-    async (request, reply) => {
-      const { invitation, isNew } = await createInvitation(context, request.actor, request.body);
-      return reply.code(isNew ? 201 : 200).send(invitation);
+    async ({ actor, body }, reply) => {
+      const { invitation, isCreated } = await createInvitation(context, actor, body);
+      return reply.code(isCreated ? 201 : 200).send(invitation);
     },
   );
 
@@ -50,7 +50,7 @@ export const invitationRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: issuedInvitationSchema },
       },
     },
-    (request) => resendInvitation(context, request.actor, request.params.id),
+    ({ actor, params }) => resendInvitation(context, actor, params.id),
   );
 
   app.delete(
@@ -65,8 +65,8 @@ export const invitationRoutes: RoutePlugin = async (app, { context }) => {
         response: { 204: noContentSchema },
       },
     },
-    async (request, reply) => {
-      await revokeInvitation(context, request.actor, request.params.id);
+    async ({ actor, params }, reply) => {
+      await revokeInvitation(context, actor, params.id);
       return reply.code(204).send();
     },
   );

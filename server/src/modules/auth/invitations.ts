@@ -33,7 +33,7 @@ export async function createInvitation(
   context: ServerContext,
   actor: Actor,
   { email, role }: CreateInvitationInput,
-): Promise<{ invitation: IssuedInvitation; isNew: boolean }> {
+): Promise<{ invitation: IssuedInvitation; isCreated: boolean }> {
   const newId = randomUUID();
   const code = generateInvitationCode();
   const createdAt = context.clock.getCurrentTime();
@@ -61,7 +61,7 @@ export async function createInvitation(
   });
 
   const isMailed = await sendInvitationMail(context, invitation);
-  return { invitation: { ...invitation, isMailed }, isNew: invitation.id === newId };
+  return { invitation: { ...invitation, isMailed }, isCreated: invitation.id === newId };
 }
 
 export async function resendInvitation(

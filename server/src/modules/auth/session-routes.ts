@@ -17,14 +17,14 @@ export const sessionRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: sessionExpirySchema },
       },
     },
-    (request) => refreshSession(context, request.actor),
+    ({ actor }) => refreshSession(context, actor),
   );
 
   app.post(
     '/auth/logout',
     { schema: { tags, operationId: 'logOut', summary: 'End the current session', response: { 204: noContentSchema } } },
-    async (request, reply) => {
-      await revokeSession(context, request.actor, request.actor.credentialId);
+    async ({ actor }, reply) => {
+      await revokeSession(context, actor, actor.credentialId);
       return reply.code(204).send();
     },
   );
@@ -39,7 +39,7 @@ export const sessionRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: createListSchema(sessionSchema) },
       },
     },
-    (request) => listSessions(context, request.actor),
+    ({ actor }) => listSessions(context, actor),
   );
 
   app.delete(
@@ -53,8 +53,8 @@ export const sessionRoutes: RoutePlugin = async (app, { context }) => {
         response: { 204: noContentSchema },
       },
     },
-    async (request, reply) => {
-      await revokeSession(context, request.actor, request.params.id);
+    async ({ actor, params }, reply) => {
+      await revokeSession(context, actor, params.id);
       return reply.code(204).send();
     },
   );
@@ -70,8 +70,8 @@ export const sessionRoutes: RoutePlugin = async (app, { context }) => {
         response: { 204: noContentSchema },
       },
     },
-    async (request, reply) => {
-      await changePassword(context, request.actor, request.body);
+    async ({ actor, body }, reply) => {
+      await changePassword(context, actor, body);
       return reply.code(204).send();
     },
   );

@@ -32,7 +32,7 @@ export const signInRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: signInResultSchema },
       },
     },
-    (request) => logIn(context, { ...request.body, ipAddress: request.ip }),
+    ({ body, ip }) => logIn(context, { ...body, ipAddress: ip }),
   );
 
   app.post(
@@ -47,8 +47,8 @@ export const signInRoutes: RoutePlugin = async (app, { context }) => {
         response: { 202: noContentSchema },
       },
     },
-    async (request, reply) => {
-      await requestMagicLink(context, request.body.email);
+    async ({ body }, reply) => {
+      await requestMagicLink(context, body.email);
       return reply.code(202).send();
     },
   );
@@ -65,7 +65,7 @@ export const signInRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: signInResultSchema },
       },
     },
-    (request) => verifyMagicCode(context, { ...request.body, ipAddress: request.ip }),
+    ({ body, ip }) => verifyMagicCode(context, { ...body, ipAddress: ip }),
   );
 
   app.post(
@@ -80,7 +80,7 @@ export const signInRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: invitationPreviewSchema },
       },
     },
-    (request) => previewInvitation(context, request.body.code),
+    ({ body }) => previewInvitation(context, body.code),
   );
 
   app.post(
@@ -95,6 +95,6 @@ export const signInRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: signInResultSchema },
       },
     },
-    (request) => acceptInvitation(context, { ...request.body, ipAddress: request.ip }),
+    ({ body, ip }) => acceptInvitation(context, { ...body, ipAddress: ip }),
   );
 };

@@ -36,7 +36,6 @@ export async function detachFromUnownedPrivateRooms(
   });
 }
 
-/** Call it before deleting an automation. */
 export function detachFromAllRooms(context: ServerContext, automation: AutomationReference): Promise<void> {
   return changeAttachedRooms(context, automation.id, async (transaction) => {
     await detachAutomation(transaction, automation);

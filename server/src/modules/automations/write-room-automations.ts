@@ -52,7 +52,8 @@ export function setAutomationAttached(
   { roomId, isAttached, ...automation }: AutomationReference & { roomId: string; isAttached: boolean },
 ): Promise<void> {
   return changeRoomAutomationsAs(context, actor, { roomId, kind: automation.kind }, async (transaction) => {
-    await (isAttached ? attachAutomation : detachAutomation)(transaction, automation);
+    if (isAttached) await attachAutomation(transaction, automation);
+    else await detachAutomation(transaction, automation);
   });
 }
 

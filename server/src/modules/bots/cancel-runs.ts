@@ -5,11 +5,11 @@ import type { ServerContext } from '../context.js';
 import { resolveNotifications } from '../notifications/write-notifications.js';
 import { changeRoom, type RoomEventListener, type RoomTransaction } from '../rooms/change-room.js';
 import { updateApproval } from './approvals/update-approval.js';
-import { findRun } from './read-runs.js';
-import { finishRun } from './write-runs.js';
+import { findBotRun } from './read-runs.js';
+import { finishBotRun } from './write-runs.js';
 
 async function cancelRoomRun(transaction: RoomTransaction, runId: string): Promise<void> {
-  await finishRun(transaction, runId, { status: 'cancelled' });
+  await finishBotRun(transaction, runId, { status: 'cancelled' });
   const [approval] = await transaction.database
     .select({ id: approvals.id })
     .from(approvals)
@@ -20,8 +20,8 @@ async function cancelRoomRun(transaction: RoomTransaction, runId: string): Promi
 }
 
 /** Ends a run without its remaining actions, and withdraws its pending approval. */
-export async function cancelRun(context: ServerContext, runId: string): Promise<void> {
-  const run = await findRun(context.database, runId);
+export async function cancelBotRun(context: ServerContext, runId: string): Promise<void> {
+  const run = await findBotRun(context.database, runId);
   if (run) await changeRoom(context, run.roomId, (transaction) => cancelRoomRun(transaction, runId));
 }
 

@@ -8,8 +8,8 @@ import type { ServerContext } from '../context.js';
 import { changeRoom, type RoomTransaction } from '../rooms/change-room.js';
 import type { SourceMessage } from './actions/action-context.js';
 import { performAction } from './actions/perform-action.js';
-import { findRun, lockRun, type StoredRun } from './read-runs.js';
-import { finishRun } from './write-runs.js';
+import { findBotRun, lockBotRun, type StoredBotRun } from './read-runs.js';
+import { finishBotRun } from './write-runs.js';
 
 /** Returns the message unless it is deleted. The lock makes a concurrent deletion wait, and then see any routed copy. */
 async function lockSourceMessage({ database }: RoomTransaction, messageId: string): Promise<SourceMessage | undefined> {
@@ -22,14 +22,14 @@ async function lockSourceMessage({ database }: RoomTransaction, messageId: strin
 }
 
 /** Performs one action and counts it in the same transaction, so that it happens exactly once. */
-async function performNextAction(transaction: RoomTransaction, expectedRun: StoredRun): Promise<void> {
-  const run = await lockRun(transaction.database, expectedRun.id);
+async function performNextAction(transaction: RoomTransaction, expectedRun: StoredBotRun): Promise<void> {
+  const run = await lockBotRun(transaction.database, expectedRun.id);
   if (run?.status !== 'running' || run.completedActionCount !== expectedRun.completedActionCount) return;
 
   const action = run.actions[run.completedActionCount];
-  if (!action) return finishRun(transaction, run.id, { status: 'succeeded' });
+  if (!action) return finishBotRun(transaction, run.id, { status: 'succeeded' });
   const sourceMessage = run.sourceMessageId ? await lockSourceMessage(transaction, run.sourceMessageId) : undefined;
-  if (run.sourceMessageId && !sourceMessage) return finishRun(transaction, run.id, { status: 'cancelled' });
+  if (run.sourceMessageId && !sourceMessage) return finishBotRun(transaction, run.id, { status: 'cancelled' });
 
   await performAction({ transaction, run, sourceMessage }, action);
   await transaction.database
@@ -41,8 +41,8 @@ async function performNextAction(transaction: RoomTransaction, expectedRun: Stor
     .where(eq(botRuns.id, run.id));
 }
 
-function failRun(context: ServerContext, { id, roomId }: StoredRun, errorCode: string): Promise<void> {
-  return changeRoom(context, roomId, (transaction) => finishRun(transaction, id, { status: 'failed', errorCode }));
+function failRun(context: ServerContext, { id, roomId }: StoredBotRun, errorCode: string): Promise<void> {
+  return changeRoom(context, roomId, (transaction) => finishBotRun(transaction, id, { status: 'failed', errorCode }));
 }
 
 /**
@@ -54,7 +54,7 @@ export async function executeRun(
   runId: string,
   { isLastAttempt }: Pick<JobAttempt, 'isLastAttempt'>,
 ): Promise<void> {
-  let run = await findRun(context.database, runId);
+  let run = await findBotRun(context.database, runId);
   while (run?.status === 'running') {
     const expectedRun = run;
     const action = run.actions[run.completedActionCount];
@@ -66,6 +66,6 @@ export async function executeRun(
       if (isLastAttempt) await failRun(context, run, 'internal_error');
       throw error;
     }
-    run = await findRun(context.database, runId);
+    run = await findBotRun(context.database, runId);
   }
 }

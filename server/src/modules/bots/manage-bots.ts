@@ -4,7 +4,8 @@ import { eq } from 'drizzle-orm';
 
 import { getSingleRow } from '../../db/rows.js';
 import { bots } from '../../db/schema/bots.js';
-import { detachFromAllRooms, detachFromUnownedPrivateRooms } from '../automations/detach-from-rooms.js';
+import { deleteDefinition } from '../automations/delete-definition.js';
+import { detachFromUnownedPrivateRooms } from '../automations/detach-from-rooms.js';
 import { createDefinitionWriter } from '../automations/write-definition.js';
 import { setAutomationAttached } from '../automations/write-room-automations.js';
 import type { Actor, ServerContext } from '../context.js';
@@ -16,7 +17,7 @@ import { validateDefinition } from './validate-bot.js';
 
 const writeBot = createDefinitionWriter('bot');
 
-/** Counts failures afresh, and skips the scheduled times that passed while the bot was not active. */
+/** Resets `failureCount`, and skips the scheduled times that passed while the bot was not active. */
 function createStatusFields({ clock }: ServerContext, { status, trigger }: Pick<BotSummary, 'status' | 'trigger'>) {
   const nextRunAt = status === 'active' ? findNextRunTime(trigger, clock.getCurrentTime()) : null;
   return { status, failureCount: 0, nextRunAt };
@@ -57,14 +58,10 @@ export async function updateBot(
   return getBot(context, actor, botId);
 }
 
-/** Its messages, tasks and decided approvals stay. Detaching it cancels its unfinished runs. */
+/** Its messages, tasks and decided approvals stay. */
 export async function deleteBot(context: ServerContext, actor: Actor, botId: string): Promise<void> {
   const bot = await requireBot(context.database, botId);
-  await detachFromAllRooms(context, { kind: 'bot', id: botId });
-  await writeBot(context, actor, 'bot.deleted', async (database) => {
-    await database.delete(bots).where(eq(bots.id, botId));
-    return bot;
-  });
+  await deleteDefinition(context, actor, 'bot', bot);
 }
 
 export async function setBotAttached(

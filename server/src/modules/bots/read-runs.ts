@@ -10,7 +10,7 @@ import type { BotAction, BotRun } from './schemas.js';
 
 const PAGE_SIZE = 50;
 
-export type StoredRun = Omit<typeof botRuns.$inferSelect, 'actions'> & { actions: BotAction[]; botName: string };
+export type StoredBotRun = Omit<typeof botRuns.$inferSelect, 'actions'> & { actions: BotAction[]; botName: string };
 
 function selectRuns(database: Queryable) {
   return database
@@ -19,13 +19,13 @@ function selectRuns(database: Queryable) {
     .innerJoin(bots, eq(bots.id, botRuns.botId));
 }
 
-export async function findRun(database: Queryable, runId: string): Promise<StoredRun | undefined> {
+export async function findBotRun(database: Queryable, runId: string): Promise<StoredBotRun | undefined> {
   const [run] = await selectRuns(database).where(eq(botRuns.id, runId));
   return run;
 }
 
 /** The lock of the run's room is not enough, because a routing action holds that of its destination instead. */
-export async function lockRun(transaction: Transaction, runId: string): Promise<StoredRun | undefined> {
+export async function lockBotRun(transaction: Transaction, runId: string): Promise<StoredBotRun | undefined> {
   const [run] = await selectRuns(transaction).where(eq(botRuns.id, runId)).for('update', { of: botRuns });
   return run;
 }

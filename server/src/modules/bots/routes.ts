@@ -1,7 +1,7 @@
-import { createListSchema, idParamsSchema, noContentSchema } from '../../lib/schemas.js';
+import { createListSchema, cursorQuerySchema, idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
-import { cursorQuerySchema } from '../messages/schemas.js';
 import { createBot, deleteBot, updateBot } from './manage-bots.js';
+import { previewTrigger } from './preview-trigger.js';
 import { getBot, listBots } from './read-bots.js';
 import { listBotRuns } from './read-runs.js';
 import {
@@ -14,7 +14,7 @@ import {
   triggerPreviewSchema,
   updateBotSchema,
 } from './schemas.js';
-import { previewTrigger, simulateRun } from './simulate-run.js';
+import { simulateBotRun } from './simulate-run.js';
 
 const tags = ['Bots'];
 const config = { access: 'admin' } as const;
@@ -61,7 +61,7 @@ export const botRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: testRunSchema },
       },
     },
-    ({ actor, body }) => simulateRun(context, actor, body),
+    ({ actor, body }) => simulateBotRun(context, actor, body),
   );
 
   app.post(

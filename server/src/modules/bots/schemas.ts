@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { botRunStatus, botStatus } from '../../db/schema/bots.js';
 import { idListSchema, idParamsSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
-import { createNameSchema, createTextSchema } from '../../lib/text.js';
+import { createNameSchema, createTextSchema, nameSchema } from '../../lib/text.js';
 import { timeZoneSchema } from '../../lib/time-zone.js';
 import { MAX_MESSAGE_LENGTH, messageSchema } from '../messages/schemas.js';
 import { taskFieldsSchema } from '../tasks/schemas.js';
@@ -73,7 +73,7 @@ const definitionSchema = z.object({
   actions: z.array(actionSchema).min(1).max(MAX_ACTION_COUNT),
 });
 
-export const createBotSchema = definitionSchema.extend({ name: createNameSchema(80) });
+export const createBotSchema = definitionSchema.extend({ name: nameSchema });
 
 export const updateBotSchema = createBotSchema.partial().extend({
   status: z.enum(['active', 'paused']).optional().describe('Defaults to `active` if `trigger` or `actions` is given'),

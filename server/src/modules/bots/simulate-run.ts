@@ -4,13 +4,10 @@ import { parseContentWithMentions } from '../messages/message-content.js';
 import { getUser } from '../users/read-users.js';
 import { createMessageUrl } from '../workspace/link-urls.js';
 import { findRecentMatches } from './find-recent-matches.js';
-import { listNextRunTimes } from './schedules.js';
-import type { BotTrigger, TestRun, TestRunInput, TriggerPreview } from './schemas.js';
+import type { BotTrigger, TestRun, TestRunInput } from './schemas.js';
 import { getActionTemplate, renderTemplate, type TemplateValues } from './templates.js';
 import { createScheduleEvent, matchTriggerEvent, type TriggerEvent } from './trigger-events.js';
-import { validateDefinition, validateTrigger } from './validate-bot.js';
-
-const PREVIEW_RUN_COUNT = 3;
+import { validateDefinition } from './validate-bot.js';
 
 /** Shown in place of the values that only a real event has. */
 const PLACEHOLDER_VALUES: TemplateValues = {
@@ -57,7 +54,7 @@ async function createSampleEvent(
 }
 
 /** Reports what a bot would do if `actor` caused the sample event. It writes nothing. */
-export async function simulateRun(
+export async function simulateBotRun(
   context: ServerContext,
   actor: Actor,
   { sampleText, ...definition }: TestRunInput,
@@ -72,11 +69,4 @@ export async function simulateRun(
     actionTexts: actions.map((action) => renderTemplate(getActionTemplate(action)?.template ?? '', values)),
     recentMatches: trigger.kind === 'messageMatched' ? await findRecentMatches(context, actor, trigger.pattern) : null,
   };
-}
-
-/** Validates a trigger on its own, so that an editor can report a bad pattern or schedule while it is typed. */
-export function previewTrigger({ clock }: ServerContext, trigger: BotTrigger): TriggerPreview {
-  const currentTime = clock.getCurrentTime();
-  validateTrigger(trigger, currentTime);
-  return { nextRunTimes: listNextRunTimes(trigger, currentTime, PREVIEW_RUN_COUNT).map((time) => time.toISOString()) };
 }

@@ -7,7 +7,7 @@ import type { ServerContext } from '../context.js';
 import { botColumns } from './read-bots.js';
 import { findNextRunTime } from './schedules.js';
 import { createScheduleEvent } from './trigger-events.js';
-import { startRun } from './write-runs.js';
+import { startBotRun } from './write-runs.js';
 
 /** Starts each due bot once in each of its rooms. After downtime, all of a bot's missed times become one run. */
 export async function startScheduledRuns({ database, clock }: ServerContext): Promise<void> {
@@ -33,7 +33,7 @@ export async function startScheduledRuns({ database, clock }: ServerContext): Pr
         .where(and(matchAttachedAutomation(id, rooms.id), not(rooms.archived)));
       for (const room of botRooms) {
         const templateValues = { ...values, 'room.name': room.name ?? '' };
-        await startRun(transaction, { botId: id, roomId: room.id, actions, templateValues, createdAt: currentTime });
+        await startBotRun(transaction, { botId: id, roomId: room.id, actions, templateValues, createdAt: currentTime });
       }
     }
   });

@@ -1,12 +1,12 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/connection.js';
 import { agents } from '../../db/schema/agents.js';
 import { rooms } from '../../db/schema/rooms.js';
-import { users } from '../../db/schema/users.js';
 import { ValidationError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
 import { matchVisibleRooms } from '../rooms/access.js';
+import { requireActiveUsers } from '../users/require-active-users.js';
 import { compilePattern } from './patterns.js';
 import { requireValidSchedule } from './schedules.js';
 import type { BotAction, BotDefinition, BotTrigger } from './schemas.js';
@@ -37,12 +37,6 @@ function requireKnownValues({ trigger, actions }: BotDefinition, triggerValueNam
   }
 }
 
-async function requireActiveUsers(database: Queryable, field: string, userIds: string[] = []): Promise<void> {
-  const userCount = await database.$count(users, and(inArray(users.id, userIds), users.active));
-  if (userCount === userIds.length) return;
-  throw new ValidationError(field, 'unknown_user', `${field} names a user who does not exist or is deactivated`);
-}
-
 /** A private room that `actor` is not in gets the same answer as one that does not exist. */
 async function requireVisibleRoom(database: Queryable, actor: Actor, field: string, roomId: string): Promise<void> {
   const roomCount = await database.$count(rooms, and(eq(rooms.id, roomId), matchVisibleRooms(rooms.id, actor)));
@@ -57,10 +51,11 @@ async function requireExistingAgent(database: Queryable, field: string, agentId:
 async function requireTargets(database: Queryable, actor: Actor, field: string, action: BotAction): Promise<void> {
   if (action.kind === 'routeToRoom') await requireVisibleRoom(database, actor, `${field}.roomId`, action.roomId);
   if (action.kind === 'runAgent') await requireExistingAgent(database, `${field}.agentId`, action.agentId);
-  if (action.kind === 'createTask') await requireActiveUsers(database, `${field}.assigneeIds`, action.assigneeIds);
+  if (action.kind === 'createTask')
+    await requireActiveUsers(database, action.assigneeIds ?? [], `${field}.assigneeIds`);
   if (action.kind === 'requestApproval') {
-    await requireActiveUsers(database, `${field}.approverIds`, action.approverIds);
-    await requireActiveUsers(database, `${field}.escalation.approverIds`, action.escalation?.approverIds);
+    await requireActiveUsers(database, action.approverIds, `${field}.approverIds`);
+    await requireActiveUsers(database, action.escalation?.approverIds ?? [], `${field}.escalation.approverIds`);
   }
 }
 

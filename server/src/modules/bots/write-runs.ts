@@ -15,7 +15,7 @@ import type { TemplateValues } from './templates.js';
 
 const HISTORY_LIFETIME_MS = 90 * DAY_MS;
 
-export const executeRunJob = defineJob({
+export const executeBotRunJob = defineJob({
   name: 'execute_bot_run',
   payloadSchema: z.object({ runId: z.uuid() }),
   maxAttempts: 6,
@@ -28,16 +28,16 @@ interface RunOutcome {
 
 /** A bot has one queue, so it answers in the order in which it was triggered. */
 function enqueueRun(database: Queryable, { id, botId }: { id: string; botId: string }): Promise<void> {
-  return enqueueJob(database, executeRunJob, { runId: id }, { queueName: `bot:${botId}` });
+  return enqueueJob(database, executeBotRunJob, { runId: id }, { queueName: `bot:${botId}` });
 }
 
-export async function startRun(database: Queryable, run: typeof botRuns.$inferInsert): Promise<void> {
+export async function startBotRun(database: Queryable, run: typeof botRuns.$inferInsert): Promise<void> {
   const rows = await database.insert(botRuns).values(run).returning({ id: botRuns.id, botId: botRuns.botId });
   await enqueueRun(database, getSingleRow(rows));
 }
 
 /** Continues a run that waits for an approval. */
-export async function resumeRun(database: Queryable, runId: string, addedValues: TemplateValues): Promise<void> {
+export async function resumeBotRun(database: Queryable, runId: string, addedValues: TemplateValues): Promise<void> {
   const [run] = await database
     .update(botRuns)
     .set({ status: 'running', templateValues: sql`${botRuns.templateValues} || ${JSON.stringify(addedValues)}::jsonb` })
@@ -62,7 +62,7 @@ async function countFailure({ context, database, runAfterCommit }: RoomTransacti
 }
 
 /** Ends a run unless it has ended. Only `failed` and `succeeded` change the bot's count of consecutive failures. */
-export async function finishRun(transaction: RoomTransaction, runId: string, outcome: RunOutcome): Promise<void> {
+export async function finishBotRun(transaction: RoomTransaction, runId: string, outcome: RunOutcome): Promise<void> {
   const { database, currentTime } = transaction;
   const [run] = await database
     .update(botRuns)
@@ -80,7 +80,7 @@ export async function finishRun(transaction: RoomTransaction, runId: string, out
   }
 }
 
-export async function deleteOldRuns({ database, clock }: ServerContext): Promise<void> {
+export async function deleteOldBotRuns({ database, clock }: ServerContext): Promise<void> {
   const cutoff = addMilliseconds(clock.getCurrentTime(), -HISTORY_LIFETIME_MS);
   await database.delete(botRuns).where(lt(botRuns.finishedAt, cutoff));
 }

@@ -4,21 +4,18 @@ import { z } from 'zod';
 
 import { fileAccess, filePurpose } from '../../db/schema/files.js';
 import { createListSchema, idSchema, integerCursorSchema, timestampSchema } from '../../lib/schemas.js';
-import { createNameSchema, createTextSchema } from '../../lib/text.js';
+import { createNameSchema, createTextSchema, nameSchema } from '../../lib/text.js';
 
 const MAX_ALLOWED_USERS = 1000;
 
 // A bidirectional control character can make "gpj.exe" read as "exe.jpg".
 const fileNameSchema = createNameSchema(255).overwrite((name) => name.replace(/\p{Bidi_Control}/gu, ''));
-const folderNameSchema = createNameSchema(80);
 const versionSchema = z.int32().min(1);
 const accessSchema = z.enum(fileAccess.enumValues).meta({ id: 'FileAccess' });
-const purposeSchema = z
-  .enum(filePurpose.enumValues)
-  .meta({
-    id: 'FilePurpose',
-    description: 'A `document` is in the Files tab; an `attachment` belongs to its messages',
-  });
+const purposeSchema = z.enum(filePurpose.enumValues).meta({
+  id: 'FilePurpose',
+  description: 'A `document` is in the Files tab; an `attachment` belongs to its messages',
+});
 
 export const imageSizeSchema = z.object({ width: z.int(), height: z.int() });
 
@@ -115,7 +112,7 @@ export const folderListSchema = createListSchema(folderSchema)
   .extend({ attachmentCount: z.int().describe("The number of files that were sent in the room's chat") })
   .meta({ id: 'FolderList' });
 
-export const createFolderSchema = z.object({ name: folderNameSchema, parentId: idSchema.nullish() });
+export const createFolderSchema = z.object({ name: nameSchema, parentId: idSchema.nullish() });
 
 export const updateFolderSchema = createFolderSchema.partial();
 

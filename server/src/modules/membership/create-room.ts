@@ -8,9 +8,10 @@ import { teams } from '../../db/schema/teams.js';
 import { ValidationError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
 import { announceChannelChange } from '../rooms/write-room.js';
-import { insertMembers, listActiveTeamMemberIds, requireActiveUsers } from './insert-members.js';
+import { requireActiveUsers } from '../users/require-active-users.js';
+import { insertMembers, listActiveTeamMemberIds } from './insert-members.js';
 import { getRoomListEntry } from './room-list.js';
-import { createNameColumns, rethrowChannelNameConflict } from './room-name.js';
+import { createRoomNameColumns, rethrowChannelNameConflict } from './room-name.js';
 import type { CreateRoomInput, RoomListEntry } from './schemas.js';
 
 export const MIN_DIRECT_MEMBER_COUNT = 2;
@@ -90,7 +91,7 @@ export async function createRoom(
 ): Promise<{ room: RoomListEntry; isCreated: boolean }> {
   const { database, clock } = context;
   const { type, name, topic, memberIds = [], teamIds = [] } = input;
-  const details = type === 'direct' ? {} : { ...createNameColumns(type, name), topic: topic || null };
+  const details = type === 'direct' ? {} : { ...createRoomNameColumns(type, name), topic: topic || null };
   await requireValidTeams(database, input);
 
   const userIds = [...new Set([actor.id, ...memberIds])];

@@ -1,23 +1,10 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import type { Queryable, Transaction } from '../../db/connection.js';
+import type { Transaction } from '../../db/connection.js';
 import { roomMembers, type RoomMemberRow, type RoomRow } from '../../db/schema/rooms.js';
 import { teamMembers } from '../../db/schema/teams.js';
 import { users } from '../../db/schema/users.js';
-import { ValidationError } from '../../lib/errors.js';
 import { lockTeams } from '../teams/read-teams.js';
-
-/** `field` is the input field that the error names. */
-export async function requireActiveUsers(database: Queryable, userIds: string[], field: string): Promise<void> {
-  const rows = await database
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.id, userIds), eq(users.active, true)));
-  const activeUserIds = new Set(rows.map((row) => row.id));
-  const unknownUserId = userIds.find((userId) => !activeUserIds.has(userId));
-  if (unknownUserId)
-    throw new ValidationError(field, 'unknown_user', `${field}: "${unknownUserId}" is not an active user`);
-}
 
 /** Locks the teams, so that a user who leaves one at the same time is either left out here or removed afterwards. */
 export async function listActiveTeamMemberIds(database: Transaction, teamIds: string[]): Promise<string[]> {

@@ -4,7 +4,7 @@ import { ConflictError, ValidationError } from '../../lib/errors.js';
 import { foldCase } from '../../lib/text.js';
 
 /** The app shows a `#` before a channel's name, so one that the user typed is dropped. */
-export function createNameColumns(type: RoomType, typedName = ''): Pick<RoomRow, 'name' | 'normalizedChannelName'> {
+export function createRoomNameColumns(type: RoomType, typedName = ''): Pick<RoomRow, 'name' | 'normalizedChannelName'> {
   const name = type === 'channel' ? typedName.replace(/^[# ]+/, '') : typedName;
   if (!name) throw new ValidationError('name', 'room_name_required', `name is required when type is "${type}"`);
   return { name, normalizedChannelName: type === 'channel' ? foldCase(name) : null };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idListSchema, idParamsSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
-import { createNameSchema, createTextSchema } from '../../lib/text.js';
+import { createTextSchema, nameSchema } from '../../lib/text.js';
 import { messageSchema } from '../messages/schemas.js';
 import { roomRoleSchema, roomSchema, roomTypeSchema } from '../rooms/schemas.js';
 import { MAX_RETENTION_DAYS } from '../workspace/schemas.js';
@@ -10,7 +10,6 @@ export const MAX_BADGE_COUNT = 100;
 export const MAX_PREVIEW_LENGTH = 200;
 export const MAX_TOPIC_LENGTH = 250;
 
-const roomNameSchema = createNameSchema(80);
 const topicSchema = createTextSchema({ min: 0, max: MAX_TOPIC_LENGTH }).nullish();
 
 const messagePreviewSchema = messageSchema
@@ -44,14 +43,14 @@ export const roomListEntrySchema = roomSchema
 
 export const createRoomSchema = z.object({
   type: roomTypeSchema,
-  name: roomNameSchema.optional().describe('Required unless `type` is `direct`'),
+  name: nameSchema.optional().describe('Required unless `type` is `direct`'),
   topic: topicSchema,
   memberIds: idListSchema.optional().describe('The caller is always a member'),
   teamIds: idListSchema.optional().describe('At least two if `type` is `crossTeam`; otherwise none'),
 });
 
 export const updateRoomSchema = z.object({
-  name: roomNameSchema.optional(),
+  name: nameSchema.optional(),
   topic: topicSchema,
   archived: z.boolean().optional(),
   retentionDays: z.int().min(1).max(MAX_RETENTION_DAYS).nullish().describe('null keeps messages forever'),

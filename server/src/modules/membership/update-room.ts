@@ -6,7 +6,7 @@ import { changeRoomAs } from '../rooms/change-room.js';
 import { recordRoomAuditEvent } from '../rooms/record-room-audit-event.js';
 import type { Room } from '../rooms/schemas.js';
 import { announceChannelChange, writeRoom } from '../rooms/write-room.js';
-import { createNameColumns, rethrowChannelNameConflict } from './room-name.js';
+import { createRoomNameColumns, rethrowChannelNameConflict } from './room-name.js';
 import type { UpdateRoomInput } from './schemas.js';
 
 type Retention = Pick<Room, 'inheritsRetention' | 'retentionDays'>;
@@ -50,7 +50,7 @@ export async function updateRoom(
     if (hasSettings && archived !== false) requireUnarchivedRoom(previousRoom);
 
     const room = await writeRoom(transaction, {
-      ...(settings.name !== undefined && createNameColumns(previousRoom.type, settings.name)),
+      ...(settings.name !== undefined && createRoomNameColumns(previousRoom.type, settings.name)),
       ...resolveRetention(previousRoom, settings),
       topic: settings.topic === '' ? null : settings.topic,
       archived,

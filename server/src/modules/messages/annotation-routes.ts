@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { createListSchema, idParamsSchema, noContentSchema } from '../../lib/schemas.js';
+import { createListSchema, cursorQuerySchema, idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
 import { listPinnedMessages, pinMessage, unpinMessage } from './pins.js';
 import { addReaction, removeReaction } from './reactions.js';
 import { listSavedMessageIds, listSavedMessages, saveMessage, unsaveMessage } from './saved-messages.js';
-import { cursorQuerySchema, messageSchema, reactionParamsSchema } from './schemas.js';
+import { messageSchema, reactionParamsSchema } from './schemas.js';
 
 const tags = ['Reactions, pins and saved messages'];
 

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/connection.js';
 import { definePreparedStatement } from '../../db/prepared-statement.js';
@@ -28,6 +28,18 @@ export async function requireMessage(database: Queryable, messageId: string): Pr
   const message = await findMessage(database, messageId);
   if (!message) throw new NotFoundError('Message', messageId);
   return message;
+}
+
+/** Returns the message that an earlier request with the same `clientTempId` posted. Checks no access. */
+export async function findOriginalMessage(
+  database: Queryable,
+  { senderId, clientTempId, roomId }: { senderId: string; clientTempId: string; roomId: string },
+): Promise<Message | undefined> {
+  const [row] = await database
+    .select(messageColumns)
+    .from(messages)
+    .where(and(eq(messages.senderId, senderId), eq(messages.clientTempId, clientTempId), eq(messages.roomId, roomId)));
+  return row && serializeMessage(row);
 }
 
 export async function getMessage({ database }: ServerContext, actor: Actor, messageId: string): Promise<Message> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { senderKind } from '../../db/schema/messages.js';
-import { createListSchema, idParamsSchema, idSchema, integerCursorSchema, timestampSchema } from '../../lib/schemas.js';
+import { createListSchema, idParamsSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
 import { createTextSchema } from '../../lib/text.js';
 import { imageSizeSchema } from '../files/schemas.js';
 import { agentAnswerSchema } from './agent-answer-schema.js';
@@ -67,8 +67,6 @@ export const messagePageQuerySchema = z.object({
     .optional()
     .describe('Centers the page on a sequence, such as a read marker'),
 });
-
-export const cursorQuerySchema = z.object({ cursor: integerCursorSchema.optional() });
 
 export const editMessageSchema = z.object({ text: createTextSchema({ max: MAX_MESSAGE_LENGTH }) });
 

@@ -1,13 +1,11 @@
-import { and, eq } from 'drizzle-orm';
-
 import { isUniqueViolation } from '../../db/errors.js';
-import { CLIENT_TEMP_ID_INDEX, messages } from '../../db/schema/messages.js';
+import { CLIENT_TEMP_ID_INDEX } from '../../db/schema/messages.js';
 import { ConflictError, ValidationError } from '../../lib/errors.js';
 import type { Actor, ServerContext } from '../context.js';
 import { changeRoomAs } from '../rooms/change-room.js';
-import { messageColumns, serializeMessage } from './message-columns.js';
 import { parseContentWithMentions } from './message-content.js';
 import { postMessage, type MessageSender } from './post-message.js';
+import { findOriginalMessage } from './read-message.js';
 import type { Message, SendMessageInput } from './schemas.js';
 
 function getSender({ id, serviceAccountName }: Actor): MessageSender {
@@ -37,13 +35,8 @@ export async function sendMessage(
     // A retry also succeeds if the room was archived, or an attachment deleted, after the original was posted.
     const isRefusal = error instanceof ConflictError || error instanceof ValidationError;
     if (!isUniqueViolation(error, CLIENT_TEMP_ID_INDEX) && !isRefusal) throw error;
-    const [originalRow] = await context.database
-      .select(messageColumns)
-      .from(messages)
-      .where(
-        and(eq(messages.senderId, actor.id), eq(messages.clientTempId, clientTempId), eq(messages.roomId, roomId)),
-      );
-    if (!originalRow) throw error;
-    return { message: serializeMessage(originalRow), isCreated: false };
+    const message = await findOriginalMessage(context.database, { senderId: actor.id, clientTempId, roomId });
+    if (!message) throw error;
+    return { message, isCreated: false };
   }
 }

@@ -11,8 +11,8 @@ import { findRoomCutoff, isCountedMessage } from './expiry-rules.js';
 const replies = alias(messages, 'replies');
 
 /**
- * Deletes the rows of the expired `messageIds`, except a parent that still has replies. Such a parent goes with its
- * last reply. Returns the number of deleted rows.
+ * Deletes the rows of the expired `messageIds`, except a parent that still has replies. Such a parent is deleted
+ * with its last reply. Returns the number of deleted rows.
  */
 async function deleteRows(transaction: RoomTransaction, messageIds: string[], cutoff: Date): Promise<number> {
   const { database } = transaction;

@@ -6,18 +6,18 @@ import { isRunningRetentionRun, retentionRuns, type RetentionRunRow } from '../.
 import type { ServerContext } from '../context.js';
 import type { RetentionRun, RetentionStatus } from './schemas.js';
 
-export function serializeRun({ status, messageCount, roomCount, ...row }: RetentionRunRow): RetentionRun {
+export function serializeRetentionRun({ status, messageCount, roomCount, ...row }: RetentionRunRow): RetentionRun {
   const times = { startedAt: row.startedAt.toISOString(), finishedAt: row.finishedAt?.toISOString() ?? null };
   return { status, messageCount, roomCount, ...times };
 }
 
 export async function getRetentionStatus(database: Queryable): Promise<RetentionStatus> {
   const [row] = await database.select().from(retentionRuns).orderBy(desc(retentionRuns.id)).limit(1);
-  return { lastRun: row ? serializeRun(row) : null };
+  return { lastRun: row ? serializeRetentionRun(row) : null };
 }
 
 /** Inserts a run, or returns the unfinished one, which a concurrent or interrupted process started. */
-export function findOrInsertRun(database: Queryable, startedAt: Date): Promise<RetentionRunRow> {
+export function findOrInsertRetentionRun(database: Queryable, startedAt: Date): Promise<RetentionRunRow> {
   return database
     .insert(retentionRuns)
     .values({ startedAt })
@@ -44,7 +44,7 @@ export async function addToRunCounts(
     .where(eq(retentionRuns.id, runId));
 }
 
-export async function finishRun(
+export async function finishRetentionRun(
   { database, clock }: ServerContext,
   runId: number,
   status: 'succeeded' | 'failed',
@@ -54,5 +54,5 @@ export async function finishRun(
     .set({ status, finishedAt: clock.getCurrentTime() })
     .where(eq(retentionRuns.id, runId))
     .returning();
-  return serializeRun(getSingleRow(rows));
+  return serializeRetentionRun(getSingleRow(rows));
 }

@@ -1,7 +1,7 @@
 import { idParamsSchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
-import { requestRetentionRun } from './jobs.js';
 import { previewDefaultRetention, previewRoomRetention } from './preview-retention.js';
+import { requestRetentionRun } from './request-run.js';
 import { getRetentionStatus } from './retention-runs.js';
 import {
   defaultPreviewQuerySchema,
@@ -39,7 +39,7 @@ export const retentionRoutes: RoutePlugin = async (app, { context }) => {
         response: { 202: retentionRunSchema },
       },
     },
-    async (request, reply) => reply.code(202).send(await requestRetentionRun(context, request.actor)),
+    async ({ actor }, reply) => reply.code(202).send(await requestRetentionRun(context, actor)),
   );
 
   app.get(
@@ -54,7 +54,7 @@ export const retentionRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: retentionPreviewSchema },
       },
     },
-    (request) => previewDefaultRetention(context, request.query),
+    ({ query }) => previewDefaultRetention(context, query),
   );
 
   app.get(
@@ -69,6 +69,6 @@ export const retentionRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: retentionPreviewSchema },
       },
     },
-    (request) => previewRoomRetention(context, request.actor, { ...request.query, roomId: request.params.id }),
+    ({ actor, params, query }) => previewRoomRetention(context, actor, { ...query, roomId: params.id }),
   );
 };

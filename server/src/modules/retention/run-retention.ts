@@ -9,7 +9,7 @@ import { changeRoom } from '../rooms/change-room.js';
 import { getWorkspace } from '../workspace/read-workspace.js';
 import { deleteExpiredMessages } from './delete-expired-messages.js';
 import { findRoomCutoff } from './expiry-rules.js';
-import { addToRunCounts, findOrInsertRun, finishRun } from './retention-runs.js';
+import { addToRunCounts, findOrInsertRetentionRun, finishRetentionRun } from './retention-runs.js';
 import type { RetentionRun } from './schemas.js';
 
 /** Bounds both the memory in use and the time for which a room is locked. */
@@ -58,7 +58,7 @@ async function expireRoom(context: ServerContext, expiry: RoomExpiry): Promise<v
  */
 export async function runRetention(context: ServerContext, signal?: AbortSignal): Promise<RetentionRun> {
   const { database, clock, logger } = context;
-  const { id: runId } = await findOrInsertRun(database, clock.getCurrentTime());
+  const { id: runId } = await findOrInsertRetentionRun(database, clock.getCurrentTime());
   const { retentionDefaults } = await getWorkspace(context);
   let hasFailed = false;
 
@@ -75,5 +75,5 @@ export async function runRetention(context: ServerContext, signal?: AbortSignal)
       hasFailed = true;
     }
   }
-  return finishRun(context, runId, hasFailed ? 'failed' : 'succeeded');
+  return finishRetentionRun(context, runId, hasFailed ? 'failed' : 'succeeded');
 }

@@ -1,12 +1,13 @@
 import { createListSchema } from '../../lib/schemas.js';
 import type { RoutePlugin } from '../context.js';
 import {
+  fileSearchResultSchema,
   messageSearchQuerySchema,
   messageSearchResultSchema,
   searchQuerySchema,
   taskSearchResultSchema,
 } from './schemas.js';
-import { fileSearchResultSchema, searchFiles } from './search-files.js';
+import { searchFiles } from './search-files.js';
 import { searchMessages } from './search-messages.js';
 import { searchTasks } from './search-tasks.js';
 

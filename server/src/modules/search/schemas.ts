@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { timeCursorSchema } from '../../db/time-order.js';
 import { idSchema, timeInputSchema } from '../../lib/schemas.js';
 import { createTextSchema } from '../../lib/text.js';
+import { fileSchema } from '../files/schemas.js';
 import { messageSchema } from '../messages/schemas.js';
 import { taskSchema } from '../tasks/schemas.js';
 
@@ -34,7 +35,10 @@ export const messageSearchResultSchema = messageSchema.extend(snippetFields).met
 
 export const taskSearchResultSchema = taskSchema.extend(snippetFields).meta({ id: 'TaskSearchResult' });
 
+export const fileSearchResultSchema = fileSchema.extend(snippetFields).meta({ id: 'FileSearchResult' });
+
 export type MessageSearchQuery = z.infer<typeof messageSearchQuerySchema>;
 export type MessageSearchResult = z.infer<typeof messageSearchResultSchema>;
-export type TaskSearchQuery = z.infer<typeof searchQuerySchema>;
+export type SearchQuery = z.infer<typeof searchQuerySchema>;
 export type TaskSearchResult = z.infer<typeof taskSearchResultSchema>;
+export type FileSearchResult = z.infer<typeof fileSearchResultSchema>;

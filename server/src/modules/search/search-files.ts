@@ -1,5 +1,4 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import type { z } from 'zod';
 
 import { files, fileVersions } from '../../db/schema/files.js';
 import { formatTimeCursor, matchRowsAfterCursor, orderNewestFirst } from '../../db/time-order.js';
@@ -9,12 +8,9 @@ import { formatSearchQuery } from '../../lib/search/search-terms.js';
 import type { Actor, ServerContext } from '../context.js';
 import { matchOpenableFiles } from '../files/access.js';
 import { isCurrentVersion, serializeFile } from '../files/read-files.js';
-import { fileSchema } from '../files/schemas.js';
 import { matchVisibleRooms } from '../rooms/access.js';
 import { runSearch } from './run-search.js';
-import { SEARCH_PAGE_SIZE, snippetFields, type searchQuerySchema } from './schemas.js';
-
-export const fileSearchResultSchema = fileSchema.extend(snippetFields).meta({ id: 'FileSearchResult' });
+import { SEARCH_PAGE_SIZE, type FileSearchResult, type SearchQuery } from './schemas.js';
 
 const orderColumns = { createdAt: fileVersions.createdAt, sequence: fileVersions.version, id: files.id };
 
@@ -22,8 +18,8 @@ const orderColumns = { createdAt: fileVersions.createdAt, sequence: fileVersions
 export function searchFiles(
   context: ServerContext,
   actor: Actor,
-  { query, roomId, cursor }: z.infer<typeof searchQuerySchema>,
-): Promise<List<z.infer<typeof fileSearchResultSchema>>> {
+  { query, roomId, cursor }: SearchQuery,
+): Promise<List<FileSearchResult>> {
   return runSearch(context, query, async (database, terms) => {
     const rows = await database
       .select({ file: files, version: fileVersions, position: orderColumns })

@@ -9,7 +9,7 @@ import type { Actor, ServerContext } from '../context.js';
 import { matchVisibleRooms } from '../rooms/access.js';
 import { serializeTask, taskColumns } from '../tasks/task-columns.js';
 import { runSearch } from './run-search.js';
-import { SEARCH_PAGE_SIZE, type TaskSearchQuery, type TaskSearchResult } from './schemas.js';
+import { SEARCH_PAGE_SIZE, type SearchQuery, type TaskSearchResult } from './schemas.js';
 
 /** Quotes the title if any term matches it, and otherwise the description. */
 function createTaskSnippet({ title, description }: TaskRow, terms: SearchTerm[]): Snippet {
@@ -21,7 +21,7 @@ function createTaskSnippet({ title, description }: TaskRow, terms: SearchTerm[])
 export function searchTasks(
   context: ServerContext,
   actor: Actor,
-  { query, roomId, cursor }: TaskSearchQuery,
+  { query, roomId, cursor }: SearchQuery,
 ): Promise<List<TaskSearchResult>> {
   return runSearch(context, query, async (database, terms) => {
     const rows = await database

@@ -1,7 +1,7 @@
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
 import { decodeSlackEntities } from '../messages/markdown/slack-entities.js';
 
-export interface SlackTextOptions {
+export interface ExportedTextOptions {
   /** Returns the Markdown for a reference such as `@U123`, `#C123` or `!here`. By default its label is shown as text. */
   formatReference?(target: string): string | undefined;
   /** Applied to the text outside code and links. */
@@ -26,7 +26,7 @@ function decodeCode(code: string): string {
   return decodeSlackEntities(code.replace(REFERENCE_PATTERN, (_match, target, label) => label ?? target));
 }
 
-function convertReference(target: string, label: string | undefined, options: SlackTextOptions): string {
+function convertReference(target: string, label: string | undefined, options: ExportedTextOptions): string {
   if (LINK_TARGET_PATTERN.test(target)) return label ? `[${escapeMarkdown(label)}](<${target}>)` : `<${target}>`;
   if (!/^[@#!]/.test(target)) return escapeMarkdown(label ?? `<${target}>`);
 
@@ -35,7 +35,7 @@ function convertReference(target: string, label: string | undefined, options: Sl
   return options.formatReference?.(target) ?? escapeMarkdown(target.startsWith('!date^') ? name : sigil + name);
 }
 
-function convertToken(groups: Partial<Record<string, string>>, options: SlackTextOptions): string {
+function convertToken(groups: Partial<Record<string, string>>, options: ExportedTextOptions): string {
   const { code, target, label, delimiter = '', content = '' } = groups;
   if (code) return `\`${decodeCode(code)}\``;
   if (target) {
@@ -49,7 +49,7 @@ function convertToken(groups: Partial<Record<string, string>>, options: SlackTex
   return `${marker}${convertInlines(trimmedContent, options)}${marker}${content.slice(trimmedContent.length)}`;
 }
 
-function convertInlines(text: string, options: SlackTextOptions): string {
+function convertInlines(text: string, options: ExportedTextOptions): string {
   const convertPlainText = (part: string) => escapeMarkdown(decodeSlackEntities(options.transformText?.(part) ?? part));
   let markdown = '';
   let offset = 0;
@@ -60,7 +60,7 @@ function convertInlines(text: string, options: SlackTextOptions): string {
   return markdown + convertPlainText(text.slice(offset));
 }
 
-function convertLine(line: string, options: SlackTextOptions): string {
+function convertLine(line: string, options: ExportedTextOptions): string {
   const { quote, listMarker = '' } = LINE_PREFIX_PATTERN.exec(line)?.groups ?? {};
   const text = line.replace(LINE_PREFIX_PATTERN, '').replace(MENTION_BOUNDARY_PATTERN, ' ');
   return (quote ? '> ' : '') + listMarker.replace(/[^ \d.]+/, '-') + convertInlines(text, options);
@@ -70,7 +70,7 @@ function convertLine(line: string, options: SlackTextOptions): string {
  * Converts exported `mrkdwn` to Markdown that looks as the message did in Slack, so all other syntax is escaped.
  * `convertSlackText` differs: it lets Markdown through, because webhook senders mix the two.
  */
-export function convertExportedText(text: string, options: SlackTextOptions = {}): string {
+export function convertExportedText(text: string, options: ExportedTextOptions = {}): string {
   // split() puts the captured code at the odd indexes.
   const segments = text.split(CODE_BLOCK_PATTERN).map((segment, index) => {
     if (index % 2 === 1) return `\`\`\`\n${decodeCode(segment).trimEnd()}\n\`\`\``;

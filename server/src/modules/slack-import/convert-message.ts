@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { sanitizeText, truncateText } from '../../lib/text.js';
+import { MAX_NAME_LENGTH, sanitizeText, truncateText } from '../../lib/text.js';
 import { formatSlackPayload } from '../integrations/incoming/format-slack-payload.js';
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
 import { joinParagraphs } from '../messages/markdown/format-markdown.js';
@@ -12,7 +12,6 @@ import { convertExportedText } from './convert-exported-text.js';
 import { findEmoji, replaceShortcodes } from './emoji.js';
 import type { ImportContext } from './import-context.js';
 import type { SlackMessage } from './schemas.js';
-import { MAX_NAME_LENGTH } from './user-directory.js';
 
 /** Slack's own limit, which is above the limit for a message that is sent here. */
 const MAX_SLACK_TEXT_LENGTH = 40_000;

@@ -4,15 +4,14 @@ import { getSingleRow } from '../../db/rows.js';
 import { rooms } from '../../db/schema/rooms.js';
 import { slackConversations } from '../../db/schema/slack-import.js';
 import { SECOND_MS } from '../../lib/clock.js';
-import { foldCase, truncateText } from '../../lib/text.js';
+import { foldCase, MAX_NAME_LENGTH, truncateText } from '../../lib/text.js';
 import { insertRoom, MAX_DIRECT_MEMBER_COUNT, MIN_DIRECT_MEMBER_COUNT } from '../membership/create-room.js';
-import { createNameColumns } from '../membership/room-name.js';
+import { createRoomNameColumns } from '../membership/room-name.js';
 import { MAX_TOPIC_LENGTH } from '../membership/schemas.js';
 import type { User } from '../users/schemas.js';
 import { convertText } from './convert-message.js';
 import type { ImportContext } from './import-context.js';
 import type { SlackConversation } from './schemas.js';
-import { MAX_NAME_LENGTH } from './user-directory.js';
 
 const UNKNOWN_CREATOR_ID = 'UNKNOWN';
 
@@ -56,7 +55,11 @@ function formatDirectGroupName({ userDirectory }: ImportContext, { members }: Sl
   return truncateText(`Slack: ${names.join(', ')}`, MAX_NAME_LENGTH);
 }
 
-async function createRoom(importContext: ImportContext, conversation: SlackConversation, id: string): Promise<void> {
+async function insertImportedRoom(
+  importContext: ImportContext,
+  conversation: SlackConversation,
+  id: string,
+): Promise<void> {
   const { context, report } = importContext;
   const { type, created } = conversation;
   const { ownerId, userIds } = await resolveMembers(importContext, conversation);
@@ -71,7 +74,7 @@ async function createRoom(importContext: ImportContext, conversation: SlackConve
       ? truncateText(convertText(importContext, description).plainText, MAX_TOPIC_LENGTH)
       : null;
     const archived = conversation.is_archived ?? false;
-    await insertRoom(context, { ...room, type, ...createNameColumns(type, name), topic, archived }, userIds);
+    await insertRoom(context, { ...room, type, ...createRoomNameColumns(type, name), topic, archived }, userIds);
     return;
   }
 
@@ -107,7 +110,7 @@ export async function importRoom(
     report.warnings.push(`${conversation.name ?? slackId} was deleted after an earlier import, so it was skipped`);
     return undefined;
   }
-  await createRoom(importContext, conversation, importedConversation.roomId);
+  await insertImportedRoom(importContext, conversation, importedConversation.roomId);
   report.addCount('rooms');
   return importedConversation;
 }

@@ -9,7 +9,7 @@ const optionalIdSchema = slackIdSchema.optional().catch(undefined);
 const textSchema = z.string().overwrite(sanitizeText).nullish();
 
 /** Converts a `ts` such as "1700000000.000100", which identifies a message in its conversation, to microseconds. */
-const timestampSchema = z
+const slackTimestampSchema = z
   .string()
   .regex(/^\d{1,10}\.\d{1,6}$/)
   .transform((ts) => Math.round(Number(ts) * 1e6));
@@ -39,8 +39,8 @@ export const slackConversationSchema = z.object({
 });
 
 export const slackMessageSchema = z.object({
-  ts: timestampSchema,
-  thread_ts: timestampSchema.nullish(),
+  ts: slackTimestampSchema,
+  thread_ts: slackTimestampSchema.nullish(),
   subtype: textSchema,
   text: textSchema,
   user: optionalIdSchema,
@@ -48,7 +48,7 @@ export const slackMessageSchema = z.object({
   bot_id: optionalIdSchema,
   bot_profile: z.object({ name: textSchema }).nullish(),
   username: textSchema,
-  edited: z.object({ ts: timestampSchema }).optional().catch(undefined),
+  edited: z.object({ ts: slackTimestampSchema }).optional().catch(undefined),
   reactions: z.array(z.object({ name: z.string(), users: z.array(z.string()) })).nullish(),
   files: z.array(z.object({ name: textSchema, permalink: textSchema })).nullish(),
   attachments: z.array(z.looseObject({ from_url: textSchema })).nullish(),

@@ -1,15 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 
 import { users } from '../../db/schema/users.js';
-import { truncateText } from '../../lib/text.js';
+import { MAX_NAME_LENGTH, truncateText } from '../../lib/text.js';
 import type { ServerContext } from '../context.js';
 import { findDefaultUsername, insertUser } from '../users/insert-user.js';
 import { serializeUser } from '../users/read-users.js';
 import { emailSchema, type User } from '../users/schemas.js';
 import type { ImportReport } from './report.js';
 import type { SlackUser } from './schemas.js';
-
-export const MAX_NAME_LENGTH = 80;
 
 function getDisplayName({ id, name, real_name, profile }: SlackUser): string {
   const displayName = [profile?.real_name, real_name, profile?.display_name, name].find((value) => value?.trim());
@@ -82,8 +80,8 @@ export class UserDirectory {
     if (active && email === placeholderEmail) {
       this.#report.warnings.push(`${displayName} has no email address in users.json and was given ${email}`);
     }
-    // The Slack handle takes the place of the address's local part, so that people keep their `@name`.
-    const username = await findDefaultUsername(database, slackUser.name ? `${slackUser.name}@` : email);
+    // The Slack handle is preferred, so that people keep their `@name`.
+    const username = await findDefaultUsername(database, slackUser.name || email);
     const createdAt = clock.getCurrentTime();
     const user = await insertUser(database, { email, displayName, username, active, claimed: false, createdAt });
     realtime.publishToWorkspace({ type: 'user.changed', data: { userId: user.id } });

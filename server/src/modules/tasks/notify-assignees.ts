@@ -2,6 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { notifications } from '../../db/schema/notifications.js';
 import { users } from '../../db/schema/users.js';
+import type { Actor } from '../context.js';
 import { deleteNotifications, notifyUsers } from '../notifications/write-notifications.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
 import type { Task } from './schemas.js';

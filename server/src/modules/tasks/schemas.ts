@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { TASK_FIELDS, taskPriority } from '../../db/schema/tasks.js';
 import { createListSchema, idListSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
-import { createNameSchema, createTextSchema, foldCase } from '../../lib/text.js';
+import { createNameSchema, createTextSchema, foldCase, nameSchema } from '../../lib/text.js';
 
 export const MAX_TASK_TITLE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 10_000;
@@ -61,7 +61,7 @@ export const assignedTasksSchema = createListSchema(taskSchema)
   .meta({ id: 'AssignedTasks' });
 
 export const createTaskListSchema = z.object({
-  name: createNameSchema(80).optional(),
+  name: nameSchema.optional(),
   stages: z
     .array(stageNameSchema)
     .min(1)

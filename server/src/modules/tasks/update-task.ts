@@ -23,7 +23,7 @@ export interface TaskChange extends Partial<TaskFields> {
   taskId: string;
   /** Defaults to now. */
   updatedAt?: string;
-  /** Where in `stage` the task goes. Without it, the task goes last in a new stage and stays put in its own. */
+  /** Sets the position in `stage`. Without it, the task is appended to a new stage, or keeps its position. */
   neighbors?: TaskNeighbors;
 }
 

@@ -33,6 +33,6 @@ export const teamRoutes: RoutePlugin = async (app, { context }) => {
         response: { 201: teamSchema },
       },
     },
-    async (request, reply) => reply.code(201).send(await createTeam(context, request.actor, request.body)),
+    async ({ actor, body }, reply) => reply.code(201).send(await createTeam(context, actor, body)),
   );
 };

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from '../../lib/schemas.js';
-import { createNameSchema } from '../../lib/text.js';
+import { nameSchema } from '../../lib/text.js';
 
 const MAX_TEAM_SIZE = 5000;
-
-const teamNameSchema = createNameSchema(80);
 
 const memberIdsSchema = z
   .array(idSchema)
@@ -16,10 +14,10 @@ export const teamSchema = z
   .object({ id: idSchema, name: z.string(), memberIds: z.array(idSchema), createdAt: timestampSchema })
   .meta({ id: 'Team' });
 
-export const createTeamSchema = z.object({ name: teamNameSchema, memberIds: memberIdsSchema.default([]) });
+export const createTeamSchema = z.object({ name: nameSchema, memberIds: memberIdsSchema.default([]) });
 
 export const updateTeamSchema = z
-  .object({ name: teamNameSchema, memberIds: memberIdsSchema.describe('Replaces the whole member list') })
+  .object({ name: nameSchema, memberIds: memberIdsSchema.describe('Replaces the whole member list') })
   .partial();
 
 export type Team = z.infer<typeof teamSchema>;

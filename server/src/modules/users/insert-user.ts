@@ -7,20 +7,20 @@ import { foldCase } from '../../lib/text.js';
 import { rethrowUserConflict } from './conflicts.js';
 import { serializeUser } from './read-users.js';
 import type { User } from './schemas.js';
-import { deriveUsername, pickAvailableUsername } from './username.js';
+import { deriveUsername, findAvailableUsername } from './username.js';
 
 export interface NewUser extends Omit<typeof users.$inferInsert, 'username' | 'normalizedUsername'> {
   /** Defaults to the local part of `email`, with a numeric suffix if that is taken. */
   username?: string;
 }
 
-export async function findDefaultUsername(database: Queryable, email: string): Promise<string> {
-  const baseUsername = deriveUsername(email);
+export async function findDefaultUsername(database: Queryable, emailOrHandle: string): Promise<string> {
+  const baseUsername = deriveUsername(emailOrHandle);
   const rows = await database
     .select({ normalizedUsername: users.normalizedUsername })
     .from(users)
     .where(sql`starts_with(${users.normalizedUsername}, ${foldCase(baseUsername)})`);
-  return pickAvailableUsername(baseUsername, new Set(rows.map((row) => row.normalizedUsername)));
+  return findAvailableUsername(baseUsername, new Set(rows.map((row) => row.normalizedUsername)));
 }
 
 export async function insertUser(database: Queryable, user: NewUser): Promise<User> {

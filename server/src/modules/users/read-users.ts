@@ -11,7 +11,7 @@ import type { User } from './schemas.js';
 
 const nameCollator = new Intl.Collator('en');
 
-export const activeAdminCondition = and(eq(users.role, 'admin'), eq(users.active, true), eq(users.claimed, true));
+export const isActiveAdmin = and(eq(users.role, 'admin'), eq(users.active, true), eq(users.claimed, true));
 
 export function serializeUser(row: UserRow): User {
   const { id, displayName, username, email, avatarFileId, role, active, claimed } = row;
@@ -65,5 +65,5 @@ export async function listUsers(database: Queryable, condition?: SQL): Promise<L
 }
 
 export async function isAdmin(database: Queryable, userId: string): Promise<boolean> {
-  return (await database.$count(users, and(eq(users.id, userId), activeAdminCondition))) > 0;
+  return (await database.$count(users, and(eq(users.id, userId), isActiveAdmin))) > 0;
 }

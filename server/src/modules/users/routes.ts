@@ -10,7 +10,7 @@ export const userRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/me',
     { schema: { tags, operationId: 'getCurrentUser', summary: 'Get the caller', response: { 200: userSchema } } },
-    (request) => getUser(context.database, request.actor.id),
+    ({ actor }) => getUser(context.database, actor.id),
   );
 
   app.patch(
@@ -24,7 +24,7 @@ export const userRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: userSchema },
       },
     },
-    (request) => updateProfile(context, request.actor, request.body),
+    ({ actor, body }) => updateProfile(context, actor, body),
   );
 
   app.get(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { userRole } from '../../db/schema/users.js';
 import { idSchema, timestampSchema } from '../../lib/schemas.js';
-import { createNameSchema } from '../../lib/text.js';
+import { createNameSchema, nameSchema } from '../../lib/text.js';
 import { isReservedUsername, MAX_USERNAME_LENGTH, USERNAME_PATTERN } from './username.js';
 
 // The HTML pattern, unlike Zod's default, accepts intranet hosts without a dot and punycode top-level domains.
@@ -13,7 +13,7 @@ export const emailSchema = z
   .max(254, { abort: true })
   .regex(z.regexes.html5Email, 'Invalid email address');
 
-export const displayNameSchema = createNameSchema(80);
+export const displayNameSchema = nameSchema;
 
 export const usernameSchema = createNameSchema(MAX_USERNAME_LENGTH)
   .overwrite((username) => username.replace(/^@/, ''))

@@ -12,10 +12,10 @@ export function isReservedUsername(username: string): boolean {
   return foldCase(username) === 'all';
 }
 
-/** Converts the local part of `email` to a valid username that is short enough to take a numeric suffix. */
-export function deriveUsername(email: string): string {
-  const username = email
-    .slice(0, email.lastIndexOf('@'))
+/** Converts a handle, or an email's local part, to a valid username short enough to take a numeric suffix. */
+export function deriveUsername(emailOrHandle: string): string {
+  const username = emailOrHandle
+    .replace(/@.*/, '')
     .replace(/[^\p{L}\p{N}._-]/gu, '')
     .slice(0, MAX_USERNAME_LENGTH - MAX_SUFFIX_LENGTH)
     .replace(/^[._-]+|[._-]+$/g, '');
@@ -23,7 +23,7 @@ export function deriveUsername(email: string): string {
 }
 
 /** Returns the first of `kit`, `kit2`, `kit3`... that is neither reserved nor in `normalizedUsernames`. */
-export function pickAvailableUsername(baseUsername: string, normalizedUsernames: ReadonlySet<string>): string {
+export function findAvailableUsername(baseUsername: string, normalizedUsernames: ReadonlySet<string>): string {
   let username = baseUsername;
   for (let suffix = 2; isReservedUsername(username) || normalizedUsernames.has(foldCase(username)); suffix++) {
     username = `${baseUsername}${suffix}`;

@@ -24,6 +24,6 @@ export const linkRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/links/messages/:id',
     { config: { access: 'public' }, schema: { hide: true, params: idParamsSchema } },
-    (request, reply) => sendLinkPage(reply, 'Read this message in Roomstead', `messages/${request.params.id}`),
+    ({ params }, reply) => sendLinkPage(reply, 'Read this message in Roomstead', `messages/${params.id}`),
   );
 };

@@ -33,6 +33,6 @@ export const workspaceRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: workspaceSchema },
       },
     },
-    (request) => updateWorkspace(context, request.actor, request.body),
+    ({ actor, body }) => updateWorkspace(context, actor, body),
   );
 };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_UPLOAD_BYTES } from '../../db/schema/workspace.js';
 import { idSchema } from '../../lib/schemas.js';
-import { createNameSchema } from '../../lib/text.js';
+import { nameSchema } from '../../lib/text.js';
 
 export const healthSchema = z
   .object({
@@ -38,7 +38,7 @@ export const workspaceSchema = z
 
 export const updateWorkspaceSchema = z
   .object({
-    name: createNameSchema(80),
+    name: nameSchema,
     retentionDefaults: retentionDefaultsSchema.partial().describe('An omitted room type keeps its value'),
     pushPreviews: z.boolean(),
     maxUploadBytes: z.int().min(1).max(MAX_UPLOAD_BYTES),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createListSchema, noContentSchema } from '../../../lib/schemas.js';
 import type { RoutePlugin } from '../../context.js';
+import { listModels } from './list-models.js';
 import { getModelProvider } from './read-provider.js';
 import {
   connectionTestSchema,
@@ -9,7 +10,7 @@ import {
   modelProviderSchema,
   saveModelProviderSchema,
 } from './schemas.js';
-import { listModels, testModelProvider } from './test-provider.js';
+import { testModelProvider } from './test-provider.js';
 import { deleteModelProvider, saveModelProvider } from './write-provider.js';
 
 const tags = ['Agents'];

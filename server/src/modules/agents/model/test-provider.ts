@@ -2,13 +2,11 @@ import { and, eq, not } from 'drizzle-orm';
 
 import { agentCapability, agents, modelProviders } from '../../../db/schema/agents.js';
 import { SECOND_MS } from '../../../lib/clock.js';
-import { ConflictError } from '../../../lib/errors.js';
-import type { List } from '../../../lib/schemas.js';
 import type { Actor, ServerContext } from '../../context.js';
 import { createAgent } from '../manage-agents.js';
-import { MODEL_LIST_TIMEOUT_MS, requestCompletion, requestModelNames } from './model-client.js';
+import { requestCompletion, requestModelNames } from './model-client.js';
 import { convertToModelError, ModelError } from './model-error.js';
-import { findProviderSettings, requireProviderSettings, resolveApiKey } from './read-provider.js';
+import { findProviderSettings, resolveApiKey } from './read-provider.js';
 import type { ConnectionTest, ModelConnection } from './schemas.js';
 import { runWithTimeout } from './run-with-timeout.js';
 
@@ -75,12 +73,4 @@ export async function testModelProvider(
 export async function testSavedProvider(context: ServerContext, actor: Actor, signal: AbortSignal): Promise<void> {
   const settings = await findProviderSettings(context);
   if (settings) await testModelProvider(context, actor, settings, signal);
-}
-
-export async function listModels(context: ServerContext): Promise<List<string>> {
-  const settings = await requireProviderSettings(context);
-  const items = await requestModelNames(settings, AbortSignal.timeout(MODEL_LIST_TIMEOUT_MS)).catch((error: Error) => {
-    throw new ConflictError('model_unavailable', error.message);
-  });
-  return { items, nextCursor: null };
 }

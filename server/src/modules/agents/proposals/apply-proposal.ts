@@ -1,7 +1,4 @@
-import { z } from 'zod';
-
 import { ConflictError, ForbiddenError, HttpError, NotFoundError, ValidationError } from '../../../lib/errors.js';
-import { idSchema } from '../../../lib/schemas.js';
 import type { Actor, ServerContext } from '../../context.js';
 import type { ProposedChange } from '../../messages/agent-answer-schema.js';
 import { changeMessageAs, updateMessage } from '../../messages/change-message.js';
@@ -12,16 +9,7 @@ import { insertTask } from '../../tasks/create-task.js';
 import { requireRoomTaskList } from '../../tasks/read-task-lists.js';
 import { requireTaskRow } from '../../tasks/read-tasks.js';
 import { applyTaskChange } from '../../tasks/update-task.js';
-import { MAX_CHANGE_COUNT } from './resolve-changes.js';
-
-export const applyProposalSchema = z.object({
-  changeIndexes: z
-    .array(z.int().min(0))
-    .min(1)
-    .max(MAX_CHANGE_COUNT)
-    .overwrite((indexes) => [...new Set(indexes)]),
-  listId: idSchema.optional().describe("Takes the new tasks instead of the proposal's own list"),
-});
+import type { ApplyProposalInput } from './schemas.js';
 
 async function applyChange(
   transaction: RoomTransaction,
@@ -58,7 +46,7 @@ async function applyChange(
 export function applyProposal(
   context: ServerContext,
   actor: Actor,
-  { messageId, changeIndexes, listId }: z.infer<typeof applyProposalSchema> & { messageId: string },
+  { messageId, changeIndexes, listId }: ApplyProposalInput & { messageId: string },
 ): Promise<Message> {
   return changeMessageAs(context, actor, messageId, async (transaction, message) => {
     requireUndeletedMessage(message);

@@ -8,8 +8,7 @@ import type { ProposedChange } from '../../messages/agent-answer-schema.js';
 import { taskFieldsSchema } from '../../tasks/schemas.js';
 import type { ToolCall } from '../model/model-client.js';
 import type { ContextTask, RoomContext } from '../runs/read-context.js';
-
-export const MAX_CHANGE_COUNT = 20;
+import { MAX_CHANGE_COUNT } from './schemas.js';
 
 const createTaskInputSchema = z.object({
   title: z.string(),

@@ -7,7 +7,7 @@ import { messages } from '../../../db/schema/messages.js';
 import type { ServerContext } from '../../context.js';
 import { changeRoom, type RoomTransaction } from '../../rooms/change-room.js';
 import { convertToModelError, ModelError } from '../model/model-error.js';
-import { finishRoomRuns, finishRun } from './finish-runs.js';
+import { finishRoomRuns, finishAgentRun } from './finish-runs.js';
 import { generateAnswer, type GeneratedAnswer } from './generate-answer.js';
 import { postAnswer } from './post-answer.js';
 import { publishRunState } from './publish-run.js';
@@ -70,7 +70,7 @@ export async function executeAgentRun(
     const failureReason = convertToModelError(error, signal).reason;
     // A cancelled run also ends here with `timeout`, and keeps its status.
     if (failureReason !== 'timeout') context.logger.warn({ err: error, runId }, 'Agent run failed');
-    await finishRun(context, runId, { status: 'failed', failureReason });
+    await finishAgentRun(context, runId, { status: 'failed', failureReason });
   } finally {
     abortRequest();
     await statusPolling;

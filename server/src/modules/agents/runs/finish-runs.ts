@@ -29,7 +29,7 @@ function writeOutcome(database: Queryable, condition: SQL | undefined, outcome: 
     .returning();
 }
 
-export async function finishRun(context: ServerContext, runId: string, outcome: RunOutcome): Promise<void> {
+export async function finishAgentRun(context: ServerContext, runId: string, outcome: RunOutcome): Promise<void> {
   const [run] = await writeOutcome(context.database, eq(agentRuns.id, runId), outcome);
   if (run) publishRunState(context, run);
 }
@@ -47,13 +47,13 @@ export async function finishRoomRuns(
 /** The process that executes the run, whichever it is, sees the new status and aborts its model request. */
 export async function cancelAgentRun(context: ServerContext, actor: Actor, runId: string): Promise<AgentRun> {
   await getAgentRun(context, actor, runId);
-  await finishRun(context, runId, { status: 'cancelled' });
+  await finishAgentRun(context, runId, { status: 'cancelled' });
   return getAgentRun(context, actor, runId);
 }
 
 /** Fails a run that is still active at its deadline because it was never started or its process crashed. */
 export function expireAgentRun(context: ServerContext, runId: string): Promise<void> {
-  return finishRun(context, runId, { status: 'failed', failureReason: 'timeout' });
+  return finishAgentRun(context, runId, { status: 'failed', failureReason: 'timeout' });
 }
 
 function matchRunsRevokedBy(event: RoomEvent): SQL | undefined {

@@ -23,7 +23,7 @@ export function serializeRunState(row: AgentRunRow): Omit<AgentRun, 'prompt'> {
   };
 }
 
-export function serializeRun(row: AgentRunRow): AgentRun {
+export function serializeAgentRun(row: AgentRunRow): AgentRun {
   return { ...serializeRunState(row), prompt: row.prompt };
 }
 
@@ -37,7 +37,7 @@ export async function getAgentRun({ database }: ServerContext, actor: Actor, run
   if (!row) throw new NotFoundError('AgentRun', runId);
   if (row.requestedBy !== actor.id) throw new ForbiddenError();
   await requireRoomAccess(database, actor, row.roomId, 'read');
-  return serializeRun(row);
+  return serializeAgentRun(row);
 }
 
 export async function getLatestAgentRun(
@@ -52,5 +52,5 @@ export async function getLatestAgentRun(
     .where(matchRequesterRuns(roomId, actor.id))
     .orderBy(desc(isActiveAgentRun), desc(agentRuns.createdAt))
     .limit(1);
-  return { run: row ? serializeRun(row) : null };
+  return { run: row ? serializeAgentRun(row) : null };
 }

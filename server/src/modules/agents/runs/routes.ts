@@ -1,7 +1,8 @@
 import { idParamsSchema } from '../../../lib/schemas.js';
 import type { RoutePlugin } from '../../context.js';
 import { messageSchema } from '../../messages/schemas.js';
-import { applyProposal, applyProposalSchema } from '../proposals/apply-proposal.js';
+import { applyProposal } from '../proposals/apply-proposal.js';
+import { applyProposalSchema } from '../proposals/schemas.js';
 import { cancelAgentRun } from './finish-runs.js';
 import { getAgentRun, getLatestAgentRun } from './read-runs.js';
 import { agentRunSchema, latestAgentRunSchema, startAgentRunSchema } from './schemas.js';

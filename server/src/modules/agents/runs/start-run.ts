@@ -17,7 +17,7 @@ import { requireProviderSettings } from '../model/read-provider.js';
 import { requireAgent } from '../read-agents.js';
 import { finishRoomRuns } from './finish-runs.js';
 import { publishRunState } from './publish-run.js';
-import { matchRequesterRuns, serializeRun } from './read-runs.js';
+import { matchRequesterRuns, serializeAgentRun } from './read-runs.js';
 import { MAX_PROMPT_LENGTH, type AgentRun, type StartAgentRunInput } from './schemas.js';
 
 const payloadSchema = z.object({ runId: z.uuid() });
@@ -74,7 +74,7 @@ export async function enqueueAgentRun(transaction: RoomTransaction, newRun: NewA
   await enqueueJob(database, executeAgentRunJob, { runId: run.id }, { queueName });
   await enqueueJob(database, expireAgentRunJob, { runId: run.id }, { runAt: run.expiresAt });
   transaction.runAfterCommit(() => publishRunState(context, run));
-  return serializeRun(run);
+  return serializeAgentRun(run);
 }
 
 export function startAgentRun(

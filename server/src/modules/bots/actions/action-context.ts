@@ -1,5 +1,5 @@
 import type { RoomTransaction } from '../../rooms/change-room.js';
-import type { StoredRun } from '../read-runs.js';
+import type { StoredBotRun } from '../read-runs.js';
 
 export interface SourceMessage {
   id: string;
@@ -9,7 +9,7 @@ export interface SourceMessage {
 export interface ActionContext {
   /** Of the run's room, or of the destination for `routeToRoom`. */
   transaction: RoomTransaction;
-  run: StoredRun;
+  run: StoredBotRun;
   /** The message that triggered the run, if one did. */
   sourceMessage?: SourceMessage;
 }

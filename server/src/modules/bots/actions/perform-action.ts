@@ -10,7 +10,7 @@ import { requestApproval } from './request-approval.js';
 import { routeToRoom } from './route-to-room.js';
 
 /** A bot that was triggered inside a thread answers there, whatever `inThread` is. */
-async function postAnswer(
+async function postTemplateMessage(
   actionContext: ActionContext,
   { text, inThread }: ActionOfKind<'postMessage'>,
 ): Promise<void> {
@@ -48,7 +48,7 @@ async function askAgent(actionContext: ActionContext, { agentId, prompt }: Actio
 export function performAction(actionContext: ActionContext, action: BotAction): Promise<void> {
   switch (action.kind) {
     case 'postMessage':
-      return postAnswer(actionContext, action);
+      return postTemplateMessage(actionContext, action);
     case 'routeToRoom':
       return routeToRoom(actionContext);
     case 'createTask':

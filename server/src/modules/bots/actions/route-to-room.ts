@@ -2,14 +2,9 @@ import { routedMessages } from '../../../db/schema/bots.js';
 import { ConflictError } from '../../../lib/errors.js';
 import { truncateText } from '../../../lib/text.js';
 import { isAutomationAttached } from '../../automations/read-room-automations.js';
-import type { ServerContext } from '../../context.js';
-import { updateMessage } from '../../messages/change-message.js';
-import { eraseMessageContent } from '../../messages/erase-message-content.js';
 import { escapeMarkdown } from '../../messages/markdown/escape-markdown.js';
 import { parseContentWithoutMentions } from '../../messages/message-content.js';
-import { findMessage } from '../../messages/read-message.js';
 import { MAX_MESSAGE_LENGTH } from '../../messages/schemas.js';
-import { changeRoom } from '../../rooms/change-room.js';
 import type { TemplateValues } from '../templates.js';
 import type { ActionContext } from './action-context.js';
 import { postBotMessage } from './post-bot-message.js';
@@ -39,13 +34,4 @@ export async function routeToRoom(actionContext: ActionContext): Promise<void> {
   const copy = await postBotMessage(actionContext, { content });
   if (sourceMessage)
     await database.insert(routedMessages).values({ messageId: copy.id, sourceMessageId: sourceMessage.id });
-}
-
-export async function eraseRoutedMessage(context: ServerContext, messageId: string): Promise<void> {
-  const message = await findMessage(context.database, messageId);
-  if (!message || message.deletedAt) return;
-  await changeRoom(context, message.roomId, async (transaction) => {
-    await eraseMessageContent(transaction, [messageId]);
-    await updateMessage(transaction, messageId, 'message.deleted');
-  });
 }

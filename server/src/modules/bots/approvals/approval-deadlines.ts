@@ -4,7 +4,7 @@ import type { ApprovalRow } from '../../../db/schema/bots.js';
 import { defineJob } from '../../../jobs/queue.js';
 import type { ServerContext } from '../../context.js';
 import { changeRoom, type RoomTransaction } from '../../rooms/change-room.js';
-import { finishRun } from '../write-runs.js';
+import { finishBotRun } from '../write-runs.js';
 import { notifyAboutOutcome, notifyApprovers } from './approval-notifications.js';
 import { findApprovalRow } from './read-approvals.js';
 import { updateApproval } from './update-approval.js';
@@ -45,6 +45,6 @@ export function expireApproval(context: ServerContext, approvalId: string): Prom
   return changePendingApproval(context, approvalId, async (transaction, approval) => {
     await updateApproval(transaction, approvalId, { state: 'expired' });
     await notifyAboutOutcome(transaction, approval, 'Expired without a decision');
-    await finishRun(transaction, approval.runId, { status: 'expired' });
+    await finishBotRun(transaction, approval.runId, { status: 'expired' });
   });
 }

@@ -3,7 +3,7 @@ import { ConflictError, ForbiddenError } from '../../../lib/errors.js';
 import type { Actor, ServerContext } from '../../context.js';
 import { changeRoomAs } from '../../rooms/change-room.js';
 import { getUser } from '../../users/read-users.js';
-import { finishRun, resumeRun } from '../write-runs.js';
+import { finishBotRun, resumeBotRun } from '../write-runs.js';
 import { notifyAboutOutcome } from './approval-notifications.js';
 import { requireApprovalRow, serializeApproval } from './read-approvals.js';
 import type { Approval, Decision } from './schemas.js';
@@ -36,8 +36,8 @@ export async function decideApproval(
     const { displayName } = await getUser(database, actor.id);
     const isApproved = state === 'approved';
     await notifyAboutOutcome(transaction, approval, `${isApproved ? 'Approved' : 'Rejected'} by ${displayName}`);
-    if (isApproved) await resumeRun(database, approval.runId, { 'approver.name': displayName });
-    else await finishRun(transaction, approval.runId, { status: 'rejected' });
+    if (isApproved) await resumeBotRun(database, approval.runId, { 'approver.name': displayName });
+    else await finishBotRun(transaction, approval.runId, { status: 'rejected' });
     return updateApproval(transaction, approvalId, { state, decidedBy: actor.id, decidedAt: currentTime });
   });
 }

@@ -2,7 +2,6 @@ import { hash } from 'node:crypto';
 
 import { and, eq } from 'drizzle-orm';
 
-import { messages } from '../../../db/schema/messages.js';
 import { webhooks } from '../../../db/schema/webhooks.js';
 import { decryptSecret } from '../../../lib/encryption.js';
 import { ForbiddenError, UnauthorizedError } from '../../../lib/errors.js';
@@ -11,6 +10,7 @@ import { triggerWebhookBots } from '../../bots/trigger-bots.js';
 import type { Actor, ServerContext } from '../../context.js';
 import { parseContentWithMentions, type MessageContent } from '../../messages/message-content.js';
 import { postMessage } from '../../messages/post-message.js';
+import { findOriginalMessage } from '../../messages/read-message.js';
 import { changeRoom, changeRoomAs, type RoomTransaction } from '../../rooms/change-room.js';
 import { findWebhookRow, isAttachedWebhook } from '../webhooks/read-webhooks.js';
 import { formatPayload } from './format-payload.js';
@@ -51,14 +51,7 @@ async function postEvent(
   { payload, content, clientTempId }: ExternalEvent,
 ): Promise<void> {
   const { database, room } = transaction;
-  if (clientTempId) {
-    const isOriginal = and(
-      eq(messages.senderId, id),
-      eq(messages.clientTempId, clientTempId),
-      eq(messages.roomId, room.id),
-    );
-    if ((await database.$count(messages, isOriginal)) > 0) return;
-  }
+  if (clientTempId && (await findOriginalMessage(database, { senderId: id, clientTempId, roomId: room.id }))) return;
   const message = await postMessage(transaction, { sender: { kind: 'bot', id, name }, content, clientTempId });
   await triggerWebhookBots(transaction, { message, payload });
 }

@@ -1,6 +1,5 @@
-import { createListSchema, idParamsSchema } from '../../../lib/schemas.js';
+import { createListSchema, cursorQuerySchema, idParamsSchema } from '../../../lib/schemas.js';
 import type { RoutePlugin } from '../../context.js';
-import { cursorQuerySchema } from '../../messages/schemas.js';
 import { listDeliveries, repeatDelivery, sendTestDelivery } from './delivery-log.js';
 import { webhookDeliverySchema } from './schemas.js';
 

@@ -4,7 +4,8 @@ import type { Queryable } from '../../../db/connection.js';
 import { getSingleRow } from '../../../db/rows.js';
 import { apiTokens, serviceAccounts } from '../../../db/schema/api-tokens.js';
 import { generateApiToken } from '../../auth/generate-api-token.js';
-import { detachFromAllRooms, detachFromUnownedPrivateRooms } from '../../automations/detach-from-rooms.js';
+import { deleteDefinition } from '../../automations/delete-definition.js';
+import { detachFromUnownedPrivateRooms } from '../../automations/detach-from-rooms.js';
 import { createDefinitionWriter } from '../../automations/write-definition.js';
 import { setAutomationAttached } from '../../automations/write-room-automations.js';
 import type { Actor, ServerContext } from '../../context.js';
@@ -75,11 +76,7 @@ export async function revokeServiceAccountToken(context: ServerContext, actor: A
 /** Its messages, tasks and files stay. */
 export async function deleteServiceAccount(context: ServerContext, actor: Actor, id: string): Promise<void> {
   const account = await getServiceAccount(context, actor, id);
-  await detachFromAllRooms(context, { kind, id });
-  await writeServiceAccount(context, actor, 'serviceAccount.deleted', async (database) => {
-    await database.delete(serviceAccounts).where(eq(serviceAccounts.id, id));
-    return account;
-  });
+  await deleteDefinition(context, actor, kind, account);
 }
 
 export async function setServiceAccountAttached(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idParamsSchema, idSchema, timestampSchema } from '../../../lib/schemas.js';
-import { createNameSchema } from '../../../lib/text.js';
+import { nameSchema } from '../../../lib/text.js';
 
 export const serviceAccountSchema = z
   .object({
@@ -23,7 +23,7 @@ export const roomServiceAccountSchema = serviceAccountSchema
   .extend({ isAttached: z.boolean() })
   .meta({ id: 'RoomServiceAccount' });
 
-export const serviceAccountFieldsSchema = z.object({ name: createNameSchema(80) });
+export const serviceAccountFieldsSchema = z.object({ name: nameSchema });
 
 export const roomServiceAccountParamsSchema = idParamsSchema.extend({ serviceAccountId: idSchema });
 

@@ -10,7 +10,8 @@ import { NotFoundError } from '../../../lib/errors.js';
 import { getSecretSuffix } from '../../../lib/tokens.js';
 import { recordAuditEvent } from '../../audit/record-audit-event.js';
 import { changeRoomAutomationsAs } from '../../automations/access.js';
-import { detachFromAllRooms, detachFromUnownedPrivateRooms } from '../../automations/detach-from-rooms.js';
+import { deleteDefinition } from '../../automations/delete-definition.js';
+import { detachFromUnownedPrivateRooms } from '../../automations/detach-from-rooms.js';
 import { createDefinitionWriter } from '../../automations/write-definition.js';
 import {
   announceAutomationChange,
@@ -95,11 +96,7 @@ export async function rotateWebhookSecret(context: ServerContext, actor: Actor, 
 
 export async function deleteWebhook(context: ServerContext, actor: Actor, id: string): Promise<void> {
   const webhook = await requireWebhookRow(context.database, id);
-  await detachFromAllRooms(context, { kind, id });
-  await writeWebhook(context, actor, 'webhook.deleted', async (database) => {
-    await database.delete(webhooks).where(eq(webhooks.id, id));
-    return webhook;
-  });
+  await deleteDefinition(context, actor, kind, webhook);
 }
 
 export async function setWebhookAttached(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { deliveryStatus, WEBHOOK_EVENT_TYPES, webhookDirection } from '../../../db/schema/webhooks.js';
 import { idParamsSchema, idSchema, timestampSchema } from '../../../lib/schemas.js';
-import { createNameSchema, createTextSchema } from '../../../lib/text.js';
+import { createTextSchema, nameSchema } from '../../../lib/text.js';
 
 const directionSchema = z.enum(webhookDirection.enumValues);
 const eventTypeSchema = z.enum(WEBHOOK_EVENT_TYPES).meta({ id: 'WebhookEventType' });
@@ -39,7 +39,7 @@ export const roomWebhookSchema = webhookSchema
   .meta({ id: 'RoomWebhook' });
 
 const webhookFieldsSchema = z.object({
-  name: createNameSchema(80),
+  name: nameSchema,
   targetUrl: createTextSchema({ max: 2000 }).nullish().describe('An http or https URL. Required if outgoing.'),
   events: z
     .array(eventTypeSchema)
