@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '../../../theme/metrics';
 import { Pressable } from '../../../ui/pressable';
@@ -9,6 +9,11 @@ import type { EmojiEntry } from './emoji-catalog';
 const CELL_SIZE = 48;
 // Few enough that the sheet fits above the keyboard of a small phone.
 const ROW_COUNT = 4;
+
+/** Leaves half a column at the edge, which shows that the grid scrolls. */
+function calculateColumnWidth(gridWidth: number): number {
+  return gridWidth / (Math.round(gridWidth / CELL_SIZE) - 0.5);
+}
 
 interface EmojiButtonProps {
   entry: EmojiEntry;
@@ -41,6 +46,7 @@ interface EmojiGridProps {
 
 /** Scrolls sideways at a fixed height, so that its sheet keeps one size for every category and search. */
 export function EmojiGrid({ entries, onSelect, onShowSkinTones }: EmojiGridProps): ReactNode {
+  const columnWidth = calculateColumnWidth(useWindowDimensions().width - spacing.sm);
   if (entries.length === 0) {
     return (
       <View style={[styles.grid, styles.emptyGrid]}>
@@ -58,7 +64,7 @@ export function EmojiGrid({ entries, onSelect, onShowSkinTones }: EmojiGridProps
       horizontal
       data={columns}
       renderItem={({ item: column }) => (
-        <View>
+        <View style={{ width: columnWidth }}>
           {column.map((entry) => (
             <EmojiButton
               key={entry.emoji}
@@ -69,7 +75,7 @@ export function EmojiGrid({ entries, onSelect, onShowSkinTones }: EmojiGridProps
           ))}
         </View>
       )}
-      getItemLayout={(_columns, index) => ({ index, length: CELL_SIZE, offset: spacing.sm + index * CELL_SIZE })}
+      getItemLayout={(_columns, index) => ({ index, length: columnWidth, offset: spacing.sm + index * columnWidth })}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
