@@ -27,8 +27,8 @@ export interface HeadlessApp {
   restart(): Promise<void>;
 }
 
-let stopWatching: () => void = noop;
-afterEach(() => stopWatching());
+let stopApp: () => void = noop;
+afterEach(() => stopApp());
 
 /** Resolves when the app is connected and has no request in flight and no write to send. */
 export async function waitUntilIdle({ queryClient }: HeadlessApp): Promise<void> {
@@ -55,13 +55,19 @@ export async function startHeadlessApp(user: TestUser): Promise<HeadlessApp> {
 
   async function restart() {
     focusManager.setFocused(false);
-    stopWatching();
-    app.queryClient.unmount();
-    app.queryClient = createQueryClient();
-    app.queryClient.mount();
+    stopApp();
+    const queryClient = createQueryClient();
+    app.queryClient = queryClient;
+    queryClient.mount();
     focusManager.setFocused(true);
-    await restoreData(app.queryClient, services);
-    stopWatching = watchSession(app.queryClient, services);
+    await restoreData(queryClient, services);
+    const stopWatching = watchSession(queryClient, services);
+    stopApp = () => {
+      stopWatching();
+      // A mounted client would refetch its open queries whenever a later test goes online.
+      queryClient.unmount();
+      stopApp = noop;
+    };
   }
 
   const app: HeadlessApp = {
