@@ -39,7 +39,7 @@ test("an outgoing webhook made in the app delivers the room's messages", async (
 
   await sendMessage(ada, room, 'Ship it');
 
-  await expect(page.getByRole('button', { name: /^Message sent.*Delivered/ })).toBeVisible({ timeout: 15_000 });
+  await expect(page.getByRole('button', { name: /^Message sent.*Delivered/ })).toBeVisible();
 });
 
 test('an app made in the app posts in its room with the token that was shown', async ({ server, openApp }) => {

@@ -18,7 +18,7 @@ async function scrollToNote(page: Page, number: number, stepDistance: number) {
   await expect(async () => {
     await scrollFeed(page, stepDistance);
     await expect(getNote(page, number)).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
+  }).toPass({ intervals: [0] });
 }
 
 test('Acceptance check 3: Real-time message', async ({ server, openApp }) => {

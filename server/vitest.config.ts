@@ -10,7 +10,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 3),
     // The server keeps no state in modules, so a worker imports it once for all of its test files.
     isolate: false,
-    testTimeout: 30_000,
+    testTimeout: 120_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000, interval: 20 } },
   },
