@@ -10,6 +10,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   timeout: 'The server took too long to answer. Try again.',
   unexpected_response: "Can't reach server",
   internal_error: 'The server had a problem. Try again in a moment.',
+  database_unavailable: "The server can't reach its database. Try again in a moment.",
   unauthorized: 'Your session has ended. Sign in again.',
   forbidden: "You don't have access",
   not_found: 'This no longer exists',
@@ -45,6 +46,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   // Files
   transfer_failed: 'The transfer was interrupted. Try again.',
   file_too_large: 'This file is larger than the server allows',
+  upload_expired: 'The upload took too long. Try again.',
   storage_full: 'The server has run out of space. Tell your admin.',
   file_name_taken: 'That folder already has a file with this name',
   file_access_mismatch: 'A file with this name is already here, with different access',

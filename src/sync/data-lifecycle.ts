@@ -3,7 +3,7 @@ import { focusManager, type QueryClient } from '@tanstack/react-query';
 import type { Services } from '../services/services';
 import { restoreSession, useSessionStore } from '../store/session-store';
 import type { Session } from '../types/session';
-import { discardAllUploads } from './files/uploader';
+import { abortAllUploads, discardAllUploads } from './files/uploader';
 import { createCacheStorage } from './persistence/cache-storage';
 import { startSync } from './start-sync';
 
@@ -26,7 +26,7 @@ function startSessionTasks(queryClient: QueryClient, services: Services, session
     stopTasks() {
       stopSync();
       stopSaving();
-      discardAllUploads(services.fileTransfer);
+      abortAllUploads();
     },
   };
 }
@@ -36,10 +36,12 @@ export function watchSession(queryClient: QueryClient, services: Services): () =
   const startTasks = (session: Session | null) => session && startSessionTasks(queryClient, services, session);
   let tasks = startTasks(useSessionStore.getState().session);
 
-  const unsubscribeFromSession = useSessionStore.subscribe(({ session }, previousState) => {
+  const unsubscribeFromSession = useSessionStore.subscribe(({ session, isExpired }, previousState) => {
     if (session?.token === previousState.session?.token) return;
     tasks?.stopTasks();
     tasks?.eraseCache();
+    // Like drafts, uploads outlive an expired session but not a sign-out.
+    if (!session && !isExpired) discardAllUploads(services.fileTransfer);
     tasks = startTasks(session);
   });
 

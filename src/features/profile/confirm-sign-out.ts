@@ -2,6 +2,7 @@ import { signOut } from '../../api/session/session-requests';
 import { formatCount } from '../../lib/format-count';
 import { useDraftsStore } from '../../store/drafts-store';
 import { useOutboxStore } from '../../store/outbox-store';
+import { useUploadsStore } from '../../store/uploads-store';
 import { sendMessageHandler } from '../../sync/messages/message-outbox';
 import { advanceReadMarkerHandler } from '../../sync/rooms/read-marker-outbox';
 import { showConfirmDialog } from '../../ui/confirm-dialog';
@@ -28,6 +29,7 @@ function describeUnsentItems(): string {
     message: messageCount,
     change: items.length - messageCount,
     draft: Object.keys(useDraftsStore.getState().drafts).length,
+    file: useUploadsStore.getState().uploads.length,
   };
   return Object.entries(countsByNoun)
     .filter(([, count]) => count > 0)

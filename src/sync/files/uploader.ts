@@ -9,9 +9,10 @@ import { useServices } from '../../services/services';
 import {
   addUpload,
   removeUpload,
+  setUploadProgress,
   updateUpload,
   useUploadsStore,
-  type Upload,
+  type StoredUpload,
   type UploadTarget,
 } from '../../store/uploads-store';
 import type { FileAccess, LocalFile } from '../../types/files';
@@ -19,13 +20,21 @@ import { showToast } from '../../ui/toast';
 
 interface Uploader {
   startUpload(localFile: LocalFile, target: UploadTarget, access?: FileAccess): void;
-  retryUpload(upload: Upload): void;
+  retryUpload(upload: StoredUpload): void;
   /** Cancels the upload if it is running, and forgets it. */
-  discardUpload(upload: Upload): void;
+  discardUpload(upload: StoredUpload): void;
 }
 
-function discardUpload(fileTransfer: FileTransfer, { clientTempId, abortController, localFile }: Upload): void {
-  abortController.abort();
+/** The running transfers, by `clientTempId`. */
+const abortControllers = new Map<string, AbortController>();
+
+/** Stops the running transfers. Their uploads stay in the store, for the user to retry. */
+export function abortAllUploads(): void {
+  for (const abortController of abortControllers.values()) abortController.abort();
+}
+
+function discardUpload(fileTransfer: FileTransfer, { clientTempId, localFile }: StoredUpload): void {
+  abortControllers.get(clientTempId)?.abort();
   removeUpload(clientTempId);
   fileTransfer.releaseFile(localFile.uri);
 }
@@ -34,10 +43,13 @@ export function discardAllUploads(fileTransfer: FileTransfer): void {
   for (const upload of useUploadsStore.getState().uploads) discardUpload(fileTransfer, upload);
 }
 
-async function sendUpload(queryClient: QueryClient, fileTransfer: FileTransfer, upload: Upload): Promise<void> {
+async function sendUpload(queryClient: QueryClient, fileTransfer: FileTransfer, upload: StoredUpload): Promise<void> {
   const { clientTempId, roomId, purpose, folderId, access, localFile } = upload;
-  const { signal } = upload.abortController;
-  updateUpload(clientTempId, { progress: 0, errorCode: null });
+  if (abortControllers.has(clientTempId)) return;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  abortControllers.set(clientTempId, abortController);
+  setUploadProgress(clientTempId, 0);
   try {
     const file = await uploadFile(fileTransfer, {
       fields: {
@@ -50,7 +62,10 @@ async function sendUpload(queryClient: QueryClient, fileTransfer: FileTransfer, 
       },
       localUri: localFile.uri,
       signal,
-      onProgress: (progress) => updateUpload(clientTempId, { progress }),
+      onProgress(progress) {
+        // A native progress event can arrive after the response.
+        if (abortControllers.has(clientTempId)) setUploadProgress(clientTempId, progress);
+      },
     });
     if (purpose === 'attachment') {
       if (!file.isLocked) cacheAttachment(queryClient, file);
@@ -65,6 +80,9 @@ async function sendUpload(queryClient: QueryClient, fileTransfer: FileTransfer, 
     updateUpload(clientTempId, { errorCode: getErrorCode(error) });
     // The user may have left the screen that shows the upload.
     showToast(`Couldn't upload ${localFile.name}`);
+  } finally {
+    abortControllers.delete(clientTempId);
+    setUploadProgress(clientTempId, undefined);
   }
 }
 
@@ -74,8 +92,7 @@ export function useUploader(): Uploader {
   const { fileTransfer } = useServices();
   return {
     startUpload(localFile, target, access) {
-      const initialState = { abortController: new AbortController(), progress: 0, errorCode: null, fileId: null };
-      const upload = { ...target, ...initialState, clientTempId: createUuid(), localFile, access };
+      const upload = { ...target, clientTempId: createUuid(), localFile, access, errorCode: null, fileId: null };
       addUpload(upload);
       void sendUpload(queryClient, fileTransfer, upload);
     },

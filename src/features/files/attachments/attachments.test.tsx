@@ -74,6 +74,34 @@ it('shows the attachment of a message that waits in the outbox', async () => {
   expect(await screen.findByRole('button', { name: /^notes\.txt/ })).toBeOnTheScreen();
 });
 
+it("sends a draft's attachment after a restart", async () => {
+  const { app, ada, room } = await openRoom();
+  await pickFiles(app, 'Attach', [NOTES]);
+  await screen.findByText('5 B');
+
+  await app.restart(`/rooms/${room.id}`);
+  await pressButton('Send');
+
+  const expectedMessage = { attachmentIds: [expect.any(String)] };
+  await waitFor(async () => expect(await listMessages(ada, room)).toMatchObject([expectedMessage]));
+});
+
+it('offers to retry an upload that a restart interrupted', async () => {
+  const { app, room } = await openRoom();
+  jest
+    .spyOn(app.services.fileTransfer, 'uploadFile')
+    .mockImplementationOnce(
+      (_target, { signal }) => new Promise((_resolve, reject) => signal?.addEventListener('abort', reject)),
+    );
+  await pickFiles(app, 'Attach', [NOTES]);
+  await screen.findByText('Uploading · 0%');
+
+  await app.restart(`/rooms/${room.id}`);
+  await pressButton('Retry');
+
+  expect(await screen.findByText('5 B')).toBeOnTheScreen();
+});
+
 it('refuses more than ten attachments', async () => {
   const { app } = await openRoom();
 
