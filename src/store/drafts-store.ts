@@ -30,3 +30,9 @@ export function saveDraft(target: DraftTarget, text: string): void {
   if (text === '') delete drafts[key];
   useDraftsStore.setState({ drafts });
 }
+
+/** Removes `submittedText` from the draft of `target`, and keeps what the user typed during its request. */
+export function removeFromDraft(target: DraftTarget, submittedText: string): void {
+  const draft = useDraftsStore.getState().drafts[getDraftKey(target)];
+  if (draft?.startsWith(submittedText)) saveDraft(target, draft.slice(submittedText.length).trimStart());
+}

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createAgent, createAgentFixture, createThreadFixture, setModelBehavior } from '../../../test/fixtures/agents';
 import { pressButton, waitUntilTextIsGone } from '../../../test/jest/interactions';
-import { findComposer, findInFeed, sendFromComposer } from '../../../test/jest/message-interactions';
+import { findComposer, findInFeed, sendFromComposer, typeInComposer } from '../../../test/jest/message-interactions';
 import { renderApp } from '../../../test/jest/render-app';
+import { holdResponses } from '../../../test/jest/request-faults';
 import { setUpServer } from '../../../test/jest/set-up-server';
 
 const server = setUpServer();
@@ -19,6 +20,19 @@ describe('the composer', () => {
     await sendFromComposer(command);
 
     expect(await findInFeed(expectedText)).toBeOnTheScreen();
+  });
+
+  it('keeps what the user types while a question is being sent', async () => {
+    const { ben, room } = await createAgentFixture(server);
+    await renderApp({ user: ben, route: `/rooms/${room.id}` });
+    const runRequest = holdResponses(/^POST .*\/runs$/);
+    await sendFromComposer('/ask Who?');
+    await runRequest.firstResponse;
+
+    await typeInComposer('/ask Who? Lunch is here');
+    runRequest.release();
+
+    expect(await screen.findByDisplayValue('Lunch is here')).toBeOnTheScreen();
   });
 
   it('keeps the question when no model is connected, and says who can connect one', async () => {

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { isActiveRun } from '../../../api/agents/run-queries';
 import { startRun } from '../../../api/agents/run-requests';
 import { showErrorToast } from '../../../components/show-error-toast';
-import { saveDraft, useDraft } from '../../../store/drafts-store';
+import { removeFromDraft, saveDraft, useDraft } from '../../../store/drafts-store';
 import type { AgentCapability, RoomAgent } from '../../../types/agents';
 import { playImpactHaptic } from '../../../ui/haptics';
 import { useLatestRun, type NamedRun } from '../run/use-latest-run';
@@ -46,7 +46,7 @@ export function useAgentPanel({ roomId, agents }: AgentPanelOptions): AgentPanel
       playImpactHaptic();
       Keyboard.dismiss();
       await startRun(queryClient, { ...request, roomId, agentId: agent.id });
-      if (request.prompt === draft) changeDraft('');
+      if (request.prompt === draft) removeFromDraft(draftTarget, draft);
     },
     onError: showErrorToast,
   });

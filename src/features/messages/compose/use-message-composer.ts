@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 import type { Suggestion } from '../../../components/composer/suggestion-list';
 import { runAction } from '../../../components/run-action';
-import { saveDraft, useDraft } from '../../../store/drafts-store';
+import { removeFromDraft, saveDraft, useDraft } from '../../../store/drafts-store';
 import { sendMessage } from '../../../sync/messages/message-writes';
 import type { Room } from '../../../types/rooms';
 import { playImpactHaptic } from '../../../ui/haptics';
@@ -54,7 +54,7 @@ export function useMessageComposer({
 
   async function sendDraft(): Promise<void> {
     const outcome = await runCommandText(commands, draft);
-    if (outcome === 'completed') saveDraft(draftTarget, '');
+    if (outcome === 'completed') removeFromDraft(draftTarget, draft);
     if (outcome !== 'message') return;
     await sendMessage({ ...draftTarget, text: draft.trim(), attachmentIds: attachments.attachmentIds });
     attachments.clearAttachments();
