@@ -13,16 +13,10 @@ interface MessagePermissions {
 
 /** Returns which actions to offer `userId`. The server enforces the same rules. */
 export function getMessagePermissions(
-  {
-    senderId,
-    threadParentId,
-    createdAt,
-    deletedAt,
-    agentAnswer,
-  }: Pick<Message, 'senderId' | 'threadParentId' | 'createdAt' | 'deletedAt'> & Partial<Pick<Message, 'agentAnswer'>>,
+  { senderId, threadParentId, createdAt, deletedAt, agentAnswer }: Message,
   { isMember, canWrite, canModerate }: ConversationAccess,
   userId: string,
-  now = Date.now(),
+  serverTime: number,
 ): MessagePermissions {
   const isOwn = senderId === userId;
   const canChange = canWrite && !deletedAt;
@@ -30,7 +24,7 @@ export function getMessagePermissions(
     canAnnotate: canChange,
     // Only other people's top-level messages count as unread.
     canMarkUnread: isMember && !isOwn && !deletedAt && !threadParentId,
-    canEdit: canChange && isOwn && now - Date.parse(createdAt) < EDIT_WINDOW_MS,
+    canEdit: canChange && isOwn && serverTime - Date.parse(createdAt) < EDIT_WINDOW_MS,
     canDelete: canChange && (isOwn || canModerate || agentAnswer?.requestedBy === userId),
   };
 }

@@ -17,6 +17,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useIsMessageSaved } from '../../../api/messages/collection-queries';
 import { runAction } from '../../../components/run-action';
 import { removeOutboxItem } from '../../../store/outbox-store';
+import { estimateServerTime } from '../../../store/server-clock-store';
 import { useCurrentUserId } from '../../../store/session-store';
 import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
 import { showActionSheet } from '../../../ui/action-sheet';
@@ -48,6 +49,7 @@ export function useMessageActions(message: OverlaidMessage): () => void {
       message,
       conversation,
       currentUserId,
+      estimateServerTime(),
     );
     const hasContent = message.deletedAt === null;
     const isPinned = message.pinnedAt !== null;

@@ -6,6 +6,7 @@ import { getNotificationPreferencesQuery } from '../../../api/notifications/noti
 import { createThrottledTask } from '../../../lib/throttled-task';
 import type { PushService } from '../../../services/push-service';
 import { useConnectionStore } from '../../../store/connection-store';
+import { estimateServerTime } from '../../../store/server-clock-store';
 import { subscribeToAlertChanges } from '../../../sync/notifications/notification-events';
 import type { Alert } from '../../../types/notifications';
 import { getNotificationRoute } from '../notification-kinds';
@@ -21,7 +22,7 @@ export function useAlertChecks(pushService: PushService): void {
   const isOnScreen = useEffectEvent((alert: Alert) => getNotificationRoute(alert).split('?')[0] === pathname);
 
   useEffect(() => {
-    let focusChangeTime = Date.now();
+    let focusChangeTime = estimateServerTime();
     // The badges are enough for what arrived before the user opened the app.
     const shouldShow = (alert: Alert) =>
       !focusManager.isFocused() || (Date.parse(alert.createdAt) >= focusChangeTime && !isOnScreen(alert));
@@ -37,7 +38,7 @@ export function useAlertChecks(pushService: PushService): void {
       backgroundCheck.cancel,
       subscribeToAlertChanges(requestCheck),
       useConnectionStore.subscribe(({ status }) => status === 'connected' && requestCheck()),
-      focusManager.subscribe(() => (focusChangeTime = Date.now())),
+      focusManager.subscribe(() => (focusChangeTime = estimateServerTime())),
     ];
     return () => cleanupFunctions.forEach((cleanUp) => cleanUp());
   }, [pushService]);
