@@ -1,3 +1,9 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { requireSession } from '../../api/client';
+import { listMessagesOldestFirst } from '../../api/messages/message-pages';
+import { getMessagesQuery } from '../../api/messages/message-queries';
+import { removeOutboxItem } from '../../store/outbox-store';
 import type { Message } from '../../types/messages';
 import { enqueueWrite } from '../outbox/enqueue-write';
 import { advanceReadMarkerHandler, markUnreadHandler, type ReadMarker } from '../rooms/read-marker-outbox';
@@ -8,6 +14,7 @@ import {
   sendMessageHandler,
   setReactionHandler,
 } from './message-outbox';
+import { isDeliveredAs, type PendingMessage } from './message-overlay';
 
 // Each function resolves when its write is stored on the device, not when the server has it.
 
@@ -19,6 +26,23 @@ export function sendMessage({ roomId, ...message }: NewMessage & { roomId: strin
 
 export function editMessage({ id, roomId }: MessageReference, text: string): Promise<void> {
   return enqueueWrite(editMessageHandler, roomId, { messageId: id, text });
+}
+
+/** Replaces the text of a queued send. One that was delivered while the user was editing it is edited instead. */
+export async function editPendingMessage(queryClient: QueryClient, item: PendingMessage, text: string): Promise<void> {
+  const { clientTempId, roomId, payload } = item;
+  const { queryKey } = getMessagesQuery({
+    roomId,
+    threadParentId: payload.threadParentId ?? undefined,
+    isMember: true,
+  });
+  const messages = listMessagesOldestFirst(queryClient.getQueryData(queryKey)?.pages ?? []);
+  const deliveredMessage = messages.find((message) => isDeliveredAs(item, message, requireSession().userId));
+  if (deliveredMessage) return editMessage(deliveredMessage, text);
+
+  // The new text gets a new clientTempId: had an earlier attempt arrived, the server would ignore it under the old one.
+  await sendMessage({ ...payload, roomId, text });
+  removeOutboxItem(clientTempId);
 }
 
 export function deleteMessage({ id, roomId }: MessageReference): Promise<void> {

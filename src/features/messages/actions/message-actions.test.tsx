@@ -3,7 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 
 import { addReaction, createConversation } from '../../../../test/fixtures/conversations';
 import { listMessages, sendMessage } from '../../../../test/fixtures/messages';
-import { pressButton, waitUntilTextIsGone } from '../../../../test/jest/interactions';
+import { findHeading, pressButton, waitUntilTextIsGone } from '../../../../test/jest/interactions';
 import {
   findComposer,
   findInFeed,
@@ -118,6 +118,23 @@ describe('reactions', () => {
 
     expect(await screen.findByLabelText('Reactions')).toHaveTextContent(/Ben Okri🎉/);
   });
+});
+
+it('does not send a queued message twice when it is delivered during its edit', async () => {
+  const { ada, room, route } = await createConversation(server);
+  const { network } = await renderApp({ user: ada, route });
+  await findHeading('No messages yet');
+  await network.setOnline(false);
+  await sendFromComposer('Lunch at noon');
+  await selectMessageAction('Lunch at noon', 'Edit');
+  await screen.findByDisplayValue('Lunch at noon');
+  await typeInComposer('Lunch at one');
+  await network.setOnline(true);
+  await screen.findByRole('img', { name: 'Sent' });
+
+  await pressButton('Save changes');
+
+  await waitFor(async () => expect(await listMessages(ada, room)).toMatchObject([{ text: 'Lunch at one' }]));
 });
 
 describe('a failed message', () => {

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -7,25 +8,23 @@ import { runAction } from '../../../components/run-action';
 import { useIsOffline } from '../../../store/connection-store';
 import { removeOutboxItem, retryOutboxItem } from '../../../store/outbox-store';
 import type { PendingMessage } from '../../../sync/messages/message-overlay';
-import { sendMessage } from '../../../sync/messages/message-writes';
+import { editPendingMessage } from '../../../sync/messages/message-writes';
 import { showActionSheet } from '../../../ui/action-sheet';
 import { copyToClipboard } from '../../../ui/copy-to-clipboard';
 import { useConversation } from '../conversation-context';
 import { createDeleteConfirmation } from './message-commands';
 
 /** Returns the function that opens the long-press sheet of a message in the outbox. */
-export function usePendingMessageActions({ clientTempId, roomId, payload, errorCode }: PendingMessage): () => void {
+export function usePendingMessageActions(item: PendingMessage): () => void {
+  const { clientTempId, payload, errorCode } = item;
+  const queryClient = useQueryClient();
   const { canWrite, startEditing } = useConversation();
   const isOffline = useIsOffline();
   const hasFailed = errorCode !== null;
   // Otherwise its request may be in flight, and cannot be recalled.
   const canWithdraw = hasFailed || isOffline;
 
-  // The new text gets a new clientTempId: had an earlier attempt arrived, the server would ignore it under the old one.
-  async function saveText(text: string): Promise<void> {
-    await sendMessage({ ...payload, roomId, text });
-    removeOutboxItem(clientTempId);
-  }
+  const saveText = (text: string) => editPendingMessage(queryClient, item, text);
 
   function deleteItem(): void {
     void runAction(async () => removeOutboxItem(clientTempId), {
