@@ -66,6 +66,28 @@ describe('an interrupted run', () => {
   });
 });
 
+describe('a failed run', () => {
+  it('answers the command that started it', async () => {
+    const { admin, member, room, destination, sendAndRunJobs } = await createRoutingFixture(server);
+    await admin.patch(`/rooms/${destination.id}`, { archived: true });
+
+    await sendAndRunJobs('/echo x');
+
+    expect(await fetchBotTexts(member, room)).toEqual(["I couldn't finish /echo. Ask a workspace admin to check this bot."]);
+  });
+
+  it('posts nothing when ordinary words started it', async () => {
+    const { admin, member, room, bot, destination, sendAndRunJobs } = await createRoutingFixture(server);
+    await admin.patch(`/bots/${bot.id}`, { trigger: { kind: 'messageMatched', pattern: 'invoice' } });
+    await admin.patch(`/rooms/${destination.id}`, { archived: true });
+
+    await sendAndRunJobs('The invoice is here');
+
+    expect(await fetchBotRuns(admin, bot)).toMatchObject([{ status: 'failed' }]);
+    expect(await fetchBotTexts(member, room)).toEqual([]);
+  });
+});
+
 describe('consecutive failures', () => {
   /** Returns a function that runs the bot `runCount` times. It fails while its destination is archived. */
   async function createFailureFixture() {

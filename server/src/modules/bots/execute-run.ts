@@ -5,9 +5,13 @@ import { messages } from '../../db/schema/messages.js';
 import type { JobAttempt } from '../../jobs/handlers.js';
 import { HttpError } from '../../lib/errors.js';
 import type { ServerContext } from '../context.js';
+import { createPlainContent } from '../messages/message-content.js';
 import { changeRoom, type RoomTransaction } from '../rooms/change-room.js';
 import type { SourceMessage } from './actions/action-context.js';
 import { performAction } from './actions/perform-action.js';
+import { postBotMessage } from './actions/post-bot-message.js';
+import { extractCommand } from './patterns.js';
+import { requireBot } from './read-bots.js';
 import { findBotRun, lockBotRun, type StoredBotRun } from './read-runs.js';
 import { finishBotRun } from './write-runs.js';
 
@@ -41,8 +45,24 @@ async function performNextAction(transaction: RoomTransaction, expectedRun: Stor
     .where(eq(botRuns.id, run.id));
 }
 
+/** Answers the command that started `run`, whose sender would otherwise wait for nothing. */
+async function reportCommandFailure(transaction: RoomTransaction, run: StoredBotRun): Promise<void> {
+  if (!run.sourceMessageId || transaction.room.archived) return;
+  const { trigger } = await requireBot(transaction.database, run.botId);
+  const command = trigger.kind === 'messageMatched' ? extractCommand(trigger.pattern) : null;
+  const sourceMessage = await lockSourceMessage(transaction, run.sourceMessageId);
+  if (!command || !sourceMessage) return;
+
+  const content = createPlainContent(`I couldn't finish /${command}. Ask a workspace admin to check this bot.`);
+  await postBotMessage({ transaction, run }, { content, threadParentId: sourceMessage.threadParentId });
+}
+
 function failRun(context: ServerContext, { id, roomId }: StoredBotRun, errorCode: string): Promise<void> {
-  return changeRoom(context, roomId, (transaction) => finishBotRun(transaction, id, { status: 'failed', errorCode }));
+  return changeRoom(context, roomId, async (transaction) => {
+    const run = await lockBotRun(transaction.database, id);
+    if (run?.status === 'running') await reportCommandFailure(transaction, run);
+    await finishBotRun(transaction, id, { status: 'failed', errorCode });
+  });
 }
 
 /**
