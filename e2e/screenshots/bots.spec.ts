@@ -38,7 +38,7 @@ test('Bots and the Bot Builder', async ({ sampleUsers: { maya }, openApp }) => {
 });
 
 test('Action editors', async ({ sampleUsers: { maya }, openApp }) => {
-  const page = await openApp({ user: maya, route: '/bots/new?startingPointId=alert' });
+  const page = await openApp({ user: maya, route: '/bots/new?presetId=alert' });
   await captureWithText(page, 'A webhook arrives', 'bot-starting-point');
   await tapButton(page, /Request approval/);
   await captureWithText(page, 'Escalate to', 'bot-action-approval');

@@ -11,7 +11,7 @@ interface Point {
 }
 
 /** A finger on the screen. */
-export interface Touch {
+interface Touch {
   moveTo(target: Locator | Point): Promise<void>;
   release(): Promise<void>;
 }

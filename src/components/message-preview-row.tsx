@@ -12,7 +12,7 @@ import { IconButton, type IconButtonProps } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 import { SenderAvatar, SenderBadge, useSenderName } from './message-sender';
-import { useRoomTitle } from './room-header/use-room-title';
+import { useRoomTitle } from './use-room-title';
 
 interface MessagePreviewRowProps {
   message: Message;

@@ -10,8 +10,14 @@ import { ErrorState } from '../ui/error-state';
 import { navigateBack } from '../ui/navigate-back';
 import { ListSkeleton } from '../ui/skeleton';
 
+/** The part of a query result that decides what to show. A hook that derives its data can return one too. */
+export interface QuerySnapshot<Data> extends Pick<UseQueryResult, 'error' | 'isPaused'> {
+  data: Data | undefined;
+  refetch: () => unknown;
+}
+
 interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult<Data | undefined>, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
+  query: QuerySnapshot<Data>;
   /** The first-load placeholder, in the shape of the content. A list card by default. */
   skeleton?: ReactNode;
   /** The title for a 404, such as "This room was deleted". */
@@ -42,9 +48,7 @@ export function QueryState<Data>({
       />
     );
   }
-  if (getErrorStatus(error) === 404) {
-    return <ErrorState icon={SearchX} tone="neutral" title={notFoundTitle ?? message} action={BACK_ACTION} />;
-  }
+  if (getErrorStatus(error) === 404) return <NotFoundState title={notFoundTitle ?? message} />;
   if (data !== undefined) return children(data);
   if (isPaused) {
     return (
@@ -53,4 +57,8 @@ export function QueryState<Data>({
   }
   if (error) return <ErrorState title="Couldn't load this" description={message} onRetry={() => query.refetch()} />;
   return skeleton;
+}
+
+export function NotFoundState({ title }: { title: string }): ReactNode {
+  return <ErrorState icon={SearchX} tone="neutral" title={title} action={BACK_ACTION} />;
 }

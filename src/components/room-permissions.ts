@@ -10,6 +10,11 @@ interface RoomPermissions {
   canEdit: boolean;
 }
 
+/** Returns whether the signed-in user may change the room's messages, tasks and files. False while `room` is loading. */
+export function canWriteInRoom(room: Room | undefined): boolean {
+  return room !== undefined && isJoinedRoom(room) && !room.archived;
+}
+
 /** Returns which controls to offer the signed-in user. The server enforces the same rules. */
 export function getRoomPermissions(room: Room): RoomPermissions {
   const role = isJoinedRoom(room) && room.type !== 'direct' ? room.role : null;

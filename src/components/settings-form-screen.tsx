@@ -2,32 +2,38 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
+import type { IconButtonProps } from '../ui/icon-button';
 import { FormScreen } from '../ui/screen';
 import { SettingsHeader } from './settings-header';
+import type { FormSubmission } from './use-form-submission';
 
-interface SettingsFormScreenProps {
+interface SettingsFormScreenProps extends FormSubmission {
   title: string;
+  subtitle?: string;
+  actions?: IconButtonProps[];
   submitLabel: string;
-  submitForm: () => void;
-  isSubmitting: boolean;
-  errorMessage: string | undefined;
+  /** A consequence of submitting, shown above the button. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
+/** A form that is sent directly, with its button and any failure above the keyboard. */
 export function SettingsFormScreen({
-  title,
   submitLabel,
   submitForm,
   isSubmitting,
   errorMessage,
+  notice,
   children,
+  ...headerProps
 }: SettingsFormScreenProps): ReactNode {
   return (
     <FormScreen
-      header={<SettingsHeader leading="close" title={title} />}
+      header={<SettingsHeader leading="close" {...headerProps} />}
       footer={
         <>
           {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          {notice}
           <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
         </>
       }

@@ -11,7 +11,7 @@ interface FormSubmissionOptions<Values extends FieldValues, Output> {
   fieldsByErrorCode?: Record<string, FieldPath<Values>>;
 }
 
-interface FormSubmission {
+export interface FormSubmission {
   submitForm: () => Promise<void>;
   isSubmitting: boolean;
   /** The message of a failure that belongs to no field. */

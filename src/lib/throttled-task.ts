@@ -1,4 +1,4 @@
-export interface ThrottledTask {
+interface ThrottledTask {
   requestRun(): void;
   cancel(): void;
 }

@@ -1,4 +1,4 @@
-export interface SocketListeners {
+interface SocketListeners {
   onMessage(data: string): void;
   /** Called once, after a refused handshake, a lost connection or `Socket.close`. */
   onClose(): void;
@@ -11,8 +11,6 @@ export interface SocketOptions extends SocketListeners {
 }
 
 export interface Socket {
-  /** Discards `data` unless the socket is open. */
-  send(data: string): void;
   close(): void;
 }
 
@@ -21,12 +19,7 @@ export type SocketFactory = (options: SocketOptions) => Socket;
 export function wrapWebSocket(webSocket: WebSocket, { onMessage, onClose }: SocketListeners): Socket {
   webSocket.onmessage = (event) => onMessage(String(event.data));
   webSocket.onclose = () => onClose();
-  return {
-    send(data) {
-      if (webSocket.readyState === webSocket.OPEN) webSocket.send(data);
-    },
-    close: () => webSocket.close(),
-  };
+  return webSocket;
 }
 
 export function createDeviceSocket({ url, token, ...listeners }: SocketOptions): Socket {

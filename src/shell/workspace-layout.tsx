@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { ServerVersionGuard } from '../features/auth/server-version-guard';
 import { PushController } from '../features/notifications/push/push-controller';
-import { confirmSignOut } from '../features/profile/confirm-sign-out';
+import { confirmAndSignOut } from '../features/profile/confirm-and-sign-out';
 import { useSessionStore } from '../store/session-store';
 import { guardAdminScreens } from './admin-guard';
 import { usePendingLinkRef } from './pending-link';
@@ -34,7 +34,7 @@ function SignedInStack({ serverUrl }: { serverUrl: string }): ReactNode {
   }, [pendingLinkRef]);
 
   return (
-    <ServerVersionGuard serverUrl={serverUrl} exitAction={{ label: 'Sign out', onPress: confirmSignOut }}>
+    <ServerVersionGuard serverUrl={serverUrl} exitAction={{ label: 'Sign out', onPress: confirmAndSignOut }}>
       <Stack screenOptions={screenOptions} screenLayout={guardAdminScreens} />
       <PushController />
     </ServerVersionGuard>

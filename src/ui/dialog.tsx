@@ -10,7 +10,7 @@ import { Text } from './text';
 import { useHardwareBack } from './use-hardware-back';
 
 export interface DialogOptions {
-  /** A question that names the object, such as `Delete "design"?`. */
+  /** A question that names the object, such as `Delete “design”?`. */
   title: string;
   message?: string;
   /** Repeats the verb of the title. */

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Folder from 'lucide-react-native/icons/folder';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createStyles } from '../theme/create-styles';
 import { spacing } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
@@ -52,6 +52,16 @@ export function EmptyState({
   );
 }
 
+/** An EmptyState that fills a Screen, and scrolls when large text makes it taller. */
+export function ScrollingEmptyState(stateProps: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView keyboardDismissMode="interactive" contentContainerStyle={styles.scrollContent}>
+      <EmptyState {...stateProps} />
+    </ScrollView>
+  );
+}
+
 function Illustration({ icon, tone, sideIcons = [SquareKanban, Folder] }: IllustrationProps): ReactNode {
   const styles = useStyles();
   return (
@@ -66,6 +76,7 @@ function Illustration({ icon, tone, sideIcons = [SquareKanban, Folder] }: Illust
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  scrollContent: { flexGrow: 1 },
   container: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,10 +8,9 @@ interface ErrorStateProps extends Partial<EmptyStateProps> {
   title: string;
   /** Adds the Retry button. Pass `action` instead where retrying cannot help. */
   onRetry?: () => void;
-  isRetrying?: boolean;
 }
 
-export function ErrorState({ onRetry, isRetrying, ...stateProps }: ErrorStateProps): ReactNode {
-  const retryAction = onRetry && { label: 'Retry', icon: RotateCw, loading: isRetrying, onPress: onRetry };
+export function ErrorState({ onRetry, ...stateProps }: ErrorStateProps): ReactNode {
+  const retryAction = onRetry && { label: 'Retry', icon: RotateCw, onPress: onRetry };
   return <EmptyState icon={TriangleAlert} tone="warning" sideIcons={null} action={retryAction} {...stateProps} />;
 }

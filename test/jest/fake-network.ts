@@ -42,12 +42,7 @@ export function createFakeNetwork(): FakeNetwork {
       // An error is always followed by `close`, and would throw without a listener.
       webSocket.on('error', () => {});
       if (!canConnect()) webSocket.terminate();
-      return {
-        send(data) {
-          if (webSocket.readyState === webSocket.OPEN) webSocket.send(data);
-        },
-        close: () => webSocket.terminate(),
-      };
+      return { close: () => webSocket.terminate() };
     },
     async setOnline(isOnline) {
       state.isOnline = isOnline;

@@ -26,7 +26,7 @@ export async function sendFromComposer(text: string): Promise<void> {
   await pressButton('Send');
 }
 
-export async function openMessageActions(messageText: string): Promise<void> {
+async function openMessageActions(messageText: string): Promise<void> {
   fireEvent(await findInFeed(messageText), 'longPress');
   await screen.findByRole('button', { name: 'Dismiss' });
 }

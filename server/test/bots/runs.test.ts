@@ -73,7 +73,9 @@ describe('a failed run', () => {
 
     await sendAndRunJobs('/echo x');
 
-    expect(await fetchBotTexts(member, room)).toEqual(["I couldn't finish /echo. Ask a workspace admin to check this bot."]);
+    expect(await fetchBotTexts(member, room)).toEqual([
+      "I couldn't finish /echo. Ask a workspace admin to check this bot.",
+    ]);
   });
 
   it('posts nothing when ordinary words started it', async () => {

@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { ModelConnectionTest } from '../../types/agents';
+import type { Agent, ModelConnectionTest } from '../../types/agents';
 import type { RequestBody } from '../../types/api';
-import { refreshAutomations } from '../automations/automation-cache';
+import { refreshAutomations, refreshAutomationsAfter } from '../automations/automation-cache';
 import { api } from '../client';
 import { getModelsQuery } from './agent-queries';
 
@@ -10,21 +10,20 @@ import { getModelsQuery } from './agent-queries';
 const CONNECTION_TEST_TIMEOUT_MS = 200_000;
 
 /** Creates an agent, or with `agentId` edits one. */
-export async function saveAgent(
+export function saveAgent(
   queryClient: QueryClient,
   body: RequestBody<'post', '/agents'>,
   agentId?: string,
-): Promise<void> {
-  await (agentId ? api.patch('/agents/{id}', { path: { id: agentId }, body }) : api.post('/agents', { body }));
-  await refreshAutomations(queryClient, 'agent');
+): Promise<Agent> {
+  const request = agentId ? api.patch('/agents/{id}', { path: { id: agentId }, body }) : api.post('/agents', { body });
+  return refreshAutomationsAfter(queryClient, 'agent', request);
 }
 
-export async function deleteAgent(queryClient: QueryClient, agentId: string): Promise<void> {
-  await api.delete('/agents/{id}', { path: { id: agentId } });
-  await refreshAutomations(queryClient, 'agent');
+export function deleteAgent(queryClient: QueryClient, agentId: string): Promise<void> {
+  return refreshAutomationsAfter(queryClient, 'agent', api.delete('/agents/{id}', { path: { id: agentId } }));
 }
 
-export async function setAgentAttached(
+export function setAgentAttached(
   queryClient: QueryClient,
   agentId: string,
   roomId: string,
@@ -32,8 +31,8 @@ export async function setAgentAttached(
 ): Promise<void> {
   const route = '/rooms/{id}/agents/{agentId}';
   const path = { id: roomId, agentId };
-  await (isAttached ? api.put(route, { path }) : api.delete(route, { path }));
-  await refreshAutomations(queryClient, 'agent');
+  const request = isAttached ? api.put(route, { path }) : api.delete(route, { path });
+  return refreshAutomationsAfter(queryClient, 'agent', request);
 }
 
 function refreshModelProvider(queryClient: QueryClient): Promise<void> {

@@ -14,7 +14,7 @@ export interface FileListFilter {
   purpose?: FilePurpose;
 }
 
-export type Attachment = RoomFile | 'restricted' | 'deleted';
+type Attachment = RoomFile | 'restricted' | 'deleted';
 
 export function getFoldersQuery(roomId: string): QueryDefinition<FolderList> {
   return queryOptions({

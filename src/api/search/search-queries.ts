@@ -7,7 +7,7 @@ import { createCrossRoomKey } from '../query-keys';
 import { refreshQueries } from '../query-cache';
 import type { PagedQueryDefinition } from '../query-options';
 
-export type MessageSearchParameters = RequestParameters<'get', '/search/messages'>['query'];
+type MessageSearchParameters = RequestParameters<'get', '/search/messages'>['query'];
 
 /** Defines the query of one search route. `fetchPage` passes its argument on to `api.get`. */
 export function createSearchQuery<Parameters, Result>(

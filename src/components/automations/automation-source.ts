@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
@@ -7,6 +6,7 @@ import type { AutomationKind } from '../../types/automations';
 import type { Room } from '../../types/rooms';
 import type { User } from '../../types/users';
 import type { SheetAction } from '../../ui/action-sheet';
+import type { QuerySnapshot } from '../query-state';
 import { getRoomPermissions } from '../room-permissions';
 
 export interface RoomAutomation {
@@ -31,7 +31,7 @@ export interface AutomationSource {
   label: string;
   icon: LucideIcon;
   tone: Tone;
-  query: Pick<UseQueryResult, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
+  query: QuerySnapshot<unknown>;
   automations: RoomAutomation[];
   setAttached(automationId: string, isAttached: boolean): Promise<unknown>;
 }

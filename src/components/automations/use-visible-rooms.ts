@@ -10,12 +10,3 @@ export function useVisibleRooms(): Room[] {
   const otherChannels = channels.filter((channel) => !joinedRooms.some((room) => room.id === channel.id));
   return [...joinedRooms.filter((room) => room.type !== 'direct'), ...otherChannels];
 }
-
-/** Returns a function that gives "# design" for a channel's id. */
-export function useRoomTitles(): (roomId: string) => string {
-  const rooms = useVisibleRooms();
-  return (roomId) => {
-    const room = rooms.find(({ id }) => id === roomId);
-    return room?.type === 'channel' ? `#\u00A0${room.name}` : (room?.name ?? 'a private or deleted room');
-  };
-}

@@ -7,7 +7,7 @@ import { createStyles } from '../../theme/create-styles';
 import { radii } from '../../theme/metrics';
 import { getFontFamily, typography } from '../../theme/typography';
 import type { RichTextInline } from '../../types/rich-text';
-import { showPersonCard } from '../person-card';
+import { showUserCard } from '../user-card';
 import { CitationChip } from './citation-chip';
 import { openLink } from './open-link';
 
@@ -59,7 +59,7 @@ export function InlineText({ inline, onLongPress }: InlineTextProps): ReactNode 
     const mentionsCurrentUser = userId === null || userId === currentUserId;
     return (
       <Text
-        onPress={userId ? () => showPersonCard(userId) : undefined}
+        onPress={userId ? () => showUserCard(userId) : undefined}
         onLongPress={onLongPress}
         style={[styles.mention, mentionsCurrentUser && styles.currentUserMention]}
       >

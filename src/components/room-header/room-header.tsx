@@ -7,8 +7,8 @@ import { formatCount } from '../../lib/format-count';
 import type { Room } from '../../types/rooms';
 import { Header } from '../../ui/header';
 import { ROOM_TYPES } from '../room-types';
+import { useRoomTitle } from '../use-room-title';
 import { RoomTabs, type RoomTab } from './room-tabs';
-import { useRoomTitle } from './use-room-title';
 
 function formatSubtitle({ type, memberCount, topic }: Room): string {
   if (type === 'direct') return ROOM_TYPES.direct.label;

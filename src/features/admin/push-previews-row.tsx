@@ -10,11 +10,11 @@ import { SwitchRow } from '../../ui/switch';
 export function PushPreviewsRow(): ReactNode {
   const queryClient = useQueryClient();
   const { data: workspace } = useQuery(getWorkspaceQuery());
-  const update = useMutation({
+  const updateMutation = useMutation({
     mutationFn: (pushPreviews: boolean) => updateWorkspace(queryClient, { pushPreviews }),
     onError: showErrorToast,
   });
-  const hasPreviews = update.isPending ? update.variables : Boolean(workspace?.pushPreviews);
+  const hasPreviews = updateMutation.isPending ? updateMutation.variables : Boolean(workspace?.pushPreviews);
   return (
     <SwitchRow
       icon={Bell}
@@ -23,7 +23,7 @@ export function PushPreviewsRow(): ReactNode {
       subtitle="Sender and text, in emails too"
       disabled={!workspace}
       value={hasPreviews}
-      onValueChange={(value) => update.mutate(value)}
+      onValueChange={(value) => updateMutation.mutate(value)}
     />
   );
 }

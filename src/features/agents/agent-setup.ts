@@ -53,6 +53,6 @@ export function getSetupStep(
     };
   }
   if (!canManageAutomations(room, user, 'agent'))
-    return { title, description: 'A room owner can add one in Room Settings.' };
+    return { title, description: 'A room owner can add one in Room settings.' };
   return { title, description: describeAgentAccess(agentToAdd, modelHost), agentToAdd };
 }

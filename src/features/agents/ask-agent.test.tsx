@@ -55,7 +55,7 @@ describe('Summarise', () => {
 
     await pressButton('Summarise');
 
-    expect(await screen.findByText('A room owner can add one in Room Settings.')).toBeOnTheScreen();
+    expect(await screen.findByText('A room owner can add one in Room settings.')).toBeOnTheScreen();
   });
 
   it('says that it needs a connection while offline', async () => {

@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
+import { canWriteInRoom } from '../../components/room-permissions';
 import { showErrorToast } from '../../components/show-error-toast';
-import { isJoinedRoom, useRoom } from '../../sync/rooms/use-rooms';
+import { useRoom } from '../../sync/rooms/use-rooms';
 import type { Message } from '../../types/messages';
 import { Button } from '../../ui/button';
 import { IconButtonGroup } from '../../ui/icon-button';
@@ -15,7 +16,7 @@ export function SummariseButton({ threadParent: { id, roomId } }: { threadParent
   const hasLargeText = useHasLargeText();
   const askAgent = useAskAgent({ roomId, threadParentId: id });
   const { mutate, isPending } = useMutation({ mutationFn: () => askAgent('', 'summarise'), onError: showErrorToast });
-  if (!room || !isJoinedRoom(room) || room.archived) return null;
+  if (!canWriteInRoom(room)) return null;
 
   const buttonProps = { icon: Sparkles, label: 'Summarise', onPress: () => mutate() };
   // The label would leave no room for the header's title.

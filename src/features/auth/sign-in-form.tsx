@@ -26,7 +26,7 @@ export function SignInForm({ server, offersMagicLink }: { server: Server; offers
     onSubmit: async (credentials) => completeSignIn(server, await signInWithPassword(server.url, credentials)),
     fieldsByErrorCode: { invalid_credentials: 'password' },
   });
-  const magicLinkRequest = useMutation({
+  const magicLinkMutation = useMutation({
     mutationFn: (email: string) => requestMagicLink(server.url, email),
     onSuccess: (_result, email) => router.push({ pathname: '/magic-link', params: { email } }),
     onError: (error) => form.setError('root', { message: getErrorMessage(error) }),
@@ -35,7 +35,7 @@ export function SignInForm({ server, offersMagicLink }: { server: Server; offers
   async function sendMagicLink(): Promise<void> {
     form.clearErrors();
     const isEmailValid = await form.trigger('email', { shouldFocus: true });
-    if (isEmailValid) magicLinkRequest.mutate(emailSchema.parse(form.getValues('email')));
+    if (isEmailValid) magicLinkMutation.mutate(emailSchema.parse(form.getValues('email')));
   }
 
   return (
@@ -69,7 +69,7 @@ export function SignInForm({ server, offersMagicLink }: { server: Server; offers
           label="Email me a sign-in link"
           icon={Mail}
           variant="tonal"
-          loading={magicLinkRequest.isPending}
+          loading={magicLinkMutation.isPending}
           onPress={sendMagicLink}
         />
       )}

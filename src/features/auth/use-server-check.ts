@@ -23,7 +23,7 @@ export function useServerCheck(initialAddress: string | undefined): ServerCheck 
   const { defaultServerAddress, allowsPlainHttp } = useServices().connectOptions;
   const [address, setAddress] = useState(initialAddress ?? defaultServerAddress);
   const [addressError, setAddressError] = useState<string>();
-  const check = useMutation({
+  const checkMutation = useMutation({
     mutationFn: async (url: string) => {
       const health = await queryClient.fetchQuery({ ...getHealthQuery(url), staleTime: 0 });
       return { ...health, url };
@@ -33,12 +33,12 @@ export function useServerCheck(initialAddress: string | undefined): ServerCheck 
   function changeAddress(nextAddress: string): void {
     setAddress(nextAddress);
     setAddressError(undefined);
-    check.reset();
+    checkMutation.reset();
   }
 
   function checkServer(): void {
     const result = createServerAddressSchema(allowsPlainHttp).safeParse(address);
-    if (result.success) check.mutate(result.data);
+    if (result.success) checkMutation.mutate(result.data);
     else setAddressError(result.error.issues[0]?.message);
   }
 
@@ -46,9 +46,9 @@ export function useServerCheck(initialAddress: string | undefined): ServerCheck 
     address,
     changeAddress,
     checkServer,
-    isChecking: check.isPending,
+    isChecking: checkMutation.isPending,
     addressError,
-    connectionError: check.error,
-    reachedServer: check.data,
+    connectionError: checkMutation.error,
+    reachedServer: checkMutation.data,
   };
 }

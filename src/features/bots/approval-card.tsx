@@ -12,7 +12,9 @@ import { getApprovalQuery } from '../../api/bots/approval-queries';
 import { decideApproval } from '../../api/bots/approval-requests';
 import { RichText } from '../../components/rich-text/rich-text';
 import { runAction } from '../../components/run-action';
+import { useUserNames } from '../../components/use-user-names';
 import { formatListTimestamp, formatRelativeTime } from '../../lib/format-date';
+import { formatNames } from '../../lib/format-names';
 import { truncateText } from '../../lib/truncate-text';
 import { useIsOffline } from '../../store/connection-store';
 import { useCurrentUserId } from '../../store/session-store';
@@ -23,7 +25,6 @@ import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
-import { useUserNames } from './definition/use-names';
 
 const MAX_HEADLINE_LENGTH = 80;
 
@@ -38,11 +39,11 @@ interface ApprovalCardProps {
 /** The content of a bot's message that requests an approval. A status is as high as the buttons that it replaces. */
 export function ApprovalCard({ message, approvalId, canWrite, onLongPress }: ApprovalCardProps): ReactNode {
   const userId = useCurrentUserId();
-  const formatUserNames = useUserNames();
+  const getUserName = useUserNames();
   const { data: approval, error, isPaused, refetch } = useQuery(getApprovalQuery(message.roomId, approvalId));
 
   function describeRequest({ requestedBy, state, expiresAt, escalatedAt }: Approval): string {
-    const requester = `Requested by ${requestedBy ? formatUserNames([requestedBy]) : message.senderName}`;
+    const requester = `Requested by ${requestedBy ? getUserName(requestedBy) : message.senderName}`;
     if (state !== 'pending') return requester;
     return `${requester}${escalatedAt ? ' · escalated' : ''} · expires ${formatRelativeTime(expiresAt)}`;
   }
@@ -124,11 +125,11 @@ function DecisionButtons({ approvalId, requestText }: { approvalId: string; requ
 }
 
 function ApprovalStatus({ approval }: { approval: Approval }): ReactNode {
-  const formatUserNames = useUserNames();
+  const getUserName = useUserNames();
   const { state, decidedBy, decidedAt, withdrawnAt } = approval;
 
   if (decidedBy && decidedAt) {
-    const attribution = `by ${formatUserNames([decidedBy])} · ${formatListTimestamp(decidedAt)}`;
+    const attribution = `by ${getUserName(decidedBy)} · ${formatListTimestamp(decidedAt)}`;
     if (state === 'approved')
       return <StatusBanner tone="success" icon={CircleCheck} message={`Approved ${attribution}`} />;
     return <StatusBanner tone="danger" icon={CircleX} message={`Rejected ${attribution}`} />;
@@ -136,7 +137,7 @@ function ApprovalStatus({ approval }: { approval: Approval }): ReactNode {
   if (withdrawnAt) return <StatusBanner icon={Ban} message="Request withdrawn" />;
   if (state === 'expired') return <StatusBanner icon={TimerOff} message="Expired without a decision" />;
 
-  const deciderNames = formatUserNames(listDeciderIds(approval));
+  const deciderNames = formatNames(listDeciderIds(approval).map(getUserName), 'or');
   if (!deciderNames)
     return <StatusBanner tone="warning" message="Needs another approver: no one approves their own request" />;
   return <StatusBanner tone="warning" icon={Hourglass} message={`Waiting for ${deciderNames}`} />;

@@ -21,9 +21,9 @@ import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { BOT_PRESETS } from './definition/bot-presets';
 import { STATUS_BADGES } from './definition/bot-statuses';
 import { describeActivity } from './definition/describe-activity';
-import { STARTING_POINTS } from './definition/starting-points';
 import { summarizeTrigger, TRIGGER_KINDS } from './definition/trigger-kinds';
 import { useBotActions } from './definition/use-bot-actions';
 
@@ -51,7 +51,7 @@ export function BotsScreen(): ReactNode {
                 action={{ ...NEW_BOT_ACTION, label: 'Build a bot' }}
               />
             )}
-            <StartingPointsSection />
+            <PresetsSection />
           </>
         )}
       </QueryState>
@@ -86,17 +86,17 @@ function BotRow({ bot }: { bot: Bot }): ReactNode {
   );
 }
 
-function StartingPointsSection(): ReactNode {
+function PresetsSection(): ReactNode {
   return (
     <ListSection title="Start from an example">
-      {STARTING_POINTS.map(({ id, name, description, icon, tone }) => (
+      {BOT_PRESETS.map(({ id, name, description, icon, tone }) => (
         <ListRow
           key={id}
           leading={<IconTile icon={icon} tone={tone} />}
           title={name}
           subtitle={description}
           chevron
-          onPress={() => router.push(`/bots/new?startingPointId=${id}`)}
+          onPress={() => router.push(`/bots/new?presetId=${id}`)}
         />
       ))}
     </ListSection>

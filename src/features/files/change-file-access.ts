@@ -60,7 +60,7 @@ export async function changeFileAccess(queryClient: QueryClient, change: AccessC
   if (!changes) return;
 
   const losesOwnAccess = access === 'owners' && !isRoomOwner(room);
-  const lockOutConfirmation = {
+  const accessLossConfirmation = {
     title: `Limit ${file.name} to owners?`,
     message: "You aren't an owner, so you won't be able to open it or change this back.",
     confirmLabel: 'Limit',
@@ -68,7 +68,7 @@ export async function changeFileAccess(queryClient: QueryClient, change: AccessC
   const previousAccess = !file.isLocked &&
     !losesOwnAccess && { access: file.access, allowedUserIds: file.allowedUserIds };
   await runAction(() => updateFile(queryClient, file, changes), {
-    confirmation: losesOwnAccess ? lockOutConfirmation : undefined,
+    confirmation: losesOwnAccess ? accessLossConfirmation : undefined,
     successMessage: 'Access changed',
     undo: previousAccess ? () => updateFile(queryClient, file, previousAccess) : undefined,
   });

@@ -1,3 +1,4 @@
+import { canWriteInRoom } from '../../components/room-permissions';
 import { isJoinedRoom } from '../../sync/rooms/use-rooms';
 import type { FileAccess, FileEntry } from '../../types/files';
 import type { Room } from '../../types/rooms';
@@ -15,10 +16,6 @@ interface FilePermissions {
   canManage: boolean;
 }
 
-export function canChangeFiles(room: Room): boolean {
-  return isJoinedRoom(room) && !room.archived;
-}
-
 export function isRoomOwner(room: Room): boolean {
   return isJoinedRoom(room) && room.role === 'owner';
 }
@@ -27,7 +24,7 @@ export function isRoomOwner(room: Room): boolean {
 export function getFilePermissions(room: Room, file: FileEntry, userId: string): FilePermissions {
   const isUploader = !file.isLocked && file.createdBy === userId;
   return {
-    canEdit: canChangeFiles(room) && !file.isLocked,
-    canManage: canChangeFiles(room) && (isRoomOwner(room) || isUploader),
+    canEdit: canWriteInRoom(room) && !file.isLocked,
+    canManage: canWriteInRoom(room) && (isRoomOwner(room) || isUploader),
   };
 }

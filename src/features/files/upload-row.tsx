@@ -13,10 +13,7 @@ import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-
-export function formatProgress(activity: string, progress: number): string {
-  return `${activity} · ${Math.round(progress * 100)}%`;
-}
+import { formatProgress } from './format-progress';
 
 export function UploadRow({ upload }: { upload: Upload }): ReactNode {
   const { retryUpload, discardUpload } = useUploader();

@@ -68,10 +68,10 @@ export function useFileActions(): (room: Room, file: FileEntry, options?: FileAc
     ];
   }
 
-  async function confirmDeletion(file: FileEntry, onDelete?: () => void): Promise<void> {
+  async function confirmAndDeleteFile(file: FileEntry, onDelete?: () => void): Promise<void> {
     const message = "It will be deleted for everyone, with all its versions. This can't be undone.";
     const isDeleted = await runAction(() => deleteFile(queryClient, file), {
-      confirmation: { title: `Delete "${file.name}"?`, message, confirmLabel: 'Delete' },
+      confirmation: { title: `Delete “${file.name}”?`, message, confirmLabel: 'Delete' },
       successMessage: 'File deleted',
     });
     if (isDeleted) onDelete?.();
@@ -81,7 +81,7 @@ export function useFileActions(): (room: Room, file: FileEntry, options?: FileAc
     const { canEdit, canManage } = getFilePermissions(room, file, userId);
     const manageActions: SheetAction[] = [
       { label: 'Change access', icon: Shield, onPress: () => changeFileAccess(queryClient, { room, file, userId }) },
-      { label: 'Delete', icon: Trash, destructive: true, onPress: () => confirmDeletion(file, onDelete) },
+      { label: 'Delete', icon: Trash, destructive: true, onPress: () => confirmAndDeleteFile(file, onDelete) },
     ];
     void showActionSheet({
       title: file.name,

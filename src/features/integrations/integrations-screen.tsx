@@ -15,7 +15,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { ListSection } from '../../ui/list-section';
 import { INTEGRATION_KINDS } from './integration-kinds';
 import { INTEGRATIONS_ROUTE } from './integration-routes';
-import { showNewServiceAccountDialog } from './service-accounts/service-account-dialogs';
+import { promptToCreateServiceAccount } from './service-accounts/service-account-actions';
 import { ServiceAccountRow } from './service-accounts/service-account-row';
 import { WebhookRow } from './webhooks/webhook-row';
 
@@ -25,7 +25,7 @@ function showNewIntegrationSheet(queryClient: QueryClient): Promise<void> {
   const actions = [
     { ...INTEGRATION_KINDS.in, onPress: () => openWebhookForm('in') },
     { ...INTEGRATION_KINDS.out, onPress: () => openWebhookForm('out') },
-    { ...INTEGRATION_KINDS.serviceAccount, onPress: () => showNewServiceAccountDialog(queryClient) },
+    { ...INTEGRATION_KINDS.serviceAccount, onPress: () => promptToCreateServiceAccount(queryClient) },
   ];
   return showActionSheet({ title: 'New integration', groups: [actions] });
 }

@@ -16,7 +16,7 @@ export interface ConversationAccess {
   canModerate: boolean;
 }
 
-export interface ConversationContextValue extends ConversationAccess {
+interface ConversationContextValue extends ConversationAccess {
   isThread: boolean;
   startEditing: (target: EditTarget) => void;
   markUnread: (message: Message) => Promise<void>;

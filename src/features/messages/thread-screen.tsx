@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { OfflineBanner } from '../../components/offline-banner';
 import { QueryState } from '../../components/query-state';
-import { useRoomTitle } from '../../components/room-header/use-room-title';
+import { useRoomTitle } from '../../components/use-room-title';
 import { getMessageRoute } from '../../lib/message-links';
 import type { OverlaidMessage } from '../../sync/messages/message-overlay';
 import { useMessage } from '../../sync/messages/use-messages';

@@ -4,8 +4,8 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Reply from 'lucide-react-native/icons/reply';
-import { useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getNotificationsQuery, useUnreadNotificationCount } from '../../api/notifications/notification-queries';
 import { markAllNotificationsRead } from '../../api/notifications/notification-requests';
@@ -18,16 +18,22 @@ import { spacing } from '../../theme/metrics';
 import type { NotificationKind } from '../../types/notifications';
 import { CardListSkeleton } from '../../ui/card-list';
 import { Chip, ChipRow } from '../../ui/chip';
-import { EmptyState } from '../../ui/empty-state';
+import { ScrollingEmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
-import { ActivityList } from './activity-list';
+import { SectionedCardList } from '../../ui/sectioned-card-list';
+import { groupNotifications } from './group-notifications';
 import { ACTIVITY_FILTERS, getKindDefinition } from './notification-kinds';
+import { NotificationRow } from './notification-row';
 
 export function ActivityScreen(): ReactNode {
   const queryClient = useQueryClient();
   const [kind, setKind] = useState<NotificationKind>();
   const query = useInfiniteQuery(getNotificationsQuery(kind));
-  const notifications = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const notifications = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const sections = groupNotifications(notifications).map(({ title, entries }) => ({
+    title,
+    rows: entries.map((notification) => <NotificationRow key={notification.id} notification={notification} />),
+  }));
   const canMarkRead =
     useUnreadNotificationCount() > 0 && (query.hasNextPage || notifications.some(({ isRead }) => !isRead));
 
@@ -54,11 +60,9 @@ export function ActivityScreen(): ReactNode {
       <QueryState query={query} skeleton={<CardListSkeleton />}>
         {() =>
           notifications.length > 0 ? (
-            <ActivityList key={kind} notifications={notifications} {...getPagingProps(query)} />
+            <SectionedCardList key={kind} sections={sections} {...getPagingProps(query)} />
           ) : (
-            <ScrollView contentContainerStyle={styles.emptyContent}>
-              <ActivityEmptyState kind={kind} onShowAll={() => setKind(undefined)} />
-            </ScrollView>
+            <ActivityEmptyState kind={kind} onShowAll={() => setKind(undefined)} />
           )
         }
       </QueryState>
@@ -69,7 +73,7 @@ export function ActivityScreen(): ReactNode {
 function ActivityEmptyState({ kind, onShowAll }: { kind?: NotificationKind; onShowAll: () => void }): ReactNode {
   if (!kind) {
     return (
-      <EmptyState
+      <ScrollingEmptyState
         icon={Bell}
         sideIcons={[Reply, AtSign]}
         title="You're all caught up"
@@ -79,7 +83,7 @@ function ActivityEmptyState({ kind, onShowAll }: { kind?: NotificationKind; onSh
   }
   const { icon, tone } = getKindDefinition(kind);
   return (
-    <EmptyState
+    <ScrollingEmptyState
       icon={icon}
       tone={tone}
       sideIcons={null}
@@ -92,5 +96,4 @@ function ActivityEmptyState({ kind, onShowAll }: { kind?: NotificationKind; onSh
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.page, marginTop: spacing.sm },
-  emptyContent: { flexGrow: 1 },
 });

@@ -6,11 +6,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { updateProfile } from '../../api/profile/profile-requests';
 import { useCurrentUser } from '../../api/users/user-queries';
 import { IdentityFields, identitySchema } from '../../components/identity-fields';
-import { SettingsHeader } from '../../components/settings-header';
+import { SettingsFormScreen } from '../../components/settings-form-screen';
 import { useFormSubmission } from '../../components/use-form-submission';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { FormScreen } from '../../ui/screen';
 import { useUnsavedChangesGuard } from '../../ui/use-unsaved-changes-guard';
 
 export function EditProfileScreen(): ReactNode {
@@ -21,7 +18,7 @@ export function EditProfileScreen(): ReactNode {
     values: { displayName: user?.displayName ?? '', username: user?.username ?? '' },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+  const submission = useFormSubmission(form, {
     onSubmit: async (identity) => {
       await updateProfile(queryClient, identity);
       leaveScreen();
@@ -30,14 +27,10 @@ export function EditProfileScreen(): ReactNode {
   });
 
   return (
-    <FormScreen
-      header={<SettingsHeader leading="close" title="Name and username" />}
-      footer={<Button label="Save" loading={isSubmitting} onPress={submitForm} />}
-    >
+    <SettingsFormScreen title="Name and username" submitLabel="Save" {...submission}>
       <FormProvider {...form}>
-        <IdentityFields onSubmitEditing={submitForm} />
+        <IdentityFields onSubmitEditing={submission.submitForm} />
       </FormProvider>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
-    </FormScreen>
+    </SettingsFormScreen>
   );
 }

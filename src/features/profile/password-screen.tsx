@@ -6,14 +6,11 @@ import { z } from 'zod';
 
 import { getDeviceSessionsQuery } from '../../api/profile/profile-queries';
 import { changePassword } from '../../api/profile/profile-requests';
-import { SettingsHeader } from '../../components/settings-header';
+import { SettingsFormScreen } from '../../components/settings-form-screen';
 import { useFormSubmission } from '../../components/use-form-submission';
 import { newPasswordSchema, PASSWORD_HINT } from '../../lib/account-schemas';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Footnote } from '../../ui/footnote';
 import { FormTextField } from '../../ui/form-text-field';
-import { FormScreen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
 import { useUnsavedChangesGuard } from '../../ui/use-unsaved-changes-guard';
 
@@ -31,7 +28,7 @@ export function PasswordScreen(): ReactNode {
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+  const submission = useFormSubmission(form, {
     onSubmit: async ({ currentPassword, newPassword }) => {
       await changePassword(isReset ? { newPassword } : { currentPassword, newPassword });
       showToast('Password changed');
@@ -41,14 +38,11 @@ export function PasswordScreen(): ReactNode {
   });
 
   return (
-    <FormScreen
-      header={<SettingsHeader leading="close" title="Password" />}
-      footer={
-        <>
-          <Footnote text="Your other devices will be signed out" />
-          <Button label="Change password" loading={isSubmitting} onPress={submitForm} />
-        </>
-      }
+    <SettingsFormScreen
+      title="Password"
+      submitLabel="Change password"
+      notice={<Footnote text="Your other devices will be signed out" />}
+      {...submission}
     >
       {!isReset && (
         <FormTextField
@@ -70,9 +64,8 @@ export function PasswordScreen(): ReactNode {
         secureTextEntry
         autoComplete="new-password"
         returnKeyType="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
-    </FormScreen>
+    </SettingsFormScreen>
   );
 }

@@ -7,13 +7,13 @@ import { spacing } from '../../theme/metrics';
 import { Footnote } from '../../ui/footnote';
 import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
-import { confirmSignOut } from './confirm-sign-out';
+import { confirmAndSignOut } from './confirm-and-sign-out';
 
 export function SignOutSection(): ReactNode {
   return (
     <View style={styles.section}>
       <ListSection>
-        <ListRow icon={LogOut} title="Sign out" destructive onPress={confirmSignOut} />
+        <ListRow icon={LogOut} title="Sign out" destructive onPress={confirmAndSignOut} />
       </ListSection>
       <Footnote text={`Roomstead ${Constants.expoConfig?.version}`} />
     </View>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { getFileSearchQuery } from '../../api/files/file-queries';
 import { FileTile } from '../../components/files/file-tile';
-import { useRoomTitle } from '../../components/room-header/use-room-title';
+import { useRoomTitle } from '../../components/use-room-title';
 import { formatBytes } from '../../lib/format-bytes';
 import { formatDate } from '../../lib/format-date';
 import { useRoom } from '../../sync/rooms/use-rooms';

@@ -5,7 +5,7 @@ import { MessageResults } from './message-results';
 import type { SearchFilters, SearchResultsProps } from './search-filters';
 import { TaskResults } from './task-results';
 
-export interface SearchTab {
+interface SearchTab {
   value: string;
   label: string;
   filterNames: (keyof SearchFilters)[];

@@ -3,7 +3,7 @@ import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import type { ReactNode } from 'react';
 
 import { getTaskSearchQuery } from '../../api/search/search-queries';
-import { useRoomTitle } from '../../components/room-header/use-room-title';
+import { useRoomTitle } from '../../components/use-room-title';
 import { useRoom } from '../../sync/rooms/use-rooms';
 import type { TaskSearchResult } from '../../types/search';
 import { IconTile } from '../../ui/icon-tile';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useUserNames } from '../../components/use-user-names';
 import { UserAvatar } from '../../components/user-avatar';
 import { spacing } from '../../theme/metrics';
 import { AvatarStack } from '../../ui/avatar';
 import { Text } from '../../ui/text';
-import { useUserNames } from './use-user-names';
 
 const AVATAR_SIZE = 24;
 

@@ -40,7 +40,7 @@ export async function moveToStage(
   });
 }
 
-async function chooseStageAndMove(task: Task, list: TaskList): Promise<void> {
+async function pickStageAndMove(task: Task, list: TaskList): Promise<void> {
   const stage = await showOptionSheet({ title: 'Move to', options: getStageOptions(list), selectedValue: task.stage });
   if (stage !== undefined) await moveToStage(task, stage);
 }
@@ -48,7 +48,7 @@ async function chooseStageAndMove(task: Task, list: TaskList): Promise<void> {
 /** `onConfirm` runs just before the task disappears. */
 export async function confirmAndDeleteTask(task: Task, onConfirm?: () => void): Promise<void> {
   const confirmation = {
-    title: `Delete "${task.title}"?`,
+    title: `Delete “${task.title}”?`,
     message: "It's deleted for everyone in the room, and can't be restored.",
     confirmLabel: 'Delete',
   };
@@ -73,7 +73,7 @@ export function showTaskActions(task: Task, list: TaskList, reorderActions: Shee
           icon: CircleCheck,
           onPress: () => moveToStage(task, doneStage),
         },
-        { label: 'Move to…', icon: ArrowRight, onPress: () => chooseStageAndMove(task, list) },
+        { label: 'Move to…', icon: ArrowRight, onPress: () => pickStageAndMove(task, list) },
         ...reorderActions,
       ],
       [{ label: 'Delete', icon: Trash, destructive: true, onPress: () => confirmAndDeleteTask(task) }],

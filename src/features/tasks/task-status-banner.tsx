@@ -6,20 +6,16 @@ import { StyleSheet } from 'react-native';
 
 import { joinChannel } from '../../api/rooms/room-requests';
 import { OfflineBanner } from '../../components/offline-banner';
+import { canWriteInRoom } from '../../components/room-permissions';
 import { runAction } from '../../components/run-action';
-import { isJoinedRoom } from '../../sync/rooms/use-rooms';
 import { spacing } from '../../theme/metrics';
 import type { Room } from '../../types/rooms';
 import { Banner } from '../../ui/banner';
 
-export function canWriteTasks(room: Room | undefined): boolean {
-  return room !== undefined && isJoinedRoom(room) && !room.archived;
-}
-
 /** Goes below a task screen's header, and says why changes are not possible or will not be sent at once. */
 export function TaskStatusBanner({ room }: { room?: Room }): ReactNode {
   const queryClient = useQueryClient();
-  if (!room || canWriteTasks(room)) return <OfflineBanner consequence="Changes will sync later." />;
+  if (!room || canWriteInRoom(room)) return <OfflineBanner consequence="Changes will sync later." />;
   if (room.archived) {
     return <Banner tone="neutral" icon={Archive} message="This room is archived" style={styles.banner} />;
   }

@@ -17,7 +17,7 @@ const FORMAT_VERSION = '1';
 const SAVE_DELAY_MS = 2_000;
 
 /** The saved part of one account's query cache. */
-export interface CacheStorage {
+interface CacheStorage {
   restoreCache(): Promise<void>;
   /** Saves shortly after each change, and at once on entering the background. Returns the function that stops it. */
   startSaving(): () => void;

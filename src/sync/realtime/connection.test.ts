@@ -17,7 +17,7 @@ beforeEach(() => {
     session: { serverUrl: 'https://work.test/Crew', token: 'token' },
     createSocket(options) {
       sockets.push({ ...options, openedAt: Date.now() });
-      return { send: jest.fn(), close: options.onClose };
+      return { close: options.onClose };
     },
     onReady,
     onEvent: jest.fn(),

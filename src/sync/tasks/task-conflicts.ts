@@ -23,7 +23,7 @@ export function reportRejectedFields({ title, rejectedFields }: ChangedTask, sen
     .flatMap((field) => (field === 'title' || field === 'description' ? sentFields[field] : []))
     .join('\n\n');
   showToast(
-    `A later edit to "${title}" replaced your change to its ${fieldNames}`,
+    `A later edit to “${title}” replaced your change to its ${fieldNames}`,
     rejectedText ? { label: 'Copy mine', onPress: () => copyToClipboard(rejectedText) } : undefined,
   );
 }

@@ -131,7 +131,7 @@ describe('on a device whose clock is an hour fast', () => {
 
     expect(getShownTasks()).toMatchObject([{ description: "Ben's text" }]);
     expect(showToast).toHaveBeenLastCalledWith(
-      'A later edit to "P" replaced your change to its description',
+      'A later edit to “P” replaced your change to its description',
       expect.objectContaining({ label: 'Copy mine' }),
     );
   });

@@ -6,13 +6,10 @@ import { useForm } from 'react-hook-form';
 
 import { deleteAgent, saveAgent } from '../../../api/agents/agent-requests';
 import { runAction } from '../../../components/run-action';
-import { SettingsHeader } from '../../../components/settings-header';
+import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import type { Agent } from '../../../types/agents';
-import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { FormTextField } from '../../../ui/form-text-field';
-import { FormScreen } from '../../../ui/screen';
 import { showToast } from '../../../ui/toast';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { CapabilitiesField } from './capabilities-field';
@@ -32,15 +29,15 @@ export function AgentForm({ agent }: { agent?: Agent }): ReactNode {
   const queryClient = useQueryClient();
   const form = useForm<AgentFormValues>({ resolver: zodResolver(agentFormSchema), defaultValues: agent ?? NEW_AGENT });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+  const submission = useFormSubmission(form, {
     onSubmit: async (values) => {
       await saveAgent(queryClient, values, agent?.id);
-      if (!agent) showToast('Agent created. Add it to a room in Room Settings.');
+      if (!agent) showToast('Agent created. Add it to a room in Room settings.');
       leaveScreen();
     },
   });
 
-  async function confirmDeletion({ id, name }: Agent): Promise<void> {
+  async function confirmAndDeleteAgent({ id, name }: Agent): Promise<void> {
     const confirmation = {
       title: `Delete “${name}”?`,
       message: 'It leaves every room. Its answers stay.',
@@ -51,20 +48,11 @@ export function AgentForm({ agent }: { agent?: Agent }): ReactNode {
   }
 
   return (
-    <FormScreen
-      header={
-        <SettingsHeader
-          leading="close"
-          title={agent ? 'Agent' : 'New agent'}
-          actions={agent && [{ icon: Trash, label: 'Delete agent', onPress: () => confirmDeletion(agent) }]}
-        />
-      }
-      footer={
-        <>
-          {errorMessage && <Banner tone="danger" message={errorMessage} />}
-          <Button label={agent ? 'Save' : 'Create agent'} loading={isSubmitting} onPress={submitForm} />
-        </>
-      }
+    <SettingsFormScreen
+      title={agent ? 'Agent' : 'New agent'}
+      actions={agent && [{ icon: Trash, label: 'Delete agent', onPress: () => confirmAndDeleteAgent(agent) }]}
+      submitLabel={agent ? 'Save' : 'Create agent'}
+      {...submission}
     >
       <FormTextField control={form.control} name="name" label="Name" autoCapitalize="words" />
       <FormTextField
@@ -83,6 +71,6 @@ export function AgentForm({ agent }: { agent?: Agent }): ReactNode {
       />
       <ModelField form={form} />
       <CapabilitiesField control={form.control} />
-    </FormScreen>
+    </SettingsFormScreen>
   );
 }

@@ -7,13 +7,10 @@ import { useForm } from 'react-hook-form';
 
 import { deleteModelProvider, saveModelProvider } from '../../../api/agents/agent-requests';
 import { runAction } from '../../../components/run-action';
-import { SettingsHeader } from '../../../components/settings-header';
+import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import type { ModelProvider } from '../../../types/agents';
-import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { FormTextField } from '../../../ui/form-text-field';
-import { FormScreen } from '../../../ui/screen';
 import { showToast } from '../../../ui/toast';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { ApiKeyField } from './api-key-field';
@@ -40,7 +37,7 @@ export function ModelForm({ provider }: { provider: ModelProvider }): ReactNode 
     },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+  const submission = useFormSubmission(form, {
     onSubmit: async (values) => {
       await saveModelProvider(queryClient, values);
       showToast('Model saved');
@@ -48,20 +45,20 @@ export function ModelForm({ provider }: { provider: ModelProvider }): ReactNode 
     },
   });
 
-  async function confirmDisconnection(): Promise<void> {
+  async function confirmAndDisconnectModel(): Promise<void> {
     if (await runAction(() => deleteModelProvider(queryClient), DISCONNECT_OPTIONS)) leaveScreen();
   }
 
-  const actions = provider.baseUrl ? [{ icon: Unplug, label: 'Disconnect model', onPress: confirmDisconnection }] : [];
+  const actions = provider.baseUrl
+    ? [{ icon: Unplug, label: 'Disconnect model', onPress: confirmAndDisconnectModel }]
+    : [];
   return (
-    <FormScreen
-      header={<SettingsHeader leading="close" title="Model" subtitle="Ollama, llama.cpp or vLLM" actions={actions} />}
-      footer={
-        <>
-          {errorMessage && <Banner tone="danger" message={errorMessage} />}
-          <Button label="Save" loading={isSubmitting} onPress={submitForm} />
-        </>
-      }
+    <SettingsFormScreen
+      title="Model"
+      subtitle="Ollama, llama.cpp or vLLM"
+      actions={actions}
+      submitLabel="Save"
+      {...submission}
     >
       <FormTextField
         control={form.control}
@@ -83,6 +80,6 @@ export function ModelForm({ provider }: { provider: ModelProvider }): ReactNode 
         keyboardType="number-pad"
       />
       <ConnectionTest form={form} />
-    </FormScreen>
+    </SettingsFormScreen>
   );
 }

@@ -7,14 +7,12 @@ import { z } from 'zod';
 
 import { createTeam, deleteTeam, updateTeam } from '../../../api/teams/team-requests';
 import { runAction } from '../../../components/run-action';
-import { SettingsHeader } from '../../../components/settings-header';
+import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { nameSchema } from '../../../lib/account-schemas';
 import type { Team } from '../../../types/users';
 import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { FormTextField } from '../../../ui/form-text-field';
-import { FormScreen } from '../../../ui/screen';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { TeamMembersSection } from './team-members-section';
 
@@ -33,7 +31,7 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
   }).field;
   const isRemovingMembers = team?.memberIds.some((userId) => !memberIds.includes(userId));
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+  const submission = useFormSubmission(form, {
     onSubmit: async (values) => {
       await (team ? updateTeam(queryClient, team.id, values) : createTeam(queryClient, values));
       leaveScreen();
@@ -41,7 +39,7 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
     fieldsByErrorCode: { team_name_taken: 'name' },
   });
 
-  async function confirmDeletion({ id, name }: Team): Promise<void> {
+  async function confirmAndDeleteTeam({ id, name }: Team): Promise<void> {
     const isDeleted = await runAction(() => deleteTeam(queryClient, id), {
       confirmation: {
         title: `Delete “${name}”?`,
@@ -54,24 +52,15 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
   }
 
   return (
-    <FormScreen
-      header={
-        <SettingsHeader
-          leading="close"
-          title={team ? 'Team' : 'New team'}
-          actions={team && [{ icon: Trash, label: 'Delete team', onPress: () => confirmDeletion(team) }]}
-        />
-      }
-      footer={
-        <>
-          {errorMessage && <Banner tone="danger" message={errorMessage} />}
-          {isRemovingMembers && <Banner message="People you remove also leave this team's rooms." />}
-          <Button label={team ? 'Save' : 'Create team'} loading={isSubmitting} onPress={submitForm} />
-        </>
-      }
+    <SettingsFormScreen
+      title={team ? 'Team' : 'New team'}
+      actions={team && [{ icon: Trash, label: 'Delete team', onPress: () => confirmAndDeleteTeam(team) }]}
+      submitLabel={team ? 'Save' : 'Create team'}
+      notice={isRemovingMembers && <Banner message="People you remove also leave this team's rooms." />}
+      {...submission}
     >
       <FormTextField control={form.control} name="name" label="Team name" autoCapitalize="words" returnKeyType="done" />
       <TeamMembersSection memberIds={memberIds} onChange={setMemberIds} />
-    </FormScreen>
+    </SettingsFormScreen>
   );
 }

@@ -6,9 +6,10 @@ import { getRoomAgentsQuery } from '../../../api/agents/agent-queries';
 import { useCurrentUser } from '../../../api/users/user-queries';
 import { OfflineBanner } from '../../../components/offline-banner';
 import { QueryState } from '../../../components/query-state';
-import { useRoomTitle } from '../../../components/room-header/use-room-title';
+import { canWriteInRoom } from '../../../components/room-permissions';
 import { runAction } from '../../../components/run-action';
-import { isJoinedRoom, useRoom } from '../../../sync/rooms/use-rooms';
+import { useRoomTitle } from '../../../components/use-room-title';
+import { useRoom } from '../../../sync/rooms/use-rooms';
 import type { RoomAgents } from '../../../types/agents';
 import type { Room } from '../../../types/rooms';
 import { Header } from '../../../ui/header';
@@ -34,7 +35,7 @@ export function AgentPanelScreen(): ReactNode {
 
   const { items = [], modelHost } = agentsQuery.data ?? {};
   const [firstAgent, ...otherAgents] = items.filter((agent) => agent.isAttached);
-  if (room && isJoinedRoom(room) && !room.archived && modelHost && firstAgent) {
+  if (canWriteInRoom(room) && modelHost && firstAgent) {
     return <AgentPanel header={header} roomId={roomId} agents={[firstAgent, ...otherAgents]} modelHost={modelHost} />;
   }
 

@@ -23,7 +23,7 @@ export function ActiveRunCard({ run, lineCount }: { run: NamedRun; lineCount: nu
   const { fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const text = formatStreamedText(useStreamedText(run.id));
-  const cancellation = useMutation({ mutationFn: () => cancelRun(queryClient, run), onError: showErrorToast });
+  const cancelMutation = useMutation({ mutationFn: () => cancelRun(queryClient, run), onError: showErrorToast });
 
   return (
     <Card>
@@ -47,8 +47,8 @@ export function ActiveRunCard({ run, lineCount }: { run: NamedRun; lineCount: nu
         label="Cancel"
         variant="neutral"
         size="small"
-        loading={cancellation.isPending}
-        onPress={cancellation.mutate}
+        loading={cancelMutation.isPending}
+        onPress={cancelMutation.mutate}
       />
     </Card>
   );

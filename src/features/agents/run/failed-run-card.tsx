@@ -26,7 +26,7 @@ const FAILURE_DESCRIPTIONS: Record<AgentFailureReason, string> = {
 
 export function FailedRunCard({ run }: { run: AgentRun }): ReactNode {
   const queryClient = useQueryClient();
-  const retry = useMutation({ mutationFn: () => startRun(queryClient, run), onError: showErrorToast });
+  const retryMutation = useMutation({ mutationFn: () => startRun(queryClient, run), onError: showErrorToast });
 
   return (
     <Card>
@@ -37,7 +37,13 @@ export function FailedRunCard({ run }: { run: AgentRun }): ReactNode {
       <PromptQuote prompt={run.prompt} selectable />
       <ButtonRow>
         <Button label="Dismiss" variant="neutral" size="small" onPress={() => dismissRun(run)} />
-        <Button label="Retry" variant="tonal" size="small" loading={retry.isPending} onPress={retry.mutate} />
+        <Button
+          label="Retry"
+          variant="tonal"
+          size="small"
+          loading={retryMutation.isPending}
+          onPress={retryMutation.mutate}
+        />
       </ButtonRow>
     </Card>
   );

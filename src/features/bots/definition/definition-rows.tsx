@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useRoomTitles } from '../../../components/automations/use-visible-rooms';
+import { useRoomTitles } from '../../../components/automations/use-room-titles';
+import { useUserNames } from '../../../components/use-user-names';
+import { formatNames } from '../../../lib/format-names';
 import { createStyles } from '../../../theme/create-styles';
 import { radii } from '../../../theme/metrics';
 import type { BotAction, BotTrigger } from '../../../types/bots';
@@ -10,7 +12,6 @@ import { Text } from '../../../ui/text';
 import { ACTION_KINDS } from './action-kinds';
 import { getValueLabel, splitTemplate } from './template-values';
 import { describeCondition, TRIGGER_KINDS } from './trigger-kinds';
-import { useUserNames } from './use-names';
 
 type RowProps = Omit<ListRowProps, 'title'>;
 
@@ -58,7 +59,7 @@ export function ActionRow({ action, index, ...rowProps }: RowProps & { action: B
 
 function ActionSummary({ action }: { action: BotAction }): ReactNode {
   const getRoomTitle = useRoomTitles();
-  const formatUserNames = useUserNames();
+  const getUserName = useUserNames();
   switch (action.kind) {
     case 'postMessage':
       return <TemplateText template={action.text || 'Write the message'} />;
@@ -67,7 +68,7 @@ function ActionSummary({ action }: { action: BotAction }): ReactNode {
     case 'createTask':
       return <TemplateText template={action.title || 'Write the title'} />;
     case 'requestApproval':
-      return formatUserNames(action.approverIds) || 'Choose who approves';
+      return formatNames(action.approverIds.map(getUserName), 'or') || 'Choose who approves';
     case 'runAgent':
       return <TemplateText template={action.prompt || 'Write the question'} />;
   }

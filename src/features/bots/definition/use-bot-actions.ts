@@ -42,7 +42,7 @@ export function useBotActions(onDeleted?: () => void): (bot: Bot) => void {
     });
   }
 
-  async function confirmDeletion({ id, name }: Bot): Promise<void> {
+  async function confirmAndDeleteBot({ id, name }: Bot): Promise<void> {
     const isDeleted = await runAction(() => deleteBot(queryClient, id), {
       confirmation: {
         title: `Delete “${name}”?`,
@@ -64,7 +64,7 @@ export function useBotActions(onDeleted?: () => void): (bot: Bot) => void {
           { label: 'Run history', icon: History, onPress: () => openRunHistory(bot) },
           { label: 'Rename', icon: Pencil, onPress: () => renameBot(bot) },
         ],
-        [{ label: 'Delete bot', icon: Trash, destructive: true, onPress: () => confirmDeletion(bot) }],
+        [{ label: 'Delete bot', icon: Trash, destructive: true, onPress: () => confirmAndDeleteBot(bot) }],
       ],
     });
   };

@@ -17,17 +17,17 @@ import { FieldMessage } from '../../../ui/text-field';
 import type { ActionFieldProps } from './action-field-props';
 import { AgentFields } from './agent-fields';
 import { ApprovalFields } from './approval-fields';
-import { PeopleRow } from './people-row';
 import { TemplateField } from './template-field';
+import { UserPickerRow } from './user-picker-row';
 
 export function ActionFields({ action, ...props }: ActionFieldProps): ReactNode {
   switch (action.kind) {
     case 'postMessage':
-      return <MessageFields action={action} {...props} />;
+      return <PostMessageFields action={action} {...props} />;
     case 'routeToRoom':
       return <RouteFields action={action} {...props} />;
     case 'createTask':
-      return <TaskFields action={action} {...props} />;
+      return <CreateTaskFields action={action} {...props} />;
     case 'requestApproval':
       return <ApprovalFields action={action} {...props} />;
     case 'runAgent':
@@ -35,7 +35,7 @@ export function ActionFields({ action, ...props }: ActionFieldProps): ReactNode 
   }
 }
 
-function MessageFields({ action, precedingSteps, getError, onChange }: ActionFieldProps<'postMessage'>): ReactNode {
+function PostMessageFields({ action, precedingSteps, getError, onChange }: ActionFieldProps<'postMessage'>): ReactNode {
   const hasSourceMessage = ['messageMatched', 'webhookReceived'].includes(precedingSteps.trigger.kind);
   return (
     <>
@@ -89,10 +89,10 @@ function RouteFields({
   );
 }
 
-function TaskFields({ action, precedingSteps, getError, onChange }: ActionFieldProps<'createTask'>): ReactNode {
+function CreateTaskFields({ action, precedingSteps, getError, onChange }: ActionFieldProps<'createTask'>): ReactNode {
   const selectedValue = action.priority ?? 'medium';
 
-  async function selectPriority(): Promise<void> {
+  async function pickPriority(): Promise<void> {
     const options = PRIORITY_ORDER.map((value) => ({ value, icon: Flag, ...PRIORITY_BADGES[value] }));
     const priority = await showOptionSheet({ title: 'Priority', options, selectedValue });
     if (priority) onChange({ ...action, priority });
@@ -108,7 +108,7 @@ function TaskFields({ action, precedingSteps, getError, onChange }: ActionFieldP
         onChangeTemplate={(title) => onChange({ ...action, title })}
       />
       <ListSection>
-        <PeopleRow
+        <UserPickerRow
           title="Assignees"
           conjunction="and"
           userIds={action.assigneeIds ?? []}
@@ -120,7 +120,7 @@ function TaskFields({ action, precedingSteps, getError, onChange }: ActionFieldP
           title="Priority"
           trailing={<Badge {...PRIORITY_BADGES[selectedValue]} />}
           chevron
-          onPress={selectPriority}
+          onPress={pickPriority}
         />
       </ListSection>
     </>

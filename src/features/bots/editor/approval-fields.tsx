@@ -9,8 +9,8 @@ import { ListSection } from '../../../ui/list-section';
 import { showOptionSheet } from '../../../ui/option-sheet';
 import { SwitchRow } from '../../../ui/switch';
 import type { ActionFieldProps } from './action-field-props';
-import { PeopleRow } from './people-row';
 import { TemplateField } from './template-field';
+import { UserPickerRow } from './user-picker-row';
 
 type Escalation = NonNullable<ActionOfKind<'requestApproval'>['escalation']>;
 
@@ -38,7 +38,7 @@ export function ApprovalFields({
         onChangeTemplate={(text) => onChange({ ...action, text })}
       />
       <ListSection footer="The first decision counts, and no one approves their own request. It expires after 3 days.">
-        <PeopleRow
+        <UserPickerRow
           title="Approvers"
           userIds={action.approverIds}
           error={getError('approverIds')}
@@ -69,7 +69,7 @@ function EscalationRows({
   error,
   onChange,
 }: EscalationRowsProps): ReactNode {
-  async function selectDelay(): Promise<void> {
+  async function pickDelay(): Promise<void> {
     const minutes = await showOptionSheet({
       title: 'Escalate after',
       options: DELAY_OPTIONS,
@@ -80,8 +80,8 @@ function EscalationRows({
 
   return (
     <>
-      <ListRow icon={Timer} title="After" value={formatDelay(afterMinutes)} chevron onPress={selectDelay} />
-      <PeopleRow
+      <ListRow icon={Timer} title="After" value={formatDelay(afterMinutes)} chevron onPress={pickDelay} />
+      <UserPickerRow
         title="Escalate to"
         userIds={approverIds}
         error={error}

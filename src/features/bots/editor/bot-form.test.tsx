@@ -9,7 +9,7 @@ import { renderApp } from '../../../../test/jest/render-app';
 import { dropRequests } from '../../../../test/jest/request-faults';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 import { deviceDatePicker } from '../../../services/date-picker';
-import { STARTING_POINTS } from '../definition/starting-points';
+import { BOT_PRESETS } from '../definition/bot-presets';
 
 const server = setUpServer();
 
@@ -20,11 +20,11 @@ async function renderBot() {
   return { ...fixture, finance };
 }
 
-async function renderNewBot(startingPointId = '') {
+async function renderNewBot(presetId = '') {
   const fixture = await createBotRoom(server);
   await renderApp({
     user: fixture.ada,
-    route: `/bots/new?startingPointId=${startingPointId}`,
+    route: `/bots/new?presetId=${presetId}`,
     services: { datePicker: deviceDatePicker },
   });
   return fixture;
@@ -46,7 +46,7 @@ async function saveBot(admin: TestUser) {
 }
 
 describe('a new bot', () => {
-  it.each(STARTING_POINTS)('saves the starting point $name unchanged as an active bot', async ({ id, name }) => {
+  it.each(BOT_PRESETS)('saves the preset $name unchanged as an active bot', async ({ id, name }) => {
     const { ada } = await renderNewBot(id);
 
     await pressButton('Save');

@@ -58,7 +58,7 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
     if (nextWeekdays.length > 0) changeRule({ weekdays: nextWeekdays });
   }
 
-  async function selectDayOfMonth(): Promise<void> {
+  async function pickDayOfMonth(): Promise<void> {
     const day = await showOptionSheet({ title: 'Day of the month', options: DAY_OPTIONS, selectedValue: dayOfMonth });
     if (day) changeRule({ dayOfMonth: day });
   }
@@ -109,7 +109,7 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
             title="Day"
             value={formatDayOfMonth(dayOfMonth)}
             chevron
-            onPress={selectDayOfMonth}
+            onPress={pickDayOfMonth}
           />
         )}
         {(frequency === 'daily' || frequency === 'monthly') && (

@@ -3,9 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRoomTitles } from '../../../components/automations/use-visible-rooms';
+import { useRoomTitles } from '../../../components/automations/use-room-titles';
 import { MessagePreviewRow } from '../../../components/message-preview-row';
+import { useUserNames } from '../../../components/use-user-names';
 import { formatCount } from '../../../lib/format-count';
+import { formatNames } from '../../../lib/format-names';
 import { spacing } from '../../../theme/metrics';
 import type { BotAction, BotDefinition, BotTestRun } from '../../../types/bots';
 import { useAnnouncement } from '../../../ui/announce';
@@ -14,7 +16,6 @@ import { Icon } from '../../../ui/icon';
 import { ListSection, SectionHeader } from '../../../ui/list-section';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { useUserNames } from '../definition/use-names';
 import type { TestRunController } from './use-test-run';
 
 const SAMPLE_LABELS = {
@@ -88,7 +89,7 @@ function describeRecentMatches({ recentMatches }: BotTestRun): string {
 
 function ResultLines({ definition, result }: { definition: BotDefinition; result: BotTestRun }): ReactNode {
   const getRoomTitle = useRoomTitles();
-  const formatUserNames = useUserNames();
+  const getUserName = useUserNames();
 
   function describeEffect(action: BotAction, text?: string): string {
     switch (action.kind) {
@@ -99,7 +100,7 @@ function ResultLines({ definition, result }: { definition: BotDefinition; result
       case 'createTask':
         return `Would create “${text}”`;
       case 'requestApproval':
-        return `Would ask ${formatUserNames(action.approverIds)} to approve “${text}”`;
+        return `Would ask ${formatNames(action.approverIds.map(getUserName), 'or')} to approve “${text}”`;
       case 'runAgent':
         return `Would ask the agent “${text}”`;
     }

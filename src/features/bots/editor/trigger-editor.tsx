@@ -42,7 +42,7 @@ function TriggerEditor({ form, onDone }: { form: BotFormApi; onDone: () => void 
     form.clearErrors(['trigger', 'actions']);
   }
 
-  async function selectKind(): Promise<void> {
+  async function pickKind(): Promise<void> {
     const options = Object.values(TRIGGER_KINDS).map((value) => {
       const { label, description, icon, tone } = value;
       return { value, label, description, leading: <IconTile icon={icon} tone={tone} /> };
@@ -63,7 +63,7 @@ function TriggerEditor({ form, onDone }: { form: BotFormApi; onDone: () => void 
           title={kind.label}
           value="Change"
           chevron
-          onPress={selectKind}
+          onPress={pickKind}
         />
       </ListSection>
       {trigger.kind === 'schedule' && (

@@ -2,7 +2,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useRoomTitles } from '../../../components/automations/use-visible-rooms';
+import { useRoomTitles } from '../../../components/automations/use-room-titles';
 import { formatCount } from '../../../lib/format-count';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListRow } from '../../../ui/list-row';

@@ -4,14 +4,14 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { createBot, setBotAttached, updateBot } from '../../../api/bots/bot-requests';
-import { useFormSubmission } from '../../../components/use-form-submission';
+import { useFormSubmission, type FormSubmission } from '../../../components/use-form-submission';
 import { showConfirmDialog } from '../../../ui/confirm-dialog';
 import { showToast } from '../../../ui/toast';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { botFormSchema, type BotFormApi, type BotFormValues } from './bot-form-schema';
 import { reportFieldError } from './form-errors';
 
-interface BotFormController extends ReturnType<typeof useFormSubmission> {
+interface BotFormController extends FormSubmission {
   form: BotFormApi;
   leaveScreen: () => void;
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { getBotRunsQuery, getBotsQuery } from '../../../api/bots/bot-queries';
 import { useUser } from '../../../api/users/user-queries';
-import { useRoomTitles } from '../../../components/automations/use-visible-rooms';
+import { useRoomTitles } from '../../../components/automations/use-room-titles';
 import { getPagingProps } from '../../../components/paging-props';
 import { QueryState } from '../../../components/query-state';
 import { SettingsHeader } from '../../../components/settings-header';

@@ -15,7 +15,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { IconTile } from '../../../ui/icon-tile';
 import { ProgressBar } from '../../../ui/progress-bar';
 import { Text } from '../../../ui/text';
-import { formatProgress } from '../upload-row';
+import { formatProgress } from '../format-progress';
 import type { ComposerAttachments } from './use-composer-attachments';
 
 function formatStatus({ errorCode, fileId, progress, localFile }: Upload): string {

@@ -1,8 +1,6 @@
-import { useQueries } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getAttachmentQuery } from '../../../api/files/file-queries';
 import { bubbleMetrics, spacing } from '../../../theme/metrics';
 import type { Message } from '../../../types/messages';
 import { CardAttachment, PhotoAttachment } from './attachment-views';
@@ -52,18 +50,6 @@ export function MessageAttachments({ message, onLongPress, children }: MessageAt
       )}
     </>
   );
-}
-
-/** Returns what the server will store for a message that is still in the outbox, so that delivery moves nothing. */
-export function usePendingAttachments(
-  roomId: string,
-  attachmentIds: string[] = [],
-): MessageAttachmentsProps['message'] {
-  const queries = useQueries({ queries: attachmentIds.map((fileId) => getAttachmentQuery(roomId, fileId)) });
-  const photoSizes = queries.flatMap(({ data: file }) =>
-    typeof file === 'object' && file.imageSize && file.access === 'room' ? { fileId: file.id, ...file.imageSize } : [],
-  );
-  return { roomId, attachmentIds, photoSizes };
 }
 
 const styles = StyleSheet.create({

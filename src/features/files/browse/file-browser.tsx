@@ -4,25 +4,25 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Image from 'lucide-react-native/icons/image';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getFilesQuery } from '../../../api/files/file-queries';
 import { getPagingProps } from '../../../components/paging-props';
 import { QueryState } from '../../../components/query-state';
+import { canWriteInRoom } from '../../../components/room-permissions';
 import { useUploads, type UploadTarget } from '../../../store/uploads-store';
 import { spacing } from '../../../theme/metrics';
 import type { FileEntry, FolderList } from '../../../types/files';
 import type { Room } from '../../../types/rooms';
 import { CardListSkeleton } from '../../../ui/card-list';
-import { EmptyState } from '../../../ui/empty-state';
-import { canChangeFiles } from '../file-permissions';
+import { ScrollingEmptyState } from '../../../ui/empty-state';
+import { SectionedCardList } from '../../../ui/sectioned-card-list';
 import { getSubfolders } from '../folder-tree';
 import { UploadRow } from '../upload-row';
 import { Breadcrumb } from './breadcrumb';
 import { FileRow } from './file-row';
 import { ChatLocationRow, FolderRow } from './folder-row';
 import { FolderToolbar } from './folder-toolbar';
-import { SectionList } from './section-list';
 import { useDocumentUpload } from './use-document-upload';
 import { useFileLocation } from './use-file-location';
 
@@ -45,19 +45,17 @@ function createFolderRows(
 
 function EmptyFolder({ isTopLevel, onUpload }: { isTopLevel: boolean; onUpload?: () => void }): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.emptyContent}>
-      <EmptyState
-        icon={FolderOpen}
-        sideIcons={[Image, FileText]}
-        title={isTopLevel ? 'No files yet' : 'This folder is empty'}
-        description={
-          onUpload
-            ? 'Keep documents, photos and videos here, with every version.'
-            : 'Files that members upload will show here.'
-        }
-        action={onUpload && { label: 'Upload files', icon: Upload, onPress: onUpload }}
-      />
-    </ScrollView>
+    <ScrollingEmptyState
+      icon={FolderOpen}
+      sideIcons={[Image, FileText]}
+      title={isTopLevel ? 'No files yet' : 'This folder is empty'}
+      description={
+        onUpload
+          ? 'Keep documents, photos and videos here, with every version.'
+          : 'Files that members upload will show here.'
+      }
+      action={onUpload && { label: 'Upload files', icon: Upload, onPress: onUpload }}
+    />
   );
 }
 
@@ -69,7 +67,7 @@ export function FileBrowser({ room, folderList }: { room: Room; folderList: Fold
   const uploads = useUploads(uploadTarget);
   const uploadDocuments = useDocumentUpload(uploadTarget);
   const isFolder = filter.purpose !== 'attachment';
-  const canAdd = isFolder && canChangeFiles(room);
+  const canAdd = isFolder && canWriteInRoom(room);
 
   function renderContents(files: FileEntry[]): ReactNode {
     const folderRows = isFolder ? createFolderRows(folderList, filter.folderId ?? null, canAdd) : [];
@@ -82,7 +80,7 @@ export function FileBrowser({ room, folderList }: { room: Room; folderList: Fold
       { title: 'Folders', rows: folderRows },
       { title: 'Files', rows: fileRows },
     ];
-    return <SectionList key={path.at(-1)?.id} sections={sections} {...getPagingProps(filesQuery)} />;
+    return <SectionedCardList key={path.at(-1)?.id} sections={sections} {...getPagingProps(filesQuery)} />;
   }
 
   return (
@@ -115,5 +113,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingTop: spacing.sm,
   },
-  emptyContent: { flexGrow: 1 },
 });

@@ -105,7 +105,7 @@ it('deletes a file after a confirmation that names it', async () => {
   const { ada, room } = await openFiles();
 
   await selectRowAction('notes.txt', 'Delete');
-  await pressDialogButton('Delete "notes.txt"?', 'Delete');
+  await pressDialogButton('Delete “notes.txt”?', 'Delete');
 
   await screen.findByText('File deleted');
   expect(await listFiles(ada, room)).toEqual([]);

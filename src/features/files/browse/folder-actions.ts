@@ -14,7 +14,7 @@ import { moveItem } from '../move-item';
 
 const NAME_PROMPT = { field: { label: 'Name' }, schema: nameSchema };
 
-export function promptNewFolder(queryClient: QueryClient, roomId: string, parentId?: string): void {
+export function promptToCreateFolder(queryClient: QueryClient, roomId: string, parentId?: string): void {
   void showPromptDialog({
     ...NAME_PROMPT,
     title: 'Create a folder',

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import type { Folder } from '../../../types/files';
 import { IconButtonGroup } from '../../../ui/icon-button';
 import { getSubfolders } from '../folder-tree';
-import { promptNewFolder, showFolderActions } from './folder-actions';
+import { promptToCreateFolder, showFolderActions } from './folder-actions';
 
 interface FolderToolbarProps {
   roomId: string;
@@ -21,7 +21,7 @@ export function FolderToolbar({ roomId, folders, folderId, onUpload }: FolderToo
   const queryClient = useQueryClient();
   const folder = folders.find(({ id }) => id === folderId);
   const addActions = [
-    { icon: FolderPlus, label: 'New folder', onPress: () => promptNewFolder(queryClient, roomId, folderId) },
+    { icon: FolderPlus, label: 'New folder', onPress: () => promptToCreateFolder(queryClient, roomId, folderId) },
     { icon: Upload, label: 'Upload', onPress: onUpload },
   ];
   if (!folder) return <IconButtonGroup actions={addActions} />;

@@ -21,7 +21,7 @@ import { navigateBack } from '../../../ui/navigate-back';
 import { Screen, useScrollContentStyle } from '../../../ui/screen';
 import { Skeleton, SkeletonBlock } from '../../../ui/skeleton';
 import { getFilePermissions } from '../file-permissions';
-import { formatProgress } from '../upload-row';
+import { formatProgress } from '../format-progress';
 import { useFileActions } from '../use-file-actions';
 import { AccessSection } from './access-section';
 import { PreviewPane } from './preview-pane';

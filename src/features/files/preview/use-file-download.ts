@@ -6,7 +6,7 @@ import type { DownloadedFile } from '../../../services/file-transfer';
 import { useServices } from '../../../services/services';
 import { showToast } from '../../../ui/toast';
 
-export interface FileDownload {
+interface FileDownload {
   /** Between 0 and 1; undefined while nothing is downloading. */
   progress: number | undefined;
   saveFile: () => void;

@@ -18,7 +18,7 @@ import { showActionSheet } from '../../../ui/action-sheet';
 import { copyToClipboard } from '../../../ui/copy-to-clipboard';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
-import { selectRoom } from '../select-room';
+import { pickRoom } from '../pick-room';
 
 export function RoomsSection({ account }: { account: ServiceAccount }): ReactNode {
   const queryClient = useQueryClient();
@@ -34,7 +34,7 @@ export function RoomsSection({ account }: { account: ServiceAccount }): ReactNod
   }
 
   async function addRoom(): Promise<void> {
-    const room = await selectRoom({ kind: 'serviceAccount', excludedIds: account.roomIds });
+    const room = await pickRoom({ kind: 'serviceAccount', excludedIds: account.roomIds });
     if (room) setAttached(room, true);
   }
 

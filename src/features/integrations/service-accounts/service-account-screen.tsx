@@ -20,11 +20,11 @@ import { getServiceAccountRoute } from '../integration-routes';
 import { IntegrationTile } from '../integration-tile';
 import { RoomsSection } from './rooms-section';
 import {
-  confirmNewToken,
-  confirmServiceAccountDeletion,
-  confirmTokenRevocation,
-  showRenameDialog,
-} from './service-account-dialogs';
+  confirmAndIssueToken,
+  confirmAndDeleteServiceAccount,
+  confirmAndRevokeToken,
+  promptToRenameServiceAccount,
+} from './service-account-actions';
 import { summarizeServiceAccount } from './service-account-row';
 
 export function ServiceAccountScreen(): ReactNode {
@@ -32,7 +32,13 @@ export function ServiceAccountScreen(): ReactNode {
   const { serviceAccountId } = useLocalSearchParams<{ serviceAccountId: string }>();
   const accountQuery = useQuery(getServiceAccountQuery(serviceAccountId));
   const actions = accountQuery.isSuccess
-    ? [{ icon: Pencil, label: 'Edit name', onPress: () => showRenameDialog(queryClient, accountQuery.data) }]
+    ? [
+        {
+          icon: Pencil,
+          label: 'Edit name',
+          onPress: () => promptToRenameServiceAccount(queryClient, accountQuery.data),
+        },
+      ]
     : [];
   return (
     <SecretsScreen
@@ -54,7 +60,7 @@ export function ServiceAccountScreen(): ReactNode {
                 icon={Trash}
                 title="Delete app"
                 destructive
-                onPress={() => confirmServiceAccountDeletion(queryClient, account)}
+                onPress={() => confirmAndDeleteServiceAccount(queryClient, account)}
               />
             </ListSection>
           </>
@@ -79,7 +85,7 @@ function TokenSection({ account }: { account: ServiceAccount }): ReactNode {
               label="Revoke"
               aria-label="Revoke token"
               color="danger"
-              onPress={() => confirmTokenRevocation(queryClient, account)}
+              onPress={() => confirmAndRevokeToken(queryClient, account)}
             />
           }
         />
@@ -89,7 +95,7 @@ function TokenSection({ account }: { account: ServiceAccount }): ReactNode {
         tone="primary"
         title="Create a new token"
         chevron
-        onPress={() => confirmNewToken(queryClient, account)}
+        onPress={() => confirmAndIssueToken(queryClient, account)}
       />
     </ListSection>
   );

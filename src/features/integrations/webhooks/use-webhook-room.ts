@@ -1,4 +1,5 @@
-import { useRoomTitles, useVisibleRooms } from '../../../components/automations/use-visible-rooms';
+import { useRoomTitles } from '../../../components/automations/use-room-titles';
+import { useVisibleRooms } from '../../../components/automations/use-visible-rooms';
 import { getRoomPermissions } from '../../../components/room-permissions';
 
 interface WebhookRoom {

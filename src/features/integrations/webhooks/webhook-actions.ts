@@ -23,7 +23,7 @@ export async function setWebhookEnabled(
 }
 
 /** `isRoomProtected` is true for a private room that the user does not own. */
-export async function confirmSecretRotation(
+export async function confirmAndRotateSecret(
   queryClient: QueryClient,
   webhook: Webhook,
   isRoomProtected: boolean,
@@ -45,7 +45,7 @@ export async function confirmSecretRotation(
   });
 }
 
-export async function confirmWebhookDeletion(
+export async function confirmAndDeleteWebhook(
   queryClient: QueryClient,
   { id, name, direction }: Webhook,
 ): Promise<void> {

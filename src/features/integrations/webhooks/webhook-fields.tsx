@@ -12,7 +12,7 @@ import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { SelectableRow } from '../../../ui/selectable-row';
 import { FieldMessage } from '../../../ui/text-field';
-import { selectRoom } from '../select-room';
+import { pickRoom } from '../pick-room';
 import { EVENT_GROUPS, EVENT_TYPES } from './event-types';
 import type { WebhookFormValues } from './webhook-form-schema';
 
@@ -25,7 +25,7 @@ export function RoomField({ control }: FieldProps): ReactNode {
   const room = useVisibleRooms().find(({ id }) => id === field.value);
 
   async function changeRoom(): Promise<void> {
-    const selectedRoom = await selectRoom({ kind: 'webhook', selectedIds: room && [room.id] });
+    const selectedRoom = await pickRoom({ kind: 'webhook', selectedIds: room && [room.id] });
     if (selectedRoom) field.onChange(selectedRoom.id);
   }
 

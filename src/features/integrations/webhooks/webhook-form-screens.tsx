@@ -3,9 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getWebhookQuery } from '../../../api/webhooks/webhook-queries';
-import { QueryState } from '../../../components/query-state';
-import { Header } from '../../../ui/header';
-import { ScrollScreen } from '../../../ui/screen';
+import { FormLoader } from '../../../components/form-loader';
 import { WebhookForm } from './webhook-form';
 
 export function NewWebhookScreen(): ReactNode {
@@ -16,12 +14,9 @@ export function NewWebhookScreen(): ReactNode {
 export function EditWebhookScreen(): ReactNode {
   const { webhookId } = useLocalSearchParams<{ webhookId: string }>();
   const webhookQuery = useQuery(getWebhookQuery(webhookId));
-  if (webhookQuery.data) return <WebhookForm direction={webhookQuery.data.direction} webhook={webhookQuery.data} />;
   return (
-    <ScrollScreen header={<Header leading="close" title="Edit webhook" />}>
-      <QueryState query={webhookQuery} notFoundTitle="This webhook was deleted">
-        {() => null}
-      </QueryState>
-    </ScrollScreen>
+    <FormLoader title="Edit webhook" query={webhookQuery} notFoundTitle="This webhook was deleted">
+      {(webhook) => <WebhookForm direction={webhook.direction} webhook={webhook} />}
+    </FormLoader>
   );
 }

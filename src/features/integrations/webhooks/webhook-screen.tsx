@@ -31,7 +31,7 @@ import { IntegrationTile } from '../integration-tile';
 import { EVENT_TYPES } from './event-types';
 import { SetupGuidesSection } from './setup-guides-section';
 import { useWebhookRoom } from './use-webhook-room';
-import { confirmSecretRotation, confirmWebhookDeletion, setWebhookEnabled } from './webhook-actions';
+import { confirmAndRotateSecret, confirmAndDeleteWebhook, setWebhookEnabled } from './webhook-actions';
 
 export function WebhookScreen(): ReactNode {
   const { webhookId } = useLocalSearchParams<{ webhookId: string }>();
@@ -96,7 +96,7 @@ function WebhookDetails({ webhook }: { webhook: Webhook }): ReactNode {
             <TextButton
               label="Rotate"
               aria-label="Rotate secret"
-              onPress={() => confirmSecretRotation(queryClient, webhook, isRoomProtected)}
+              onPress={() => confirmAndRotateSecret(queryClient, webhook, isRoomProtected)}
             />
           }
         />
@@ -107,7 +107,7 @@ function WebhookDetails({ webhook }: { webhook: Webhook }): ReactNode {
           icon={Trash}
           title="Delete webhook"
           destructive
-          onPress={() => confirmWebhookDeletion(queryClient, webhook)}
+          onPress={() => confirmAndDeleteWebhook(queryClient, webhook)}
         />
       </ListSection>
     </>

@@ -27,12 +27,12 @@ import { useConversation } from '../conversation-context';
 import { QuickReactions } from '../reactions/quick-reactions';
 import { showReactionsSheet } from '../reactions/reactions-sheet';
 import {
-  changePinned,
-  changeSaved,
+  setPinnedWithUndo,
+  setSavedWithUndo,
   confirmAndDeleteMessage,
   copyMessageLink,
   createEditTarget,
-} from './message-commands';
+} from './message-actions';
 import { getMessagePermissions } from './message-permissions';
 
 /** Returns the function that opens the long-press sheet of a delivered message. */
@@ -70,12 +70,12 @@ export function useMessageActions(message: OverlaidMessage): () => void {
       hasContent && {
         label: isSaved ? 'Remove from Saved' : 'Save',
         icon: isSaved ? BookmarkX : Bookmark,
-        onPress: () => changeSaved(queryClient, id, !isSaved),
+        onPress: () => setSavedWithUndo(queryClient, id, !isSaved),
       },
       canAnnotate && {
         label: isPinned ? 'Unpin from room' : 'Pin to room',
         icon: isPinned ? PinOff : Pin,
-        onPress: () => changePinned(queryClient, id, !isPinned),
+        onPress: () => setPinnedWithUndo(queryClient, id, !isPinned),
       },
       canMarkUnread &&
         !isThread && {

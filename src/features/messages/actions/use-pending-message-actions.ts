@@ -12,7 +12,7 @@ import { editPendingMessage } from '../../../sync/messages/message-writes';
 import { showActionSheet } from '../../../ui/action-sheet';
 import { copyToClipboard } from '../../../ui/copy-to-clipboard';
 import { useConversation } from '../conversation-context';
-import { createDeleteConfirmation } from './message-commands';
+import { createDeleteConfirmation } from './message-actions';
 
 /** Returns the function that opens the long-press sheet of a message in the outbox. */
 export function usePendingMessageActions(item: PendingMessage): () => void {

@@ -5,12 +5,13 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactNode } from 'react';
 
 import { getPinnedMessagesQuery } from '../../../api/messages/collection-queries';
+import { canWriteInRoom } from '../../../components/room-permissions';
 import { SettingsHeader } from '../../../components/settings-header';
-import { useRoomTitle } from '../../../components/room-header/use-room-title';
-import { isJoinedRoom, useRoom } from '../../../sync/rooms/use-rooms';
+import { useRoomTitle } from '../../../components/use-room-title';
+import { useRoom } from '../../../sync/rooms/use-rooms';
 import type { Message } from '../../../types/messages';
 import { Screen } from '../../../ui/screen';
-import { changePinned } from '../actions/message-commands';
+import { setPinnedWithUndo } from '../actions/message-actions';
 import { MessageCollection } from './message-collection';
 
 export function PinnedScreen(): ReactNode {
@@ -18,11 +19,11 @@ export function PinnedScreen(): ReactNode {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const { data: room } = useRoom(roomId);
   const roomTitle = useRoomTitle(room);
-  const canUnpin = room && isJoinedRoom(room) && !room.archived;
+  const canUnpin = canWriteInRoom(room);
   const getUnpinAction = ({ id }: Message) => ({
     icon: PinOff,
     label: 'Unpin from room',
-    onPress: () => changePinned(queryClient, id, false),
+    onPress: () => setPinnedWithUndo(queryClient, id, false),
   });
 
   return (

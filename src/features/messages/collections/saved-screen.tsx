@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { getSavedMessagesQuery } from '../../../api/messages/collection-queries';
 import { SettingsHeader } from '../../../components/settings-header';
 import { Screen } from '../../../ui/screen';
-import { changeSaved } from '../actions/message-commands';
+import { setSavedWithUndo } from '../actions/message-actions';
 import { MessageCollection } from './message-collection';
 
 export function SavedScreen(): ReactNode {
@@ -24,7 +24,7 @@ export function SavedScreen(): ReactNode {
         getRemoveAction={({ id }) => ({
           icon: BookmarkX,
           label: 'Remove from Saved',
-          onPress: () => changeSaved(queryClient, id, false),
+          onPress: () => setSavedWithUndo(queryClient, id, false),
         })}
       />
     </Screen>

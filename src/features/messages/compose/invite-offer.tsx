@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { addRoomMembers } from '../../../api/rooms/room-requests';
 import { getRoomPermissions } from '../../../components/room-permissions';
 import { showErrorToast } from '../../../components/show-error-toast';
+import { formatNames } from '../../../lib/format-names';
 import { floatingShadow, spacing } from '../../../theme/metrics';
 import type { Message } from '../../../types/messages';
 import type { RoomListEntry } from '../../../types/rooms';
@@ -14,7 +15,6 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
-import { formatNames } from '../format-names';
 import { useInviteOffer } from './use-invite-offer';
 
 function describeOffer(room: RoomListEntry, canAddMembers: boolean): string {

@@ -1,9 +1,7 @@
-import { parseCommand, type ComposerCommand } from '../../../components/composer/commands';
+import type { ComposerCommand } from '../../../components/composer/commands';
 import type { Suggestion } from '../../../components/composer/suggestion-list';
 import type { DraftTarget } from '../../../store/drafts-store';
-import { showConfirmDialog } from '../../../ui/confirm-dialog';
 import { IconTile } from '../../../ui/icon-tile';
-import { showToast } from '../../../ui/toast';
 import { useAgentCommands } from '../../agents/use-agent-commands';
 import { useBotCommands } from '../../bots/use-bot-commands';
 import { useTaskCommand } from '../../tasks/use-task-command';
@@ -27,32 +25,4 @@ export function getCommandSuggestions(commands: ComposerCommand[], text: string)
       description,
       leading: <IconTile icon={icon} tone={tone} size={ICON_SIZE} />,
     }));
-}
-
-/** Runs the command that `text` starts with. Resolves with `message` if the text is to be sent instead. */
-export async function runCommandText(
-  commands: ComposerCommand[],
-  text: string,
-): Promise<'completed' | 'cancelled' | 'message'> {
-  const invocation = parseCommand(text);
-  if (!invocation) return 'message';
-
-  const command = commands.find(({ name }) => name === invocation.name);
-  if (!command) {
-    const isConfirmed = await showConfirmDialog({
-      title: "That isn't a command here",
-      message: `Nothing in this room answers to /${invocation.name}. Type / to see the commands.`,
-      confirmLabel: 'Send as text',
-      cancelLabel: 'Keep editing',
-    });
-    return isConfirmed ? 'message' : 'cancelled';
-  }
-
-  if (command.requiresArgument && invocation.argumentText === '') {
-    showToast(`Add the details after /${command.name}`);
-    return 'cancelled';
-  }
-  if (!command.runCommand) return 'message';
-  const outcome = await command.runCommand(invocation.argumentText);
-  return outcome === 'cancelled' ? outcome : 'completed';
 }

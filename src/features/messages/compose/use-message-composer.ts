@@ -8,7 +8,8 @@ import type { Room } from '../../../types/rooms';
 import { playImpactHaptic } from '../../../ui/haptics';
 import { useComposerAttachments, type ComposerAttachments } from '../../files/attachments/use-composer-attachments';
 import type { EditTarget } from '../conversation-context';
-import { getCommandSuggestions, runCommandText, useCommands } from './use-commands';
+import { runCommandText } from './run-command-text';
+import { getCommandSuggestions, useCommands } from './use-commands';
 import { useTypingAnnouncer } from './use-typing-announcer';
 
 export interface MessageComposerOptions {

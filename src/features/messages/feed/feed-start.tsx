@@ -1,7 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RoomIcon } from '../../../components/room-icon';
 import { useRoomName } from '../../../components/use-room-name';
@@ -10,7 +10,7 @@ import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
 import { spacing } from '../../../theme/metrics';
 import type { Room } from '../../../types/rooms';
 import { Divider } from '../../../ui/divider';
-import { EmptyState } from '../../../ui/empty-state';
+import { ScrollingEmptyState } from '../../../ui/empty-state';
 import { EntityHeading } from '../../../ui/entity-heading';
 import { formatReplyCount } from '../message/format-reply-count';
 import { MessageItem } from '../message/message-item';
@@ -41,9 +41,11 @@ export function ThreadParent({ message }: { message: OverlaidMessage }): ReactNo
 
 export function EmptyRoom(): ReactNode {
   return (
-    <ScrollView keyboardDismissMode="interactive" contentContainerStyle={styles.emptyRoom}>
-      <EmptyState icon={MessageCircle} title="No messages yet" description="Say hello to start the conversation." />
-    </ScrollView>
+    <ScrollingEmptyState
+      icon={MessageCircle}
+      title="No messages yet"
+      description="Say hello to start the conversation."
+    />
   );
 }
 
@@ -51,5 +53,4 @@ const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingTop: spacing.xxxl },
   // The first reply has its own top padding.
   threadParent: { gap: spacing.xs, paddingHorizontal: spacing.page, paddingTop: spacing.md, marginBottom: -spacing.sm },
-  emptyRoom: { flexGrow: 1 },
 });

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getUsersQuery } from '../../../api/users/user-queries';
+import { formatNames } from '../../../lib/format-names';
 import { useTypingUserIds } from '../../../store/typing-store';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
 import { Text } from '../../../ui/text';
-import { formatNames } from '../format-names';
 import { AboveKeyboardView } from '../keyboard-layout';
 
 /** Floats over the end of the feed, so that no message moves when someone starts or stops typing. */

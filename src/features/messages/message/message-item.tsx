@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isAutomatedSender, SenderAvatar, SenderBadge, useSenderName } from '../../../components/message-sender';
-import { showPersonCard } from '../../../components/person-card';
+import { showUserCard } from '../../../components/user-card';
 import { formatTime } from '../../../lib/format-date';
 import { useCurrentUserId } from '../../../store/session-store';
 import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
@@ -86,7 +86,7 @@ function AvatarButton({ message }: { message: OverlaidMessage }): ReactNode {
   return (
     <Pressable
       aria-label={`About ${senderName}`}
-      onPress={() => showPersonCard(message.senderId)}
+      onPress={() => showUserCard(message.senderId)}
       style={styles.avatarButton}
     >
       <SenderAvatar sender={message} size={AVATAR_SIZE} />

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { retryOutboxItem } from '../../../store/outbox-store';
 import type { PendingMessage } from '../../../sync/messages/message-overlay';
-import { MessageAttachments, usePendingAttachments } from '../../files/attachments/message-attachments';
+import { MessageAttachments } from '../../files/attachments/message-attachments';
+import { usePendingAttachments } from '../../files/attachments/use-pending-attachments';
 import { usePendingMessageActions } from '../actions/use-pending-message-actions';
 import { Bubble, BubbleColumn, type GroupPosition } from './bubble';
 import { QueuedStatus } from './delivery-status';

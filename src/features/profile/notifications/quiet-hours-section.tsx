@@ -39,7 +39,7 @@ export function QuietHoursSection({ quietHours, onChange }: QuietHoursProps<Quie
 }
 
 function ScheduleRows({ quietHours, onChange }: QuietHoursProps<QuietHours>): ReactNode {
-  async function chooseHour({ field, otherField, sheetTitle }: (typeof BOUNDARIES)[number]) {
+  async function pickHour({ field, otherField, sheetTitle }: (typeof BOUNDARIES)[number]) {
     const time = await showHourSheet({
       title: sheetTitle,
       selectedTime: quietHours[field],
@@ -58,7 +58,7 @@ function ScheduleRows({ quietHours, onChange }: QuietHoursProps<QuietHours>): Re
           title={boundary.title}
           value={formatTimeOfDay(quietHours[boundary.field])}
           chevron
-          onPress={() => chooseHour(boundary)}
+          onPress={() => pickHour(boundary)}
         />
       ))}
       <TimeZoneRow timeZone={quietHours.timeZone} onChange={(timeZone) => onChange({ ...quietHours, timeZone })} />

@@ -64,7 +64,7 @@ function ApiTokenRow({ apiToken: { id, name, scope, tokenSuffix, lastUsedAt } }:
   const queryClient = useQueryClient();
   const { title, icon, tone } = TOKEN_SCOPES[scope];
 
-  function confirmRevocation(): void {
+  function confirmAndRevokeToken(): void {
     void runAction(() => revokeApiToken(queryClient, id), {
       confirmation: {
         title: `Revoke “${name}”?`,
@@ -80,7 +80,9 @@ function ApiTokenRow({ apiToken: { id, name, scope, tokenSuffix, lastUsedAt } }:
       leading={<IconTile icon={icon} tone={tone} />}
       title={name}
       subtitle={title}
-      control={<TextButton label="Revoke" aria-label={`Revoke ${name}`} color="danger" onPress={confirmRevocation} />}
+      control={
+        <TextButton label="Revoke" aria-label={`Revoke ${name}`} color="danger" onPress={confirmAndRevokeToken} />
+      }
     >
       <Text variant="caption" color="textTertiary">
         {`${maskSecret(tokenSuffix)} · ${formatLastUse(lastUsedAt)}`}

@@ -14,7 +14,7 @@ import { ListRow } from '../../../ui/list-row';
 
 export function ChannelRow({ channel }: { channel: Channel }): ReactNode {
   const queryClient = useQueryClient();
-  const join = useMutation({
+  const joinMutation = useMutation({
     mutationFn: (roomId: string) => joinChannel(queryClient, roomId),
     onError: showErrorToast,
   });
@@ -34,8 +34,8 @@ export function ChannelRow({ channel }: { channel: Channel }): ReactNode {
             variant="tonal"
             size="small"
             // The list recycles rows, so the pending request may be another channel's.
-            loading={join.isPending && join.variables === channel.id}
-            onPress={() => join.mutate(channel.id)}
+            loading={joinMutation.isPending && joinMutation.variables === channel.id}
+            onPress={() => joinMutation.mutate(channel.id)}
           />
         )
       }

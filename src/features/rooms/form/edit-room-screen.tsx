@@ -5,13 +5,11 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { updateRoom } from '../../../api/rooms/room-requests';
-import { QueryState } from '../../../components/query-state';
+import { FormLoader } from '../../../components/form-loader';
 import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import type { Room } from '../../../types/rooms';
-import { Header } from '../../../ui/header';
-import { ScrollScreen } from '../../../ui/screen';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { RoomDetailsFields } from './room-details-fields';
 import { ROOM_FIELDS_BY_ERROR_CODE, roomDetailsSchema } from './room-form-schemas';
@@ -21,11 +19,10 @@ const TITLE = 'Edit room';
 export function EditRoomScreen(): ReactNode {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const roomQuery = useRoom(roomId);
-  if (roomQuery.data) return <EditRoomForm room={roomQuery.data} />;
   return (
-    <ScrollScreen header={<Header leading="close" title={TITLE} />}>
-      <QueryState query={roomQuery}>{() => null}</QueryState>
-    </ScrollScreen>
+    <FormLoader title={TITLE} query={roomQuery} notFoundTitle="This room was deleted">
+      {(room) => <EditRoomForm room={room} />}
+    </FormLoader>
   );
 }
 

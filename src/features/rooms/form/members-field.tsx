@@ -17,7 +17,7 @@ export function MembersField(): ReactNode {
   const { field } = useController<NewRoomValues, 'memberIds'>({ name: 'memberIds' });
   const currentUserId = useCurrentUserId();
 
-  async function chooseMembers(): Promise<void> {
+  async function pickMembers(): Promise<void> {
     const memberIds = await showMemberPicker({
       title: 'Add people',
       confirmLabel: 'Done',
@@ -41,7 +41,7 @@ export function MembersField(): ReactNode {
           </AvatarStack>
         }
         chevron
-        onPress={chooseMembers}
+        onPress={pickMembers}
       />
     </ListSection>
   );

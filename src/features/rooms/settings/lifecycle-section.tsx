@@ -23,7 +23,7 @@ const ONLY_MEMBER_NOTE =
 
 async function promptToDeleteRoom(queryClient: QueryClient, { id, name }: Room): Promise<void> {
   const typedName = await showPromptDialog({
-    title: `Delete "${name}"?`,
+    title: `Delete “${name}”?`,
     message: "Its messages, tasks and files will be deleted for everyone. This can't be undone.",
     confirmLabel: 'Delete',
     destructive: true,
@@ -38,7 +38,7 @@ async function promptToDeleteRoom(queryClient: QueryClient, { id, name }: Room):
   });
   if (typedName === undefined) return;
   router.dismissTo('/');
-  showToast(`Deleted "${name}"`);
+  showToast(`Deleted “${name}”`);
 }
 
 export function LifecycleSection({ room }: { room: Room }): ReactNode {

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 
 import { removeRoomMember, setMemberRole } from '../../../api/rooms/room-requests';
 import { useUser } from '../../../api/users/user-queries';
-import { showPersonCard } from '../../../components/person-card';
 import { runAction } from '../../../components/run-action';
 import { UserAvatar } from '../../../components/user-avatar';
+import { showUserCard } from '../../../components/user-card';
 import { useCurrentUserId } from '../../../store/session-store';
 import type { Room, RoomMember, RoomRole } from '../../../types/rooms';
 import { showActionSheet } from '../../../ui/action-sheet';
@@ -51,7 +51,7 @@ export function MemberRow({ room, member: { userId, role }, canEdit }: MemberRow
       title: name,
       groups: [
         [
-          { label: 'View profile', icon: UserIcon, onPress: () => showPersonCard(userId) },
+          { label: 'View profile', icon: UserIcon, onPress: () => showUserCard(userId) },
           { label: isOwner ? 'Change to member' : 'Make owner', icon: Crown, onPress: toggleRole },
         ],
         [!isCurrentUser && { label: 'Remove from room', icon: UserMinus, destructive: true, onPress: removeMember }],
@@ -66,7 +66,7 @@ export function MemberRow({ room, member: { userId, role }, canEdit }: MemberRow
       value={hasRoles && !isOwner ? 'Member' : undefined}
       trailing={hasRoles && isOwner && <Badge label="Owner" tone="primary" />}
       chevron
-      onPress={canEdit ? showMemberActions : () => showPersonCard(userId)}
+      onPress={canEdit ? showMemberActions : () => showUserCard(userId)}
     />
   );
 }

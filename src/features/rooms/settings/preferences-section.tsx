@@ -24,11 +24,11 @@ export function PreferencesSection({ room }: { room: Room }): ReactNode {
 
 function NotificationsRow({ room }: { room: RoomListEntry }): ReactNode {
   const queryClient = useQueryClient();
-  const mute = useMutation({
+  const muteMutation = useMutation({
     mutationFn: (muted: boolean) => setRoomMuted(queryClient, room.id, muted),
     onError: showErrorToast,
   });
-  const isMuted = mute.isPending ? mute.variables : room.muted;
+  const isMuted = muteMutation.isPending ? muteMutation.variables : room.muted;
 
   return (
     <SwitchRow
@@ -36,7 +36,7 @@ function NotificationsRow({ room }: { room: RoomListEntry }): ReactNode {
       title="Notifications"
       subtitle={isMuted && 'Muted. Mentions still show.'}
       value={!isMuted}
-      onValueChange={(isEnabled) => mute.mutate(!isEnabled)}
+      onValueChange={(isEnabled) => muteMutation.mutate(!isEnabled)}
     />
   );
 }

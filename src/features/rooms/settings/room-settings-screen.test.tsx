@@ -76,7 +76,7 @@ describe('as an owner', () => {
     await pressButton('Leave room');
     fireEvent.press(await screen.findByRole('radio', { name: /Ben Okri/ }));
 
-    await pressDialogButton('Leave "design"?', 'Leave');
+    await pressDialogButton('Leave “design”?', 'Leave');
 
     expect(await findHeading('Create your first room')).toBeVisible();
     expect(await listRooms(ben)).toMatchObject([{ role: 'owner', memberCount: 1 }]);
@@ -108,7 +108,7 @@ describe('as an owner', () => {
     await pressButton('Delete room');
     await fillField("Type the room's name to confirm", typedName);
 
-    await pressDialogButton('Delete "design"?', 'Delete');
+    await pressDialogButton('Delete “design”?', 'Delete');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(await listRooms(ben)).toHaveLength(expectedRoomCount);

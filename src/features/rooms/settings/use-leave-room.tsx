@@ -12,7 +12,7 @@ import type { User } from '../../../types/users';
 import type { DialogOptions } from '../../../ui/dialog';
 import { showOptionSheet } from '../../../ui/option-sheet';
 
-function chooseSuccessor(candidates: User[]): Promise<User | undefined> {
+function pickSuccessor(candidates: User[]): Promise<User | undefined> {
   return showOptionSheet({
     title: 'Choose a new owner',
     footer: "You're the only owner, so someone has to take over before you leave.",
@@ -30,7 +30,7 @@ function createConfirmation(room: Room, successor?: User): DialogOptions {
       ? 'You can still read it in Browse channels.'
       : "You won't see it again unless an owner adds you.";
   return {
-    title: `Leave "${room.name}"?`,
+    title: `Leave “${room.name}”?`,
     message: successor ? `${successor.displayName} becomes its owner. ${consequence}` : consequence,
     confirmLabel: 'Leave',
   };
@@ -50,12 +50,12 @@ export function useLeaveRoom(room: Room): () => Promise<void> {
       roleByUserId.get(currentUserId) === 'owner' && otherUsers.every(({ id }) => roleByUserId.get(id) !== 'owner');
     const needsSuccessor = isLastOwner && otherUsers.length > 0;
 
-    const successor = needsSuccessor ? await chooseSuccessor(otherUsers) : undefined;
+    const successor = needsSuccessor ? await pickSuccessor(otherUsers) : undefined;
     if (needsSuccessor && !successor) return;
 
     const hasLeft = await runAction(() => leaveRoom(queryClient, room.id, successor?.id), {
       confirmation: createConfirmation(room, successor),
-      successMessage: `You left "${room.name}"`,
+      successMessage: `You left “${room.name}”`,
     });
     if (hasLeft) router.dismissTo('/');
   };

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FormLoader } from '../../../components/form-loader';
 import { useMessage } from '../../../sync/messages/use-messages';
 import type { Message } from '../../../types/messages';
 import { createTaskFields } from '../create-task-fields';
-import { FormLoader } from '../form-loader';
 import { useSelectedList } from '../selected-list';
 import { addTask } from '../task-actions';
 import type { NewTaskParams } from '../task-routes';

@@ -3,8 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useRoomTitle } from '../../../components/room-header/use-room-title';
+import { canWriteInRoom } from '../../../components/room-permissions';
 import { useFormSubmission } from '../../../components/use-form-submission';
+import { useRoomTitle } from '../../../components/use-room-title';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import type { TaskFields, TaskList } from '../../../types/tasks';
 import { Banner } from '../../../ui/banner';
@@ -14,7 +15,7 @@ import { FormScreen } from '../../../ui/screen';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { openList } from '../selected-list';
 import { taskFormSchema } from '../task-schemas';
-import { canWriteTasks, TaskStatusBanner } from '../task-status-banner';
+import { TaskStatusBanner } from '../task-status-banner';
 import { getChangedFields } from './get-changed-fields';
 import { LinkedMessage } from './linked-message';
 import { TaskPropertyRows } from './task-property-rows';
@@ -34,7 +35,7 @@ interface TaskFormProps {
 export function TaskForm({ list, savedFields, sourceMessageId, isNew, onSave, onDelete }: TaskFormProps): ReactNode {
   const { data: room } = useRoom(list.roomId);
   const roomTitle = useRoomTitle(room);
-  const canWrite = canWriteTasks(room);
+  const canWrite = canWriteInRoom(room);
 
   const form = useForm({
     resolver: zodResolver(taskFormSchema),

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { getRoomMembersQuery } from '../../../api/rooms/room-queries';
 import { showMemberPicker } from '../../../components/member-picker';
 import { PRIORITY_BADGES } from '../../../components/task-priorities';
+import { useUserNames } from '../../../components/use-user-names';
 import { formatDateWithWeekday } from '../../../lib/format-date';
 import { useCurrentUserId } from '../../../store/session-store';
 import type { TaskFields, TaskList } from '../../../types/tasks';
@@ -20,7 +21,6 @@ import { showOptionSheet } from '../../../ui/option-sheet';
 import { Text } from '../../../ui/text';
 import { AssigneeAvatars } from '../assignee-avatars';
 import { getStageOptions, PRIORITY_OPTIONS } from '../task-options';
-import { useUserNames } from '../use-user-names';
 import { useDueDatePicker } from './use-due-date-picker';
 
 interface TaskPropertyRowsProps {

@@ -129,7 +129,7 @@ it('deletes the task after a confirmation', async () => {
   const { ada, list } = await renderTask();
 
   await pressButton('Delete task');
-  await pressDialogButton('Delete "Write the brief"?', 'Delete');
+  await pressDialogButton('Delete “Write the brief”?', 'Delete');
 
   expect(await screen.findByText('No tasks yet – add one')).toBeVisible();
   await waitFor(async () => expect(await listTasks(ada, list)).toEqual([]));

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FormLoader } from '../../../components/form-loader';
 import { updateTask } from '../../../sync/tasks/task-writes';
 import { useTask, useTaskList } from '../../../sync/tasks/use-tasks';
 import type { Task, TaskFields } from '../../../types/tasks';
-import { FormLoader } from '../form-loader';
 import { confirmAndDeleteTask } from '../task-actions';
 import { TaskForm } from './task-form';
 

@@ -3,6 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
 import { getRoomMembersQuery } from '../../../api/rooms/room-queries';
+import { useUserNames } from '../../../components/use-user-names';
 import { UserAvatar } from '../../../components/user-avatar';
 import { useCurrentUserId } from '../../../store/session-store';
 import type { TaskList } from '../../../types/tasks';
@@ -11,7 +12,6 @@ import { FilterDropdown, type FilterOption } from '../../../ui/filter-dropdown';
 import { IconTile } from '../../../ui/icon-tile';
 import { DUE_GROUPS } from '../due-dates';
 import { getStageOptions, PRIORITY_OPTIONS } from '../task-options';
-import { useUserNames } from '../use-user-names';
 import { updateListView, type ListView } from './list-view-store';
 import { UNASSIGNED, type TaskFilters } from './task-filters';
 

@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '../../../components/query-state';
 import type { OverlaidTask } from '../../../sync/tasks/task-overlay';
@@ -11,7 +11,7 @@ import { useTasks } from '../../../sync/tasks/use-tasks';
 import { spacing } from '../../../theme/metrics';
 import type { TaskList } from '../../../types/tasks';
 import { CardListSkeleton } from '../../../ui/card-list';
-import { EmptyState, type EmptyStateProps } from '../../../ui/empty-state';
+import { ScrollingEmptyState } from '../../../ui/empty-state';
 import { Board } from '../board/board';
 import { BoardSkeleton } from '../board/board-skeleton';
 import { TaskTable } from '../table/task-table';
@@ -97,15 +97,6 @@ function FilteredTasks({
   );
 }
 
-function ScrollingEmptyState(props: EmptyStateProps): ReactNode {
-  return (
-    <ScrollView contentContainerStyle={styles.emptyContent}>
-      <EmptyState {...props} />
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { flex: 1, marginTop: spacing.sm },
-  emptyContent: { flexGrow: 1 },
 });

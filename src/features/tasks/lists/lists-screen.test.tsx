@@ -88,7 +88,7 @@ describe('lists', () => {
     await pressButton('Create');
     await screen.findByText('No tasks yet – add one');
     await pressMenuItem('Delete list');
-    await pressDialogButton('Delete "Bugs"?', 'Delete');
+    await pressDialogButton('Delete “Bugs”?', 'Delete');
 
     await waitForColumnOrder('To do', 'P');
   });

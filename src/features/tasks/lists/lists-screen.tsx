@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '../../../components/query-state';
 import { RoomHeader } from '../../../components/room-header/room-header';
+import { canWriteInRoom } from '../../../components/room-permissions';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import { sizes, spacing } from '../../../theme/metrics';
 import { Screen } from '../../../ui/screen';
 import { BoardSkeleton } from '../board/board-skeleton';
 import { useSelectedList } from '../selected-list';
-import { canWriteTasks, TaskStatusBanner } from '../task-status-banner';
+import { TaskStatusBanner } from '../task-status-banner';
 import { ListContent } from './list-content';
 
 export function ListsScreen(): ReactNode {
@@ -26,7 +27,7 @@ export function ListsScreen(): ReactNode {
     <Screen header={<RoomHeader room={room} tab="lists" />}>
       <TaskStatusBanner room={room} />
       <QueryState query={listQuery} skeleton={skeleton} notFoundTitle="This room was deleted">
-        {(list) => <ListContent key={list.id} list={list} canWrite={canWriteTasks(room)} />}
+        {(list) => <ListContent key={list.id} list={list} canWrite={canWriteInRoom(room)} />}
       </QueryState>
     </Screen>
   );

@@ -34,7 +34,7 @@ export function useListMenu({ list, hasTasks, canWrite, onShowFilters }: ListMen
   const queryClient = useQueryClient();
   const { data: lists = [list] } = useQuery(getTaskListsQuery(list.roomId));
 
-  const promptForNewList = () =>
+  const promptToCreateList = () =>
     showPromptDialog({
       title: 'New list',
       confirmLabel: 'Create',
@@ -46,7 +46,7 @@ export function useListMenu({ list, hasTasks, canWrite, onShowFilters }: ListMen
       },
     });
 
-  const promptForName = () =>
+  const promptToRenameList = () =>
     showPromptDialog({
       title: 'Rename list',
       confirmLabel: 'Rename',
@@ -58,14 +58,14 @@ export function useListMenu({ list, hasTasks, canWrite, onShowFilters }: ListMen
 
   const confirmAndDeleteList = () =>
     runAction(() => deleteTaskList(queryClient, list), {
-      confirmation: { title: `Delete "${list.name}"?`, message: 'Its stages go with it.', confirmLabel: 'Delete' },
+      confirmation: { title: `Delete “${list.name}”?`, message: 'Its stages go with it.', confirmLabel: 'Delete' },
       successMessage: 'List deleted',
     });
 
   const actions = [
     onShowFilters !== undefined && { label: 'Filter cards', icon: ListFilter, onPress: onShowFilters },
     canWrite && { label: 'Edit stages', icon: Columns3, onPress: () => openStageEditor(list.roomId) },
-    canWrite && { label: 'Rename list', icon: Pencil, onPress: promptForName },
+    canWrite && { label: 'Rename list', icon: Pencil, onPress: promptToRenameList },
     canWrite &&
       lists.length > 1 && {
         label: 'Delete list',
@@ -90,7 +90,7 @@ export function useListMenu({ list, hasTasks, canWrite, onShowFilters }: ListMen
               onPress={() => selectAction(() => selectList(option))}
             />
           ))}
-          {canWrite && <ListRow title="New list" icon={Plus} onPress={() => selectAction(promptForNewList)} />}
+          {canWrite && <ListRow title="New list" icon={Plus} onPress={() => selectAction(promptToCreateList)} />}
         </ListSection>
       ),
     });

@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useRoomTitle } from '../../../components/room-header/use-room-title';
+import { useRoomTitle } from '../../../components/use-room-title';
 import { getDoneStage } from '../../../lib/task-stages';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import type { AssignedTask } from '../../../sync/tasks/use-tasks';
@@ -43,7 +43,7 @@ export function MyTaskRow({ task, list }: AssignedTask): ReactNode {
       </Pressable>
       <IconButton
         icon={Circle}
-        label={`Mark "${task.title}" as done`}
+        label={`Mark “${task.title}” as done`}
         color="textTertiary"
         onPress={markAsDone}
         style={styles.doneButton}

@@ -45,7 +45,7 @@ it('removes a task when a colleague unassigns the user', async () => {
 it('marks a task as done, and reopens it on Undo', async () => {
   const { ada, task } = await renderAssignment();
 
-  await pressButton(`Mark "${task.title}" as done`);
+  await pressButton(`Mark “${task.title}” as done`);
   await screen.findByText(EMPTY_TITLE);
   await waitFor(async () => expect((await getTask(ada, task)).stage).toBe('Done'));
   await pressButton('Undo');

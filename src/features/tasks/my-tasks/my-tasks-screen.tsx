@@ -1,21 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { QueryState } from '../../../components/query-state';
 import { useAssignedTasks, type AssignedTask } from '../../../sync/tasks/use-tasks';
-import { spacing } from '../../../theme/metrics';
 import { CardListSkeleton } from '../../../ui/card-list';
-import { EmptyState } from '../../../ui/empty-state';
+import { ScrollingEmptyState } from '../../../ui/empty-state';
 import { Header } from '../../../ui/header';
-import { ListCell, SectionHeader } from '../../../ui/list-section';
-import { Screen, useScrollContentStyle } from '../../../ui/screen';
+import { Screen } from '../../../ui/screen';
+import { SectionedCardList } from '../../../ui/sectioned-card-list';
 import { TaskStatusBanner } from '../task-status-banner';
-import { groupAssignedTasks, type MyTasksRow } from './group-assigned-tasks';
+import { groupAssignedTasks } from './group-assigned-tasks';
 import { MyTaskRow } from './my-task-row';
 
 export function MyTasksScreen(): ReactNode {
@@ -29,22 +26,10 @@ export function MyTasksScreen(): ReactNode {
   );
 }
 
-function renderRow({ item: row }: { item: MyTasksRow }): ReactElement {
-  if (row.kind === 'header') return <SectionHeader title={row.title} />;
-  return (
-    <View style={row.isLast && styles.lastRow}>
-      <ListCell isFirst={row.isFirst} isLast={row.isLast}>
-        <MyTaskRow task={row.task} list={row.list} />
-      </ListCell>
-    </View>
-  );
-}
-
 function MyTaskList({ assignedTasks }: { assignedTasks: AssignedTask[] }): ReactNode {
-  const contentStyle = useScrollContentStyle();
   if (assignedTasks.length === 0) {
     return (
-      <EmptyState
+      <ScrollingEmptyState
         icon={CircleCheckBig}
         sideIcons={[SquareKanban, CalendarCheck]}
         title="Nothing on your plate"
@@ -53,18 +38,9 @@ function MyTaskList({ assignedTasks }: { assignedTasks: AssignedTask[] }): React
       />
     );
   }
-  return (
-    <FlashList
-      data={groupAssignedTasks(assignedTasks)}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentStyle}
-    />
-  );
+  const sections = groupAssignedTasks(assignedTasks).map(({ title, entries }) => ({
+    title,
+    rows: entries.map(({ task, list }) => <MyTaskRow key={task.id} task={task} list={list} />),
+  }));
+  return <SectionedCardList sections={sections} />;
 }
-
-const styles = StyleSheet.create({
-  lastRow: { paddingBottom: spacing.md },
-});

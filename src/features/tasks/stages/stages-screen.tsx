@@ -6,18 +6,14 @@ import type { ReactNode } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 
 import { updateTaskList } from '../../../api/tasks/task-list-requests';
-import { OfflineBanner } from '../../../components/offline-banner';
+import { FormLoader } from '../../../components/form-loader';
+import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { useTasks } from '../../../sync/tasks/use-tasks';
 import type { TaskList } from '../../../types/tasks';
-import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
-import { Header } from '../../../ui/header';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
-import { FormScreen } from '../../../ui/screen';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
-import { FormLoader } from '../form-loader';
 import { useSelectedList } from '../selected-list';
 import { MAX_STAGE_COUNT, stagesFormSchema, type StagesFormValues } from '../task-schemas';
 import { StageRow } from './stage-row';
@@ -46,7 +42,7 @@ function StagesForm({ list }: { list: TaskList }): ReactNode {
   });
   const { fields, insert, move, remove } = useFieldArray({ control: form.control, name: 'stages' });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, {
+  const submission = useFormSubmission(form, {
     async onSubmit(values) {
       const stages = values.stages.map(({ name }) => name);
       await updateTaskList(queryClient, list, { stages, renamedStages: getRenamedStages(values) });
@@ -57,21 +53,8 @@ function StagesForm({ list }: { list: TaskList }): ReactNode {
   // A new stage goes before the last one, so that it does not take over the meaning of done.
   const addStage = () => insert(fields.length - 1, { name: '' });
 
-  const header = (
-    <>
-      <Header leading="close" title="Stages" subtitle={list.name} />
-      <OfflineBanner consequence="Changing stages needs a connection." />
-    </>
-  );
-  const footer = (
-    <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      <Button label="Save" loading={isSubmitting} onPress={submitForm} />
-    </>
-  );
-
   return (
-    <FormScreen header={header} footer={footer}>
+    <SettingsFormScreen title="Stages" subtitle={list.name} submitLabel="Save" {...submission}>
       <ListSection footer="Tasks in the last stage count as done. A stage can be deleted once it's empty.">
         {fields.map(({ id, savedName }, index) => (
           <StageRow
@@ -86,6 +69,6 @@ function StagesForm({ list }: { list: TaskList }): ReactNode {
         ))}
         {fields.length < MAX_STAGE_COUNT && <ListRow icon={Plus} title="Add stage" onPress={addStage} />}
       </ListSection>
-    </FormScreen>
+    </SettingsFormScreen>
   );
 }

@@ -3,13 +3,13 @@ import { useMemo, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useUserNames } from '../../../components/use-user-names';
 import { formatCount } from '../../../lib/format-count';
 import type { OverlaidTask } from '../../../sync/tasks/task-overlay';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import type { TaskList } from '../../../types/tasks';
 import { Footnote } from '../../../ui/footnote';
-import { useUserNames } from '../use-user-names';
 import { sortTasks } from './sort-tasks';
 import { TableHeader, type SortProps } from './table-header';
 import { calculateTableLayout } from './table-layout';

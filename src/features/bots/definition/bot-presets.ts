@@ -8,7 +8,7 @@ import type { BotDefinition } from '../../../types/bots';
 import { formatPattern } from './patterns';
 import { TRIGGER_KINDS } from './trigger-kinds';
 
-export interface StartingPoint {
+interface BotPreset {
   id: string;
   name: string;
   description: string;
@@ -18,7 +18,7 @@ export interface StartingPoint {
   createDefinition(userId: string): BotDefinition;
 }
 
-export const STARTING_POINTS: StartingPoint[] = [
+export const BOT_PRESETS: BotPreset[] = [
   {
     id: 'stand-up',
     name: 'Stand-up reminder',

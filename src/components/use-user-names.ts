@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { getUsersQuery } from '../../api/users/user-queries';
+import { getUsersQuery } from '../api/users/user-queries';
 
 /** Returns a function that looks up a user's display name. */
 export function useUserNames(): (userId: string) => string {

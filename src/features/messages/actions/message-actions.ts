@@ -13,14 +13,14 @@ import type { EditTarget } from '../conversation-context';
 
 const MAX_EXCERPT_LENGTH = 80;
 
-export function changeSaved(queryClient: QueryClient, messageId: string, isSaved: boolean): void {
+export function setSavedWithUndo(queryClient: QueryClient, messageId: string, isSaved: boolean): void {
   void runAction(() => setMessageSaved(queryClient, messageId, isSaved), {
     successMessage: isSaved ? 'Added to Saved' : 'Removed from Saved',
     undo: () => setMessageSaved(queryClient, messageId, !isSaved),
   });
 }
 
-export function changePinned(queryClient: QueryClient, messageId: string, isPinned: boolean): void {
+export function setPinnedWithUndo(queryClient: QueryClient, messageId: string, isPinned: boolean): void {
   void runAction(() => setMessagePinned(queryClient, messageId, isPinned), {
     successMessage: isPinned ? 'Pinned to this room' : 'Unpinned',
     undo: () => setMessagePinned(queryClient, messageId, !isPinned),

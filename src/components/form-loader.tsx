@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isInaccessibleError } from '../../api/api-error';
-import { QueryState } from '../../components/query-state';
-import type { OverlaidQuery } from '../../sync/tasks/use-tasks';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import { Header } from '../../ui/header';
-import { Screen } from '../../ui/screen';
-import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
+import { isInaccessibleError } from '../api/api-error';
+import { NotFoundState, QueryState, type QuerySnapshot } from './query-state';
+import { radii, sizes, spacing } from '../theme/metrics';
+import { Header } from '../ui/header';
+import { ScrollScreen } from '../ui/screen';
+import { Skeleton, SkeletonBlock } from '../ui/skeleton';
 
 interface FormLoaderProps<Data> {
   title: string;
-  query: OverlaidQuery<Data>;
+  query: QuerySnapshot<Data>;
   notFoundTitle?: string;
   children: (data: Data) => ReactNode;
 }
@@ -28,14 +27,23 @@ export function FormLoader<Data>({ title, query, notFoundTitle, children }: Form
     </Skeleton>
   );
   return (
-    <Screen header={<Header leading="close" title={title} />}>
+    <ScrollScreen header={<Header leading="close" title={title} />}>
       <QueryState query={query} skeleton={skeleton} notFoundTitle={notFoundTitle}>
         {children}
       </QueryState>
-    </Screen>
+    </ScrollScreen>
+  );
+}
+
+/** Takes the place of a form whose entity is missing from a list that has loaded. */
+export function FormNotFoundScreen({ title, notFoundTitle }: { title: string; notFoundTitle: string }): ReactNode {
+  return (
+    <ScrollScreen header={<Header leading="close" title={title} />}>
+      <NotFoundState title={notFoundTitle} />
+    </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.xl, padding: spacing.page },
+  skeleton: { gap: spacing.xl, paddingTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
-import type { Room } from '../../types/rooms';
-import { useRoomName } from '../use-room-name';
+import type { Room } from '../types/rooms';
+import { useRoomName } from './use-room-name';
 
 /** Returns the room's name as a heading shows it: "# design" for a channel. Empty while `room` is loading. */
 export function useRoomTitle(room: Room | undefined): string {

@@ -26,8 +26,8 @@ function revealToken({ id, token }: IssuedServiceAccount): void {
   revealSecrets(getServiceAccountRoute(id), [{ label: 'Token', value: token }]);
 }
 
-export async function showNewServiceAccountDialog(queryClient: QueryClient): Promise<void> {
-  async function submit(name: string): Promise<void> {
+export async function promptToCreateServiceAccount(queryClient: QueryClient): Promise<void> {
+  async function createAndOpenAccount(name: string): Promise<void> {
     const account = await createServiceAccount(queryClient, name);
     revealToken(account);
     router.push(getServiceAccountRoute(account.id));
@@ -36,11 +36,11 @@ export async function showNewServiceAccountDialog(queryClient: QueryClient): Pro
     ...NAME_PROMPT,
     title: 'New app',
     confirmLabel: 'Create',
-    submission: { submit, getErrorMessage },
+    submission: { submit: createAndOpenAccount, getErrorMessage },
   });
 }
 
-export async function showRenameDialog(queryClient: QueryClient, account: ServiceAccount): Promise<void> {
+export async function promptToRenameServiceAccount(queryClient: QueryClient, account: ServiceAccount): Promise<void> {
   await showPromptDialog({
     ...NAME_PROMPT,
     title: 'Rename app',
@@ -50,7 +50,7 @@ export async function showRenameDialog(queryClient: QueryClient, account: Servic
   });
 }
 
-export async function confirmNewToken(queryClient: QueryClient, { id, name }: ServiceAccount): Promise<void> {
+export async function confirmAndIssueToken(queryClient: QueryClient, { id, name }: ServiceAccount): Promise<void> {
   await runAction(async () => revealToken(await issueServiceAccountToken(queryClient, id)), {
     confirmation: {
       title: `Create a new token for “${name}”?`,
@@ -61,7 +61,7 @@ export async function confirmNewToken(queryClient: QueryClient, { id, name }: Se
   });
 }
 
-export async function confirmTokenRevocation(queryClient: QueryClient, { id, name }: ServiceAccount): Promise<void> {
+export async function confirmAndRevokeToken(queryClient: QueryClient, { id, name }: ServiceAccount): Promise<void> {
   const isRevoked = await runAction(() => revokeServiceAccountToken(queryClient, id), {
     confirmation: {
       title: `Revoke the token of “${name}”?`,
@@ -73,7 +73,7 @@ export async function confirmTokenRevocation(queryClient: QueryClient, { id, nam
   if (isRevoked) discardSecrets(getServiceAccountRoute(id));
 }
 
-export async function confirmServiceAccountDeletion(
+export async function confirmAndDeleteServiceAccount(
   queryClient: QueryClient,
   { id, name }: ServiceAccount,
 ): Promise<void> {

@@ -15,7 +15,7 @@ interface RoomSelectionOptions {
 }
 
 /** Lets an admin select one of the rooms to which they may add an integration. */
-export function selectRoom(options: RoomSelectionOptions): Promise<Room | undefined> {
+export function pickRoom(options: RoomSelectionOptions): Promise<Room | undefined> {
   return showSheet<Room>({
     title: 'Choose a room',
     renderContent: (close) => <RoomOptions {...options} onSelect={close} />,

@@ -2,11 +2,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { showMemberPicker } from '../../../components/member-picker';
+import { useUserNames } from '../../../components/use-user-names';
+import { formatNames } from '../../../lib/format-names';
 import { ListRow } from '../../../ui/list-row';
-import { useUserNames } from '../definition/use-names';
 import { RowMessage } from './row-message';
 
-interface PeopleRowProps {
+interface UserPickerRowProps {
   title: string;
   userIds: string[];
   conjunction?: 'or' | 'and';
@@ -14,10 +15,10 @@ interface PeopleRowProps {
   onChange: (userIds: string[]) => void;
 }
 
-export function PeopleRow({ title, userIds, conjunction, error, onChange }: PeopleRowProps): ReactNode {
-  const formatUserNames = useUserNames();
+export function UserPickerRow({ title, userIds, conjunction = 'or', error, onChange }: UserPickerRowProps): ReactNode {
+  const getUserName = useUserNames();
 
-  async function selectPeople(): Promise<void> {
+  async function pickUsers(): Promise<void> {
     const note = 'In each room, only those who are in it count.';
     const selectedIds = await showMemberPicker({ title, confirmLabel: 'Choose', initialIds: userIds, note });
     if (selectedIds) onChange(selectedIds);
@@ -27,9 +28,9 @@ export function PeopleRow({ title, userIds, conjunction, error, onChange }: Peop
     <ListRow
       icon={Users}
       title={title}
-      value={formatUserNames(userIds, conjunction) || 'No one'}
+      value={formatNames(userIds.map(getUserName), conjunction) || 'No one'}
       chevron
-      onPress={selectPeople}
+      onPress={pickUsers}
     >
       <RowMessage error={error} />
     </ListRow>

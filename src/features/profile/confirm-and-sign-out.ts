@@ -8,7 +8,7 @@ import { advanceReadMarkerHandler } from '../../sync/rooms/read-marker-outbox';
 import { showConfirmDialog } from '../../ui/confirm-dialog';
 
 /** Signs out after a confirmation that names what has not been sent. */
-export async function confirmSignOut(): Promise<void> {
+export async function confirmAndSignOut(): Promise<void> {
   const unsentSummary = describeUnsentItems();
   const isConfirmed = await showConfirmDialog({
     title: 'Sign out?',

@@ -21,19 +21,19 @@ import { ListSkeleton } from '../ui/skeleton';
 import { UserAvatar } from './user-avatar';
 
 /** Opens a person's card in a sheet. Its "Message" button leads to the direct room with them. */
-export async function showPersonCard(userId: string): Promise<void> {
+export async function showUserCard(userId: string): Promise<void> {
   const roomId = await showSheet<string>({
-    renderContent: (close) => <PersonCard userId={userId} onOpenRoom={close} />,
+    renderContent: (close) => <UserCard userId={userId} onOpenRoom={close} />,
   });
   if (roomId) router.navigate(`/rooms/${roomId}`);
 }
 
-function PersonCard({ userId, onOpenRoom }: { userId: string; onOpenRoom: (roomId: string) => void }): ReactNode {
+function UserCard({ userId, onOpenRoom }: { userId: string; onOpenRoom: (roomId: string) => void }): ReactNode {
   const queryClient = useQueryClient();
   const isCurrentUser = useCurrentUserId() === userId;
   const user = useUser(userId);
   const { data: teams = [] } = useQuery(getTeamsQuery());
-  const openRoom = useMutation({
+  const openRoomMutation = useMutation({
     mutationFn: () => openDirectRoom(queryClient, [userId]),
     onSuccess: (room) => onOpenRoom(room.id),
   });
@@ -57,9 +57,14 @@ function PersonCard({ userId, onOpenRoom }: { userId: string; onOpenRoom: (roomI
         />
         {teamNames.length > 0 && <ListRow icon={Users} title={teamNames.join(', ')} />}
       </ListSection>
-      {openRoom.isError && <Banner tone="danger" message={getErrorMessage(openRoom.error)} />}
+      {openRoomMutation.isError && <Banner tone="danger" message={getErrorMessage(openRoomMutation.error)} />}
       {user.active && !isCurrentUser && (
-        <Button label="Message" icon={MessageCircle} loading={openRoom.isPending} onPress={() => openRoom.mutate()} />
+        <Button
+          label="Message"
+          icon={MessageCircle}
+          loading={openRoomMutation.isPending}
+          onPress={() => openRoomMutation.mutate()}
+        />
       )}
     </>
   );
