@@ -1,0 +1,27 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { setColorScheme, waitForText } from './screen';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+// A browser's Tab key still reaches the closed drawer. On a phone, aria-hidden takes it out of a screen reader's order.
+const BROWSER_ONLY_RULES = ['aria-hidden-focus'];
+
+async function listViolations(builder: AxeBuilder): Promise<string[]> {
+  // Legacy mode does not open a second page for each analysis.
+  const { violations } = await builder.setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+/** Waits for `text`, then checks the screen against WCAG 2.2 AA. A violation fails the test without stopping it. */
+export async function expectAccessibleScreen(page: Page, text: string): Promise<void> {
+  await waitForText(page, text);
+
+  // The themes differ only in their colors.
+  await setColorScheme(page, 'dark');
+  const darkViolations = await listViolations(new AxeBuilder({ page }).withRules('color-contrast'));
+  await setColorScheme(page, 'light');
+  const lightViolations = await listViolations(new AxeBuilder({ page }).withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES));
+
+  expect.soft([...lightViolations, ...darkViolations], `Violations on the screen with "${text}"`).toEqual([]);
+}
