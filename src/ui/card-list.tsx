@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { ListCell } from './list-section';
 import { useScrollContentStyle } from './screen';
+import { ScrollEdgeFade } from './scroll-edge-fade';
 import { ListSkeleton } from './skeleton';
 
 interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'ListFooterComponent'> {
@@ -29,6 +30,7 @@ export function CardList<Item extends { id: string | number }>({
     );
   }
   return (
+<><ScrollEdgeFade />
     <FlashList
       data={items}
       keyExtractor={(item) => String(item.id)}
@@ -43,7 +45,7 @@ export function CardList<Item extends { id: string | number }>({
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
       {...listProps}
-    />
+    /></>
   );
 }
 

@@ -2,13 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import Folder from 'lucide-react-native/icons/folder';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../theme/create-styles';
 import { spacing } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
 import { Button, type ButtonProps } from './button';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
+
+// In points at the default text size. Below it, the illustration would push the action off the screen.
+const MIN_ILLUSTRATED_HEIGHT = 450;
 
 interface IllustrationProps {
   icon: LucideIcon;
@@ -33,9 +36,10 @@ export function EmptyState({
   ...illustrationProps
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <Illustration {...illustrationProps} />
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration {...illustrationProps} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

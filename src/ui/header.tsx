@@ -77,9 +77,9 @@ function HeaderTitle({ title, subtitle, largeTitle, titleAction }: HeaderTitlePr
 }
 
 const styles = StyleSheet.create({
-  // zIndex keeps the buttons' shadows above the content that scrolls below.
+  // zIndex keeps the buttons' shadows above the content that scrolls below, and above its ScrollEdgeFade.
   header: {
-    zIndex: 1,
+    zIndex: 2,
     minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',

@@ -29,6 +29,8 @@ export interface ListRowProps extends Omit<PressableProps, 'children' | 'style' 
   indicator?: ReactNode;
   /** A button or switch that is pressed independently of the row. */
   control?: ReactNode;
+  /** Keeps a `control` without text, which does not grow, beside the text at large text sizes. */
+  isControlFixed?: boolean;
   chevron?: boolean;
   /** Makes the title bold, for unread content. */
   emphasized?: boolean;
@@ -48,6 +50,7 @@ export function ListRow({
   trailing,
   indicator,
   control,
+  isControlFixed,
   chevron,
   emphasized,
   destructive,
@@ -61,10 +64,12 @@ export function ListRow({
   const leadingElement = leading ?? iconElement;
   const isStacked = useHasLargeText();
   const lineLimit = isStacked ? 2 * numberOfLines : numberOfLines;
-  const hasStackedControl = isStacked && Boolean(control);
+  const hasStackedControl = isStacked && Boolean(control) && !isControlFixed;
+  // A lone title keeps its details beside it for as long as both fit.
+  const isWrapping = isStacked && !subtitle && !children;
 
   const details = (value || trailing) && (
-    <View style={[styles.details, isStacked ? styles.stackedDetails : styles.inlineDetails]}>
+    <View style={[styles.details, isStacked ? styles.stackedDetails : styles.inlineDetails, isWrapping && styles.wrappingDetails]}>
       {value ? (
         <Text variant="subhead" color="textTertiary" numberOfLines={1} style={styles.value}>
           {value}
@@ -83,7 +88,7 @@ export function ListRow({
           hasStackedControl ? styles.bodyAboveControl : styles.divider,
         ]}
       >
-        <View style={styles.labels}>
+        <View style={[styles.labels, isWrapping && styles.wrappingLabels]}>
           <Text variant="rowTitle" color={color} weight={emphasized ? 'bold' : undefined} numberOfLines={lineLimit}>
             {title}
           </Text>
@@ -135,9 +140,11 @@ const useStyles = createStyles(({ colors }) => ({
   bodyAboveControl: { paddingBottom: 0 },
   divider: { borderBottomWidth: sizes.divider, borderBottomColor: colors.border },
   labels: { flex: 1 },
+  wrappingLabels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm },
   value: { flexShrink: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   inlineDetails: { maxWidth: '58%' },
   stackedDetails: { flexWrap: 'wrap', paddingTop: spacing.xs },
+  wrappingDetails: { maxWidth: '100%', paddingTop: 0 },
   control: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: spacing.lg },
 }));

@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/create-styles';
 import { spacing } from '../theme/metrics';
+import { ScrollEdgeFade } from './scroll-edge-fade';
 
 interface ScreenProps {
   /** Stays above the content: a Header, and any tabs or banner. */
@@ -39,6 +40,7 @@ export function ScrollScreen({ header, children }: ScreenProps): ReactNode {
   const contentStyle = useScrollContentStyle();
   return (
     <Screen header={header}>
+      <ScrollEdgeFade />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, contentStyle]}>
         {children}
       </ScrollView>
@@ -59,6 +61,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen header={header}>
+      <ScrollEdgeFade />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + FIELD_MESSAGE_CLEARANCE}
@@ -92,5 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.page,
     paddingTop: spacing.md,
     backgroundColor: colors.background,
+    // Fades the content out where it scrolls under the footer.
+    boxShadow: `0 0 8px 6px ${colors.background}`,
   },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { ListCell, SectionHeader } from './list-section';
 import { useScrollContentStyle } from './screen';
+import { ScrollEdgeFade } from './scroll-edge-fade';
 
 interface SectionedCardListProps extends Pick<FlashListProps<unknown>, 'onEndReached' | 'ListFooterComponent'> {
   /** Each row needs a `key`. A section without rows is left out. */
@@ -19,6 +20,7 @@ export function SectionedCardList({ sections, ...listProps }: SectionedCardListP
   );
 
   return (
+<><ScrollEdgeFade />
     <FlashList
       data={items}
       keyExtractor={({ row }) => String(row.key)}
@@ -35,7 +37,7 @@ export function SectionedCardList({ sections, ...listProps }: SectionedCardListP
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
       {...listProps}
-    />
+    /></>
   );
 }
 

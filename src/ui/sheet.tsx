@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/create-styles';
 import { radii, spacing } from '../theme/metrics';
 import { Text } from './text';
+import { hideToast } from './toast';
 
 export const IsInSheetContext = createContext(false);
 
@@ -46,6 +47,8 @@ export function Sheet({ visible, onClose, title, children }: SheetProps): ReactN
       return;
     }
     Keyboard.dismiss();
+    // An earlier toast would cover the sheet's buttons.
+    hideToast();
     modalRef.current?.present();
     isPresentedRef.current = true;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

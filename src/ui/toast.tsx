@@ -32,7 +32,7 @@ export function showUndoToast(message: string, onUndo: () => void): void {
   showToast(message, { label: 'Undo', onPress: onUndo });
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 

@@ -13,6 +13,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { ListRow } from '../../../ui/list-row';
 import { ListCell, ListSection, SectionHeader } from '../../../ui/list-section';
 import { useScrollContentStyle } from '../../../ui/screen';
+import { ScrollEdgeFade } from '../../../ui/scroll-edge-fade';
 import { OrphanedMessagesSection } from './orphaned-messages-section';
 import { buildRoomListItems, type RoomListItem } from './room-list-items';
 import { RoomRow } from './room-row';
@@ -48,6 +49,7 @@ export function RoomList({ rooms }: { rooms: RoomListEntry[] }): ReactNode {
   }
 
   return (
+<><ScrollEdgeFade />
     <FlashList
       data={items}
       renderItem={renderItem}
@@ -64,7 +66,7 @@ export function RoomList({ rooms }: { rooms: RoomListEntry[] }): ReactNode {
           {archivedRow}
         </ListSection>
       }
-    />
+    /></>
   );
 }
 
