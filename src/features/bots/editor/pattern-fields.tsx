@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 
 import type { BotTrigger, TriggerOfKind } from '../../../types/bots';
 import { Chip } from '../../../ui/chip';
+import { ChipGrid } from '../../../ui/chip-grid';
 import { ListSection } from '../../../ui/list-section';
 import { SwitchRow } from '../../../ui/switch';
 import { TextField } from '../../../ui/text-field';
 import { formatPattern, parsePattern, type PatternRule } from '../definition/patterns';
 import { PATTERN_MODE_LABELS } from '../definition/trigger-kinds';
-import { ChipBar } from './chip-bar';
 
 type PatternTrigger = TriggerOfKind<'messageMatched' | 'fileUploaded' | 'webhookReceived'>;
 
@@ -50,7 +50,7 @@ export function PatternFields({ trigger, error, onChange }: PatternFieldsProps):
 
   return (
     <>
-      <ChipBar>
+      <ChipGrid labelWidth={76}>
         {(trigger.kind === 'messageMatched' ? MESSAGE_MODES : FILTER_MODES).map((mode) => (
           <Chip
             key={mode}
@@ -60,7 +60,7 @@ export function PatternFields({ trigger, error, onChange }: PatternFieldsProps):
             onPress={() => changeRule({ mode })}
           />
         ))}
-      </ChipBar>
+      </ChipGrid>
       <TextField
         {...FIELD_PROPS_BY_MODE[rule.mode]}
         {...FIELD_PROPS_BY_KIND[trigger.kind]}

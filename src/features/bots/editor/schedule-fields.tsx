@@ -6,6 +6,7 @@ import { TimeZoneRow } from '../../../components/time-zone-row';
 import { toggleItem } from '../../../lib/toggle-item';
 import type { BotTrigger, TriggerOfKind } from '../../../types/bots';
 import { Chip } from '../../../ui/chip';
+import { ChipGrid } from '../../../ui/chip-grid';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { showOptionSheet } from '../../../ui/option-sheet';
@@ -20,7 +21,6 @@ import {
   WEEKDAYS,
   type ScheduleRule,
 } from '../definition/schedules';
-import { ChipBar } from './chip-bar';
 
 const FREQUENCIES = [
   { value: 'hourly', label: 'Hourly' },
@@ -65,7 +65,7 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
 
   return (
     <>
-      <ChipBar>
+      <ChipGrid labelWidth={56}>
         {FREQUENCIES.map(({ value, label }) => (
           <Chip
             key={value}
@@ -75,9 +75,9 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
             onPress={() => changeRule({ frequency: value })}
           />
         ))}
-      </ChipBar>
+      </ChipGrid>
       {frequency === 'daily' && (
-        <ChipBar>
+        <ChipGrid labelWidth={23}>
           {WEEKDAYS.map(({ name, value }) => (
             <Chip
               key={value}
@@ -88,7 +88,7 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
               onPress={() => toggleWeekday(value)}
             />
           ))}
-        </ChipBar>
+        </ChipGrid>
       )}
       {frequency === 'custom' && (
         <TextField

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
-
-import { Chip, ChipGroup } from '../../../ui/chip';
+import { Chip } from '../../../ui/chip';
+import { ChipGrid } from '../../../ui/chip-grid';
 import { showSheet } from '../../../ui/show-sheet';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
@@ -21,7 +20,7 @@ export function showHourSheet({ title, selectedTime, disabledTime }: HourSheetOp
   return showSheet<string>({
     title,
     renderContent: (selectTime) => (
-      <ChipGroup>
+      <ChipGrid labelWidth={48}>
         {HOURS.map((time) => (
           <Chip
             key={time}
@@ -30,13 +29,9 @@ export function showHourSheet({ title, selectedTime, disabledTime }: HourSheetOp
             selected={time === selectedTime}
             disabled={time === disabledTime}
             onPress={() => selectTime(time)}
-            style={styles.hour}
           />
         ))}
-      </ChipGroup>
+      </ChipGrid>
     ),
   });
 }
-
-// Four to a row, or fewer with large text.
-const styles = StyleSheet.create({ hour: { flexGrow: 1, minWidth: '22%' } });
