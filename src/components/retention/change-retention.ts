@@ -71,7 +71,7 @@ function confirmShortening(retentionDays: number, { messageCount }: RetentionPre
     title: `Shorten to ${period}?`,
     message:
       messageCount > 0
-        ? `${formatCount(messageCount, 'message')} will be deleted for everyone at the next cleanup. That can't be undone.`
+        ? `${formatCount(messageCount, 'message')} will be deleted for everyone at the next cleanup. This can't be undone.`
         : `No messages are that old yet. Each one will be deleted for everyone after ${period}.`,
     confirmLabel: 'Shorten',
     destructive: true,

@@ -49,7 +49,7 @@ function AgentList({ agents }: { agents: Agent[] }): ReactNode {
   return (
     <>
       {needsModel && <Banner message="Agents can't answer yet." action={CONNECT_ACTION} />}
-      <ListSection footer="An agent reads only the rooms that it was added to. Owners add it in Room Settings.">
+      <ListSection footer="An agent reads only the rooms that it was added to. Owners add it in Room settings.">
         {agents.map((agent) => (
           <ListRow
             key={agent.id}

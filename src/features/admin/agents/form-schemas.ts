@@ -18,7 +18,7 @@ export const modelFormSchema = z.object({
   baseUrl: z
     .string()
     .trim()
-    .regex(ADDRESS_PATTERN, 'Enter an address such as http://localhost:11434/v1')
+    .regex(ADDRESS_PATTERN, 'Enter an address like http://localhost:11434/v1')
     .transform(normalizeModelAddress),
   /** Undefined keeps the saved key. */
   apiKey: z

@@ -11,7 +11,7 @@ import { describeRun } from './describe-run';
 
 const CONFIRMATION = {
   title: 'Run the cleanup now?',
-  message: "Messages older than their room's period are deleted for everyone. That can't be undone.",
+  message: "Messages older than their room's period are deleted for everyone. This can't be undone.",
   confirmLabel: 'Run now',
 };
 
