@@ -39,7 +39,7 @@ export function MessagePreviewRow({ message, action, children }: MessagePreviewR
                 {senderName}
               </Text>
               <SenderBadge sender={message} />
-              <Text variant="caption" color="textTertiary" style={!action && styles.trailingDate}>
+              <Text variant="caption" color="textTertiary" style={[styles.date, !action && styles.trailingDate]}>
                 {formatDate(message.createdAt)}
               </Text>
             </View>
@@ -68,6 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
   headingBesideAction: { paddingRight: spacing.xxxl },
   senderLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   senderName: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   trailingDate: { marginLeft: 'auto' },
   action: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 }));

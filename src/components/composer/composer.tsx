@@ -12,6 +12,7 @@ import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Pressable } from '../../ui/pressable';
 import { TextInput } from '../../ui/text-input';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { completeWord, getWordBeforeCaret } from './completion';
 import { FormattingToolbar } from './formatting-toolbar';
 import { LengthCounter } from './length-counter';
@@ -66,7 +67,10 @@ export function Composer({
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const editor = useEditor(value, onChangeText);
   const [isToolbarVisible, setIsToolbarVisible] = useState(false);
+  const hasLargeText = useHasLargeText();
 
+  // At large text sizes only the placeholder's verb fits on one line, such as "Reply" of "Reply in thread".
+  const visiblePlaceholder = hasLargeText ? placeholder.split(' ')[0] : placeholder;
   const remainingCount = maxLength - [...value.trim()].length;
   const isSubmitEnabled = canSubmit && remainingCount >= 0;
   const maxTextHeight = Math.min(
@@ -94,7 +98,7 @@ export function Composer({
           multiline
           nativeID={inputNativeId}
           aria-label={placeholder}
-          placeholder={placeholder}
+          placeholder={visiblePlaceholder}
           style={[styles.input, !onAttach && styles.leadingInput, { maxHeight: maxTextHeight + 2 * INPUT_PADDING }]}
           {...editor.inputProps}
         />

@@ -89,7 +89,7 @@ function BlockContent({ block, paragraphVariant, onLongPress }: ContentProps & {
 const useStyles = createStyles(({ colors }) => ({
   block: { flexDirection: 'row' },
   quote: { borderLeftWidth: 3, borderLeftColor: colors.control },
-  listMarker: { minWidth: spacing.lg, paddingRight: spacing.xs },
+  listMarker: { flexShrink: 0, minWidth: spacing.lg, paddingRight: spacing.xs },
   paragraph: { flexShrink: 1, minWidth: 0 },
   codeBlock: { marginVertical: spacing.xxs, borderRadius: radii.chip, backgroundColor: colors.background },
   code: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },

@@ -68,6 +68,7 @@ function BotRow({ bot }: { bot: Bot }): ReactNode {
       title={bot.name}
       subtitle={summarizeTrigger(bot.trigger)}
       trailing={<Badge {...STATUS_BADGES[bot.status]} />}
+      isControlFixed
       control={
         <IconButton
           icon={Ellipsis}

@@ -30,6 +30,7 @@ export function UploadRow({ upload }: { upload: Upload }): ReactNode {
       subtitle={failureText ?? formatProgress('Uploading', progress)}
       numberOfLines={errorCode ? 4 : 1}
       leading={<IconTile {...getFileAppearance(localFile)} />}
+      isControlFixed={!errorCode}
       control={
         <View style={styles.controls}>
           {errorCode && (

@@ -13,6 +13,7 @@ import { Button, ButtonRow } from '../../../ui/button';
 import { Footnote } from '../../../ui/footnote';
 import { FormTextField } from '../../../ui/form-text-field';
 import { FormScreen } from '../../../ui/screen';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { STATUS_BADGES } from '../definition/bot-statuses';
 import { describeActivity } from '../definition/describe-activity';
 import { openRunHistory, useBotActions } from '../definition/use-bot-actions';
@@ -32,6 +33,8 @@ export function BotForm({ bot, defaultValues }: { bot?: Bot; defaultValues: BotF
   const testRun = useTestRun(form);
   const showBotActions = useBotActions(leaveScreen);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasLargeText = useHasLargeText();
+  const statusBadge = STATUS_BADGES[bot?.status ?? 'draft'];
   // A step's own message may have scrolled out of view.
   const hasInvalidStep = Boolean(getError('trigger') ?? getError('actions'));
   const changesDefinition = bot && hashKey([trigger, actions]) !== hashKey([bot.trigger, bot.actions]);
@@ -43,8 +46,8 @@ export function BotForm({ bot, defaultValues }: { bot?: Bot; defaultValues: BotF
         <SettingsHeader
           leading="close"
           title={bot?.name ?? 'New bot'}
-          subtitle={bot && describeActivity(bot)}
-          trailing={<Badge {...STATUS_BADGES[bot?.status ?? 'draft']} />}
+          subtitle={hasLargeText ? statusBadge.label : bot && describeActivity(bot)}
+          trailing={!hasLargeText && <Badge {...statusBadge} />}
           actions={bot && [{ icon: Ellipsis, label: 'Bot actions', onPress: () => showBotActions(bot) }]}
         />
       }

@@ -25,6 +25,7 @@ export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
       title={name}
       subtitle={`${direction === 'in' ? roomTitle : formatCount(events.length, 'event')} · ${maskSecret(webhook.secretSuffix)}`}
       trailing={!hasSwitch && <Badge {...getWebhookBadge(webhook)} />}
+      isControlFixed
       control={
         hasSwitch && (
           <Switch

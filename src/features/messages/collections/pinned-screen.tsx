@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactNode } from 'react';
@@ -34,6 +34,7 @@ export function PinnedScreen(): ReactNode {
           icon: Pin,
           title: 'Nothing pinned yet',
           description: 'Press and hold a message, then choose Pin to room. Everyone here sees it.',
+ action: { label: 'Go to the chat', onPress: () => router.dismissTo(`/rooms/${roomId}`) },
         }}
         getRemoveAction={canUnpin ? getUnpinAction : undefined}
       />

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import type { ReactNode } from 'react';
@@ -20,6 +21,7 @@ export function SavedScreen(): ReactNode {
           icon: Bookmark,
           title: 'Nothing saved yet',
           description: 'Press and hold a message, then choose Save. Only you see this list.',
+ action: { label: 'Go to rooms', onPress: () => router.navigate('/') },
         }}
         getRemoveAction={({ id }) => ({
           icon: BookmarkX,

@@ -23,7 +23,6 @@ export function ChannelRow({ channel }: { channel: Channel }): ReactNode {
     <ListRow
       title={channel.name ?? ''}
       subtitle={[formatCount(channel.memberCount, 'member'), channel.topic].filter(Boolean).join(' · ')}
-      numberOfLines={1}
       leading={<RoomIcon room={channel} />}
       trailing={channel.isMember && <Badge label="Joined" icon={Check} />}
       control={

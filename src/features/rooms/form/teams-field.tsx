@@ -25,7 +25,7 @@ export function TeamsField(): ReactNode {
               key={team.id}
               role="checkbox"
               title={team.name}
-              subtitle={formatCount(team.memberIds.length, 'person', 'people')}
+              subtitle={formatCount(team.memberIds.length, 'member')}
               selected={field.value.includes(team.id)}
               onPress={() => field.onChange(toggleItem(field.value, team.id))}
             />

@@ -67,6 +67,7 @@ export const RoomRow = memo(function RoomRow({ room }: { room: RoomListEntry }):
           </View>
         </View>
       }
+      isControlFixed
       control={
         failedItems.length > 0 && (
           <IconButton

@@ -80,7 +80,7 @@ function FilteredTasks({
         sideIcons={null}
         title="No matches"
         description="No task in this list fits all of the filters."
-        action={{ label: 'Clear filters', onPress: () => updateListView(list.id, { filters: {} }) }}
+        secondaryAction={{ label: 'Clear filters', onPress: () => updateListView(list.id, { filters: {} }) }}
       />
     );
   }
