@@ -1,21 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { createBotFixture, createBotRoom, listApprovals } from '../../test/fixtures/bots';
 import { sendMessage } from '../../test/fixtures/messages';
 import { getRoomByName } from '../../test/fixtures/rooms';
-import { captureScreen } from '../support/capture-screen';
-import { setOnline } from '../support/device';
+import { captureScreen, captureWithText } from '../support/capture-screen';
+import { setOnline, tapButton } from '../support/device';
 import { closeSheet } from '../support/sheets';
 import { expect, test } from '../support/test';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).last()).toBeInViewport();
-  await captureScreen(page, name);
-}
 
 test('Bots and the Bot Builder', async ({ sampleUsers: { maya }, openApp }) => {
   const page = await openApp({ user: maya, route: '/bots' });

@@ -5,17 +5,10 @@ import { sendMessage } from '../../test/fixtures/messages';
 import { getRoomByName } from '../../test/fixtures/rooms';
 import { createSharedRoom } from '../../test/fixtures/shared-room';
 import { createAdmin } from '../../test/fixtures/users';
-import { captureScreen } from '../support/capture-screen';
-import { longPress, setOnline } from '../support/device';
+import { captureScreen, captureWithText } from '../support/capture-screen';
+import { longPress, setOnline, tapButton } from '../support/device';
 import { createPickedAsset, getDocumentViewer, pickFiles } from '../support/files';
 import { expect, test } from '../support/test';
-
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-
-async function captureAfterText(page: Page, text: string | RegExp, screenName: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, screenName);
-}
 
 // The viewer page reloads when the theme changes.
 const captureDocument = (page: Page, text: string, screenName: string) =>
@@ -24,29 +17,29 @@ const captureDocument = (page: Page, text: string, screenName: string) =>
 test('Files and File Preview', async ({ sampleUsers: { jonas }, openApp }) => {
   const room = await getRoomByName(jonas, 'design');
   const page = await openApp({ user: jonas, route: `/rooms/${room.id}/files` });
-  await captureAfterText(page, 'walkthrough.mp4', 'files');
-  await pressButton(page, /^Launch/);
-  await captureAfterText(page, 'onboarding.pdf', 'files-folder');
+  await captureWithText(page, 'walkthrough.mp4', 'files');
+  await tapButton(page, /^Launch/);
+  await captureWithText(page, 'onboarding.pdf', 'files-folder');
 
   await longPress(page.getByRole('button', { name: 'onboarding.pdf' }));
-  await captureAfterText(page, 'Share to chat', 'files-actions');
-  await pressButton(page, 'Move');
-  await captureAfterText(page, 'Move onboarding.pdf to', 'files-move');
+  await captureWithText(page, 'Share to chat', 'files-actions');
+  await tapButton(page, 'Move');
+  await captureWithText(page, 'Move onboarding.pdf to', 'files-move');
   await page.getByRole('radio', { name: 'Launch', exact: true }).click();
 
-  await pressButton(page, /^agency-contract/);
-  await captureAfterText(page, "You don't have access", 'file-refused');
-  await pressButton(page, 'Go back');
+  await tapButton(page, /^agency-contract/);
+  await captureWithText(page, "You don't have access", 'file-refused');
+  await tapButton(page, 'Go back');
 
-  await pressButton(page, /^onboarding\.pdf/);
+  await tapButton(page, /^onboarding\.pdf/);
   await captureDocument(page, 'in 3 steps', 'file-pdf');
-  await pressButton(page, 'Expand preview');
+  await tapButton(page, 'Expand preview');
   await captureDocument(page, 'What we heard', 'file-pdf-expanded');
-  await pressButton(page, 'Show details');
-  await pressButton(page, /^Access/);
-  await captureAfterText(page, 'Who can open this file?', 'file-access');
+  await tapButton(page, 'Show details');
+  await tapButton(page, /^Access/);
+  await captureWithText(page, 'Who can open this file?', 'file-access');
   await page.getByRole('radio', { name: 'Specific members' }).click();
-  await captureAfterText(page, 'You always keep access', 'file-access-members');
+  await captureWithText(page, 'You always keep access', 'file-access-members');
 });
 
 test('File Preview by type', async ({ sampleUsers: { maya }, openApp }) => {
@@ -62,7 +55,7 @@ test('File Preview by type', async ({ sampleUsers: { maya }, openApp }) => {
   await openFile('interview-notes.txt');
   await captureDocument(page, 'Onboarding interviews', 'file-text');
   await openFile('timeline.xlsx');
-  await captureAfterText(page, 'Restore', 'file-download');
+  await captureWithText(page, 'Restore', 'file-download');
   await uploadFile(maya, await getRoomByName(maya, 'design'), 'scan.pdf', { content: '%PDF-1.7 truncated' });
   await openFile('scan.pdf');
   await captureDocument(page, 'This PDF is damaged', 'file-damaged');
@@ -77,19 +70,19 @@ test('upload states', async ({ server, openApp }) => {
     buffer: Buffer.alloc(sizeBytes),
   });
   const page = await openApp({ user: ada, route: `/rooms/${room.id}/files` });
-  await captureAfterText(page, 'No files yet', 'files-empty');
+  await captureWithText(page, 'No files yet', 'files-empty');
 
   // Granting one permission denies all others.
   await page.context().grantPermissions(['notifications']);
-  await pressButton(page, 'Upload');
-  await captureAfterText(page, 'Take a photo', 'files-sources');
-  await pressButton(page, 'Take a photo');
-  await captureAfterText(page, 'Camera access is off', 'files-camera-denied');
-  await pressButton(page, 'Not now');
+  await tapButton(page, 'Upload');
+  await captureWithText(page, 'Take a photo', 'files-sources');
+  await tapButton(page, 'Take a photo');
+  await captureWithText(page, 'Camera access is off', 'files-camera-denied');
+  await tapButton(page, 'Not now');
 
   await pickFiles(page, 'Upload', [createVideo('all-hands.mp4', 7_500_000)]);
-  await captureAfterText(page, 'The limit is 5 MB', 'files-too-large');
-  await pressButton(page, 'Close');
+  await captureWithText(page, 'The limit is 5 MB', 'files-too-large');
+  await tapButton(page, 'Close');
 
   await page.route(`${server.url}/files`, (route) => route.abort(), { times: 1 });
   await pickFiles(page, 'Upload', [createPickedAsset('agency-contract.pdf', 'application/pdf')]);
@@ -106,12 +99,12 @@ test('upload states', async ({ server, openApp }) => {
     uploadThroughput: 200_000,
   });
   await pickFiles(page, 'Upload', [createVideo('walkthrough.mp4', 4_000_000)]);
-  await captureAfterText(page, /Uploading · [2-9]\d%/, 'files-uploading');
+  await captureWithText(page, /Uploading · [2-9]\d%/, 'files-uploading');
 
-  await pressButton(page, 'Cancel walkthrough.mp4');
+  await tapButton(page, 'Cancel walkthrough.mp4');
   await devTools.detach();
   await setOnline(page, false);
-  await captureAfterText(page, 'Uploads need a connection', 'files-offline');
+  await captureWithText(page, 'Uploads need a connection', 'files-offline');
 });
 
 test('attachments', async ({ sampleUsers: { maya, tom }, openApp }) => {
@@ -130,7 +123,7 @@ test('attachments', async ({ sampleUsers: { maya, tom }, openApp }) => {
   await page.getByRole('textbox').fill('From her portfolio');
   await expect(page.getByRole('button', { name: 'Send' })).toBeEnabled();
   await captureScreen(page, 'attachments-composer');
-  await pressButton(page, 'Send');
+  await tapButton(page, 'Send');
   await expect(page.getByRole('button', { name: 'palette.png', exact: true }).locator('img')).toBeVisible();
   await captureScreen(page, 'attachments-feed');
 });
@@ -138,14 +131,14 @@ test('attachments', async ({ sampleUsers: { maya, tom }, openApp }) => {
 test('avatar, file search and upload limit', async ({ sampleUsers: { maya }, openApp }) => {
   const page = await openApp({ user: maya, route: '/profile' });
   await pickFiles(page, 'Change profile photo', [createPickedAsset('hero-banner.png', 'image/png')], 'Choose a photo');
-  await captureAfterText(page, 'Photo updated', 'profile-avatar');
+  await captureWithText(page, 'Photo updated', 'profile-avatar');
 
   await page.goto('/search');
   await page.getByRole('tab', { name: 'Files' }).click();
   await page.getByRole('searchbox').fill('png');
-  await captureAfterText(page, 'hero-banner.png', 'search-files');
+  await captureWithText(page, 'hero-banner.png', 'search-files');
 
   await page.goto('/admin');
-  await pressButton(page, /^Largest file/);
-  await captureAfterText(page, '25 MB', 'admin-upload-limit');
+  await tapButton(page, /^Largest file/);
+  await captureWithText(page, '25 MB', 'admin-upload-limit');
 });

@@ -3,17 +3,11 @@ import type { Page } from '@playwright/test';
 import { createConversation, postAutomatedMessage } from '../../test/fixtures/conversations';
 import { listMessages, sendMessage } from '../../test/fixtures/messages';
 import { getRoomByName } from '../../test/fixtures/rooms';
-import { captureScreen } from '../support/capture-screen';
-import { longPress, setOnline } from '../support/device';
+import { captureScreen, captureWithText } from '../support/capture-screen';
+import { longPress, setOnline, tapButton } from '../support/device';
 import { expect, test } from '../support/test';
 
 const getFeedText = (page: Page, text: string) => page.getByTestId('message-feed').getByText(text).last();
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).tap();
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeInViewport();
-  await captureScreen(page, name);
-}
 
 async function sendText(page: Page, text: string) {
   await page.getByRole('textbox').fill(text);

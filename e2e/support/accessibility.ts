@@ -21,7 +21,9 @@ export async function expectAccessibleScreen(page: Page, text: string): Promise<
   await setColorScheme(page, 'dark');
   const darkViolations = await listViolations(new AxeBuilder({ page }).withRules('color-contrast'));
   await setColorScheme(page, 'light');
-  const lightViolations = await listViolations(new AxeBuilder({ page }).withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES));
+  const lightViolations = await listViolations(
+    new AxeBuilder({ page }).withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES),
+  );
 
   expect.soft([...lightViolations, ...darkViolations], `Violations on the screen with "${text}"`).toEqual([]);
 }

@@ -1,7 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+import { setColorScheme, waitForText } from './screen';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 // A screen with a spinner never has two equal frames.
@@ -21,9 +23,7 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
 export async function captureScreen(page: Page, name: string, waitForReload?: () => Promise<void>): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    // The media query's listeners run in the next frame, and React renders after it.
-    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    await setColorScheme(page, colorScheme);
     await waitForReload?.();
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`), await captureStableFrame(page));
   }
@@ -31,6 +31,6 @@ export async function captureScreen(page: Page, name: string, waitForReload?: ()
 
 /** Captures the screen once `text` is in the viewport. */
 export async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeInViewport();
+  await waitForText(page, text);
   await captureScreen(page, name);
 }

@@ -7,9 +7,10 @@ export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'):
   await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
 }
 
-/** Waits until `text` is in the viewport. A small screen is scrolled to it. */
+/** Waits until `text` is in the viewport. */
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   const element = page.getByText(text).filter({ visible: true }).last();
-  await element.scrollIntoViewIfNeeded();
+  // What fits the default screen can be below the edge of a smaller one.
+  if (process.env.SCREEN_HEIGHT || process.env.FONT_SCALE) await element.scrollIntoViewIfNeeded();
   await expect(element).toBeInViewport();
 }

@@ -30,22 +30,24 @@ export function CardList<Item extends { id: string | number }>({
     );
   }
   return (
-<><ScrollEdgeFade />
-    <FlashList
-      data={items}
-      keyExtractor={(item) => String(item.id)}
-      renderItem={({ item, index }) => (
-        <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
-          {renderRow(item)}
-        </ListCell>
-      )}
-      // FlashList's default would insert a new first row above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={contentStyle}
-      {...listProps}
-    /></>
+    <>
+      <ScrollEdgeFade />
+      <FlashList
+        data={items}
+        keyExtractor={(item) => String(item.id)}
+        renderItem={({ item, index }) => (
+          <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderRow(item)}
+          </ListCell>
+        )}
+        // FlashList's default would insert a new first row above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentStyle}
+        {...listProps}
+      />
+    </>
   );
 }
 

@@ -69,7 +69,13 @@ export function ListRow({
   const isWrapping = isStacked && !subtitle && !children;
 
   const details = (value || trailing) && (
-    <View style={[styles.details, isStacked ? styles.stackedDetails : styles.inlineDetails, isWrapping && styles.wrappingDetails]}>
+    <View
+      style={[
+        styles.details,
+        isStacked ? styles.stackedDetails : styles.inlineDetails,
+        isWrapping && styles.wrappingDetails,
+      ]}
+    >
       {value ? (
         <Text variant="subhead" color="textTertiary" numberOfLines={1} style={styles.value}>
           {value}
@@ -140,7 +146,13 @@ const useStyles = createStyles(({ colors }) => ({
   bodyAboveControl: { paddingBottom: 0 },
   divider: { borderBottomWidth: sizes.divider, borderBottomColor: colors.border },
   labels: { flex: 1 },
-  wrappingLabels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm },
+  wrappingLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   value: { flexShrink: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   inlineDetails: { maxWidth: '58%' },

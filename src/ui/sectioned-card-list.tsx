@@ -20,24 +20,26 @@ export function SectionedCardList({ sections, ...listProps }: SectionedCardListP
   );
 
   return (
-<><ScrollEdgeFade />
-    <FlashList
-      data={items}
-      keyExtractor={({ row }) => String(row.key)}
-      getItemType={({ isFirst }) => (isFirst ? 'titledRow' : 'row')}
-      renderItem={({ item: { title, row, isFirst, isLast } }) => (
-        <View style={isLast && styles.sectionEnd}>
-          {isFirst && <SectionHeader title={title} />}
-          <ListCell isFirst={isFirst} isLast={isLast}>
-            {row}
-          </ListCell>
-        </View>
-      )}
-      // FlashList's default would insert a new first row above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentStyle}
-      {...listProps}
-    /></>
+    <>
+      <ScrollEdgeFade />
+      <FlashList
+        data={items}
+        keyExtractor={({ row }) => String(row.key)}
+        getItemType={({ isFirst }) => (isFirst ? 'titledRow' : 'row')}
+        renderItem={({ item: { title, row, isFirst, isLast } }) => (
+          <View style={isLast && styles.sectionEnd}>
+            {isFirst && <SectionHeader title={title} />}
+            <ListCell isFirst={isFirst} isLast={isLast}>
+              {row}
+            </ListCell>
+          </View>
+        )}
+        // FlashList's default would insert a new first row above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+        {...listProps}
+      />
+    </>
   );
 }
 

@@ -34,7 +34,7 @@ export function PinnedScreen(): ReactNode {
           icon: Pin,
           title: 'Nothing pinned yet',
           description: 'Press and hold a message, then choose Pin to room. Everyone here sees it.',
- action: { label: 'Go to the chat', onPress: () => router.dismissTo(`/rooms/${roomId}`) },
+          action: { label: 'Go to the chat', onPress: () => router.dismissTo(`/rooms/${roomId}`) },
         }}
         getRemoveAction={canUnpin ? getUnpinAction : undefined}
       />

@@ -21,7 +21,7 @@ export function SavedScreen(): ReactNode {
           icon: Bookmark,
           title: 'Nothing saved yet',
           description: 'Press and hold a message, then choose Save. Only you see this list.',
- action: { label: 'Go to rooms', onPress: () => router.navigate('/') },
+          action: { label: 'Go to rooms', onPress: () => router.navigate('/') },
         }}
         getRemoveAction={({ id }) => ({
           icon: BookmarkX,

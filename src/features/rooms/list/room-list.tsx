@@ -49,24 +49,26 @@ export function RoomList({ rooms }: { rooms: RoomListEntry[] }): ReactNode {
   }
 
   return (
-<><ScrollEdgeFade />
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
-      // A room that gets a message moves to the top of its group, and the scroll position must not follow it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentStyle}
-      ListHeaderComponent={<OrphanedMessagesSection rooms={rooms} />}
-      ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={
-        <ListSection>
-          <ListRow icon={Compass} title="Browse channels" chevron onPress={openChannels} />
-          {archivedRow}
-        </ListSection>
-      }
-    /></>
+    <>
+      <ScrollEdgeFade />
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        // A room that gets a message moves to the top of its group, and the scroll position must not follow it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={<OrphanedMessagesSection rooms={rooms} />}
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={
+          <ListSection>
+            <ListRow icon={Compass} title="Browse channels" chevron onPress={openChannels} />
+            {archivedRow}
+          </ListSection>
+        }
+      />
+    </>
   );
 }
 
