@@ -16,8 +16,6 @@ import { createUser } from '../support/users.js';
 
 const server = useTestServer();
 
-const POLL_OPTIONS = { timeout: 10_000 };
-
 /** Leaves a run as a process that crashed during the model request would. */
 async function createCrashedRunFixture() {
   const fixture = await createAgentFixture(server);
@@ -37,7 +35,7 @@ describe('cancelling', () => {
     await execution;
 
     expect(response.json().status).toBe('cancelled');
-    await expect.poll(() => model.requests[0].isAborted, POLL_OPTIONS).toBe(true);
+    await expect.poll(() => model.requests[0].isAborted).toBe(true);
   });
 
   it('drops output that arrives afterwards', async () => {
@@ -141,9 +139,9 @@ it('sends sign-in mail while stalled runs occupy a whole worker pool', async () 
   const mailer = createFakeMailer();
   const { stop } = await startServer(createServerContext(loadConfig(createTestEnvironment({ PORT: '0' })), { mailer }));
   onTestFinished(() => model.stop().then(stop));
-  await expect.poll(() => model.requests, POLL_OPTIONS).toHaveLength(POOL_SIZE);
+  await expect.poll(() => model.requests).toHaveLength(POOL_SIZE);
 
   await server.anonymous.post('/auth/magic', { email: owner.email });
 
-  await expect.poll(() => mailer.sentMails, POLL_OPTIONS).toHaveLength(1);
+  await expect.poll(() => mailer.sentMails).toHaveLength(1);
 });

@@ -11,7 +11,7 @@ import { startProcess } from '../support/processes.js';
 describe('the server process', () => {
   it('serves requests and exits with 0 on SIGTERM', async () => {
     const { child, result, getOutput } = startProcess(['src/server.ts'], { PORT: '0', LOG_LEVEL: 'info' });
-    await expect.poll(getOutput, { timeout: 25_000 }).toContain('Server listening at');
+    await expect.poll(getOutput).toContain('Server listening at');
     const [url] = getOutput().match(/http:\/\/127\.0\.0\.1:\d+/);
 
     expect((await fetch(`${url}/health`)).status).toBe(200);

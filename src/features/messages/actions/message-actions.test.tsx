@@ -173,6 +173,6 @@ describe('a failed message', () => {
     await screen.findByText('Delete this message?');
     await pressButton('Delete');
 
-    await waitFor(() => expect(screen.queryByText('Lunch at noon', { includeHiddenElements: true })).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText('Lunch at noon', { includeHiddenElements: true }).length).toBe(0));
   });
 });
