@@ -6,7 +6,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndro
 
 function openDialog() {
   if (deviceDatePicker.kind !== 'dialog') throw new Error(`kind is "${deviceDatePicker.kind}", expected "dialog"`);
-  const result = deviceDatePicker.openDialog(new Date());
+  const result = deviceDatePicker.openDialog(new Date(), 'date');
   return { result, options: jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0] };
 }
 

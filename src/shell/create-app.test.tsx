@@ -1,19 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { sendMessage, sendMessages } from '../../test/fixtures/messages';
-import { createRoom } from '../../test/fixtures/rooms';
+import { createSharedRoom } from '../../test/fixtures/shared-room';
 import { createUser } from '../../test/fixtures/users';
 import { renderApp } from '../../test/jest/render-app';
 import { setUpServer } from '../../test/jest/set-up-server';
 import { openLink } from '../../test/jest/system-events';
 
 const server = setUpServer();
-
-async function createRoomFixture() {
-  const ada = await createUser(server, 'Ada Byron');
-  const ben = await createUser(server, 'Ben Okri');
-  return { ada, ben, room: await createRoom(ada, { name: 'design', members: [ben] }) };
-}
 
 it('opens Server Connect on a new install', async () => {
   await renderApp();
@@ -22,7 +16,7 @@ it('opens Server Connect on a new install', async () => {
 });
 
 it('opens the route that it was launched with', async () => {
-  const { ada, room } = await createRoomFixture();
+  const { ada, room } = await createSharedRoom(server);
 
   await renderApp({ user: ada, route: `/rooms/${room.id}/settings` });
 
@@ -30,7 +24,7 @@ it('opens the route that it was launched with', async () => {
 });
 
 it('opens a link while it is running', async () => {
-  const { ada, room } = await createRoomFixture();
+  const { ada, room } = await createSharedRoom(server);
   await renderApp({ user: ada });
 
   await openLink(`roomstead://rooms/${room.id}/settings`);
@@ -39,7 +33,7 @@ it('opens a link while it is running', async () => {
 });
 
 it('receives events over the socket', async () => {
-  const { ada, ben, room } = await createRoomFixture();
+  const { ada, ben, room } = await createSharedRoom(server);
   await renderApp({ user: ada });
 
   await sendMessages(ben, room, ['red', 'green', 'blue']);
@@ -48,7 +42,7 @@ it('receives events over the socket', async () => {
 });
 
 it('restarts on its stored session and rooms without a network', async () => {
-  const { ada } = await createRoomFixture();
+  const { ada } = await createSharedRoom(server);
   const app = await renderApp({ user: ada });
   await app.network.setOnline(false);
 
@@ -59,7 +53,7 @@ it('restarts on its stored session and rooms without a network', async () => {
 });
 
 it('fetches what it missed when the server is reachable again', async () => {
-  const { ada, ben, room } = await createRoomFixture();
+  const { ada, ben, room } = await createSharedRoom(server);
   const { network } = await renderApp({ user: ada });
   await network.setServerReachable(false);
   await sendMessage(ben, room, 'red');

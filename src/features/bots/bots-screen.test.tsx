@@ -26,7 +26,15 @@ it('lists a bot with its trigger and status', async () => {
   expect(await screen.findByRole('button', { name: /^Purchases/ })).toHaveTextContent(/Command \/purchase.*Active/);
 });
 
-it('pauses and resumes a bot', async () => {
+it('pauses a bot', async () => {
+  await renderBots();
+
+  await selectBotAction('Pause');
+
+  expect(await screen.findByText('Paused')).toBeOnTheScreen();
+});
+
+it('resumes a paused bot', async () => {
   await renderBots();
 
   await selectBotAction('Pause');

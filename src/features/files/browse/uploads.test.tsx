@@ -61,13 +61,20 @@ it('aborts the transfer of a cancelled upload', async () => {
   expect(signal?.aborted).toBe(true);
 });
 
-it('aborts uploads and clears cached files when the session ends', async () => {
-  const { app, ada, signal } = await startStalledUpload();
+it('aborts uploads when the session ends', async () => {
+  const { ada, signal } = await startStalledUpload();
+
+  await ada.api.post('/auth/logout');
+
+  await waitFor(() => expect(signal?.aborted).toBe(true));
+});
+
+it('clears cached files when the session ends', async () => {
+  const { app, ada } = await openFolder();
 
   await ada.api.post('/auth/logout');
 
   await waitFor(() => expect(app.services.fileTransfer.clearCache).toHaveBeenCalled());
-  expect(signal?.aborted).toBe(true);
 });
 
 it('adds no second version when an upload whose response was lost is retried', async () => {

@@ -34,15 +34,30 @@ describe('states', () => {
     await waitForColumnOrder('To do', 'P');
   });
 
-  it("follows a colleague's new task, stage rename and deletion", async () => {
+  it("shows a colleague's new task", async () => {
     const { ben, list } = await renderLists(['P']);
 
-    const task = await createTask(ben, list, { title: 'Q' });
+    await createTask(ben, list, { title: 'Q' });
+
+    await waitForColumnOrder('To do', 'PQ');
+  });
+
+  it('keeps the cards of a stage that a colleague renames', async () => {
+    const { ben, list } = await renderLists(['P', 'Q']);
+
     await ben.api.patch(`/lists/${list.id}`, { renamedStages: { 'To do': 'Backlog' } });
+
     await waitForColumnOrder('Backlog', 'PQ');
+  });
+
+  it('removes a task that a colleague deletes', async () => {
+    const { ben, list } = await renderLists(['P']);
+    const task = await createTask(ben, list, { title: 'Q' });
+    await waitForColumnOrder('To do', 'PQ');
+
     await ben.api.delete(`/tasks/${task.id}`);
 
-    await waitForColumnOrder('Backlog', 'P');
+    await waitForColumnOrder('To do', 'P');
   });
 
   it('loads the tasks on Retry after a failure', async () => {
