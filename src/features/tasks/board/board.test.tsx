@@ -96,9 +96,9 @@ describe('with 2,000 tasks', () => {
   });
 
   it('renders no card between the lift and the drop', async () => {
-    // Each render of a card renders its Pressable.
+    // Each render of a card renders its Pressable, the only one on the board with an accessibility action.
     const pressableSpy = jest.spyOn(pressableModule, 'Pressable');
-    const countCardRenders = () => pressableSpy.mock.calls.filter(([props]) => props.unstable_pressDelay).length;
+    const countCardRenders = () => pressableSpy.mock.calls.filter(([props]) => props.onAccessibilityAction).length;
     await renderLongBoard();
     const drag = await startDrag(getCardPoint(0, 0));
     const renderCountAtLift = countCardRenders();
