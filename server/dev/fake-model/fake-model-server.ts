@@ -29,7 +29,7 @@ export interface FakeModelBehavior {
   finishReason?: string | null;
 }
 
-export interface ReceivedChatRequest {
+interface ReceivedChatRequest {
   body: { model: string; max_tokens: number; messages: { role: string; content: string }[]; tools?: unknown[] };
   isAborted: boolean;
 }

@@ -1,7 +1,7 @@
 import { getSingleRow } from '../../src/db/rows.js';
 import { botRuns } from '../../src/db/schema/bots.js';
 import { addMilliseconds, HOUR_MS } from '../../src/lib/clock.js';
-import { executeRun } from '../../src/modules/bots/execute-run.js';
+import { executeBotRun } from '../../src/modules/bots/execute-run.js';
 import { createBot, setBotAttached, updateBot } from '../../src/modules/bots/manage-bots.js';
 import type { Bot, CreateBotInput } from '../../src/modules/bots/schemas.js';
 import { MAX_CONSECUTIVE_FAILURES } from '../../src/modules/bots/status-notifications.js';
@@ -23,7 +23,7 @@ async function addBot(context: SampleContext, { maya }: SampleUsers, roomIds: st
 async function runBot(context: SampleContext, { id, actions }: Bot, fields: RunFields): Promise<void> {
   const run = { ...fields, botId: id, actions, createdAt: context.clock.getCurrentTime() };
   const rows = await context.database.insert(botRuns).values(run).returning();
-  await executeRun(context, getSingleRow(rows).id, { isLastAttempt: true });
+  await executeBotRun(context, getSingleRow(rows).id, { isLastAttempt: true });
 }
 
 /** Creates the Purchases bot, and its pending approval for the `/purchase` command in `request`. */

@@ -16,7 +16,7 @@ export const timeCursorSchema = z
     return { createdAt: new Date(Number(epochMs)), sequence: Number(sequence), id };
   });
 
-export type TimeCursor = z.infer<typeof timeCursorSchema>;
+type TimeCursor = z.infer<typeof timeCursorSchema>;
 
 export function formatTimeCursor({ createdAt, sequence, id }: TimeCursor): string {
   return `${createdAt.getTime()}_${sequence}_${id}`;

@@ -25,7 +25,7 @@ interface RunnerDependencies {
   logger: Logger;
 }
 
-export interface JobRunner {
+interface JobRunner {
   /** Stops taking jobs and waits for the running ones. */
   stop(): Promise<void>;
 }

@@ -10,7 +10,7 @@ import {
   TAG_BYTES,
 } from './segment-cipher.js';
 
-export interface StorageContext {
+interface StorageContext {
   objectStore: ObjectStore;
   config: { encryptionKey: Buffer };
 }

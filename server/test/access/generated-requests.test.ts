@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import fc from 'fast-check';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { listenOnFreePort, LOOPBACK_HOST } from '../../bench/loopback.js';
+import { listenOnFreePort, LOOPBACK_HOST } from '../../dev/loopback.js';
 import { ALLOW_LOOPBACK_TARGETS } from '../support/integrations.js';
 import { useTestServer } from '../support/server.js';
 import { createRouteFixture, resolveSchema, routes, sendRequest, type RouteRequest } from './route-cases.js';

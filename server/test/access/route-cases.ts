@@ -33,7 +33,7 @@ export interface RouteCase {
 /** By operationId. Each file in `cases/` exports one of these as `cases`. */
 export type RouteCases = Record<string, RouteCase>;
 
-export const openApiDocument = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
+const openApiDocument = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
 export function resolveSchema(schema) {
   return schema.$ref ? openApiDocument.components.schemas[schema.$ref.split('/').at(-1)] : schema;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { botRuns } from '../../src/db/schema/bots.js';
 import { DAY_MS } from '../../src/lib/clock.js';
-import { executeRun } from '../../src/modules/bots/execute-run.js';
+import { executeBotRun } from '../../src/modules/bots/execute-run.js';
 import type { RoomEventListener } from '../../src/modules/rooms/change-room.js';
 import { createBotFixture, createRoutingFixture, fetchBot, fetchBotRuns, fetchBotTexts } from '../support/bots.js';
 import { runCronJob, runDueJobs } from '../support/jobs.js';
@@ -30,7 +30,7 @@ describe('an interrupted run', () => {
       const listener: RoomEventListener = async (transaction, { type, data }) => {
         if (type === 'message.created' && data.text === 'two') onSecondMessage?.(transaction);
       };
-      return executeRun({ ...server.context, roomEventListeners: [listener] }, run.id, { isLastAttempt });
+      return executeBotRun({ ...server.context, roomEventListeners: [listener] }, run.id, { isLastAttempt });
     }
     return { ...fixture, executePendingRun };
   }

@@ -2,7 +2,7 @@ import { connect, createServer, type Socket } from 'node:net';
 
 import { expect, onTestFinished } from 'vitest';
 
-import { listenOnFreePort, LOOPBACK_HOST } from '../../bench/loopback.js';
+import { listenOnFreePort, LOOPBACK_HOST } from '../../dev/loopback.js';
 import { getWorkerDatabaseUrl } from './database.js';
 
 const REFUSED_CONNECTIONS_PER_RESTART = 20;

@@ -1,9 +1,9 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { onTestFinished } from 'vitest';
+
+import { listenOnFreePort } from '../../dev/loopback.js';
 
 /** Starts a loopback server that records requests until the test ends. Set `status` or `headers` to change its reply. */
 export async function startWebhookTarget() {
@@ -13,11 +13,9 @@ export async function startWebhookTarget() {
     await target.beforeResponse();
     response.writeHead(target.status, target.headers).end();
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnFreePort(server);
   onTestFinished(() => server.close().closeAllConnections());
 
-  // A listening TCP server always has an AddressInfo.
-  const { port } = server.address() as AddressInfo;
   const target = {
     port,
     url: `http://127.0.0.1:${port}/events`,

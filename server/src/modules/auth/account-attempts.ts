@@ -2,12 +2,12 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/connection.js';
 import { getSingleRow } from '../../db/rows.js';
-import { accountAttempts } from '../../db/schema/sign-in.js';
+import { accountAttempts, type accountAttemptKind } from '../../db/schema/sign-in.js';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../lib/clock.js';
 import { RateLimitError } from '../../lib/errors.js';
 import type { ServerContext } from '../context.js';
 
-type AttemptKind = typeof accountAttempts.$inferSelect.kind;
+type AttemptKind = (typeof accountAttemptKind.enumValues)[number];
 
 const WINDOW_MS = 15 * MINUTE_MS;
 const MAX_ATTEMPTS: Record<AttemptKind, number> = { password: 10, magicLink: 5 };

@@ -69,7 +69,7 @@ function failRun(context: ServerContext, { id, roomId }: StoredBotRun, errorCode
  * Performs a run's remaining actions until it ends or waits for an approval. A refused action fails the run at once.
  * Any other error is thrown so that the job is retried, and fails the run only on the last attempt.
  */
-export async function executeRun(
+export async function executeBotRun(
   context: ServerContext,
   runId: string,
   { isLastAttempt }: Pick<JobAttempt, 'isLastAttempt'>,

@@ -9,14 +9,14 @@ import {
 } from './approvals/approval-deadlines.js';
 import { cancelBotRun } from './cancel-runs.js';
 import { eraseRoutedMessage } from './erase-routed-message.js';
-import { executeRun } from './execute-run.js';
+import { executeBotRun } from './execute-run.js';
 import { startScheduledRuns } from './start-scheduled-runs.js';
 import { updateStatusNotifications, updateStatusNotificationsJob } from './status-notifications.js';
 import { deleteOldBotRuns, executeBotRunJob } from './write-runs.js';
 
 export function createBotJobHandlers(context: ServerContext): JobHandler[] {
   return [
-    createJobHandler(executeBotRunJob, ({ runId }, attempt) => executeRun(context, runId, attempt)),
+    createJobHandler(executeBotRunJob, ({ runId }, attempt) => executeBotRun(context, runId, attempt)),
     createJobHandler(cancelBotRunJob, ({ runId }) => cancelBotRun(context, runId)),
     createJobHandler(eraseRoutedMessageJob, ({ messageId }) => eraseRoutedMessage(context, messageId)),
     createJobHandler(updateStatusNotificationsJob, ({ botId }) => updateStatusNotifications(context, botId)),

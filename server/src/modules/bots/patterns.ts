@@ -9,7 +9,7 @@ const MAX_PROGRAM_SIZE = 400;
 /** `/name` at the start, followed by the end or by something that can match whitespace. `/issues/\d+` is no command. */
 const COMMAND_PATTERN = /^\^?\/([\p{L}\p{N}_-]+)(?=$|\$|\\b|(?:\((?:\?:)?)?(?: |\\s|\.))/u;
 
-export type PatternMatcher = (text: string) => string[] | null;
+type PatternMatcher = (text: string) => string[] | null;
 
 /** Throws a `ValidationError` for a pattern that is malformed or too large. */
 export function compilePattern(pattern: string): RE2JS {

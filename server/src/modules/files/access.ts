@@ -8,7 +8,7 @@ import type { Actor, ServerContext } from '../context.js';
 import { matchRoomMember, requireRoomAccess, type RoomAccess } from '../rooms/access.js';
 import { changeRoomAs, type RoomTransaction } from '../rooms/change-room.js';
 
-export interface FilePermissions {
+interface FilePermissions {
   /** May read, rename, move and restore the file, and add a version. */
   canOpen: boolean;
   /** May delete the file and change its access. */

@@ -3,6 +3,6 @@ import { createSearchVector } from '../../lib/search/tokenize-text.js';
 import { foldCase } from '../../lib/text.js';
 
 /** Returns `name` and every column derived from it. */
-export function createNameColumns(name: string): Pick<FileRow, 'name' | 'normalizedName' | 'searchVector'> {
+export function createFileNameColumns(name: string): Pick<FileRow, 'name' | 'normalizedName' | 'searchVector'> {
   return { name, normalizedName: foldCase(name), searchVector: createSearchVector(name) };
 }

@@ -7,7 +7,7 @@ import { ConflictError, ForbiddenError, ValidationError } from '../../lib/errors
 import type { Actor, ServerContext } from '../context.js';
 import type { RoomTransaction } from '../rooms/change-room.js';
 import { changeFileAs, requireManageableAccess } from './access.js';
-import { createNameColumns } from './file-name.js';
+import { createFileNameColumns } from './file-name.js';
 import { getFileEntry } from './read-files.js';
 import { requireFolderInRoom } from './read-folders.js';
 import type { FileEntry, UpdateFileInput } from './schemas.js';
@@ -65,7 +65,7 @@ export function updateFile(
     if (!changesOnlyAccess && !canOpen) throw new ForbiddenError();
 
     const changes = {
-      ...(name !== undefined && createNameColumns(name)),
+      ...(name !== undefined && createFileNameColumns(name)),
       ...(folderId !== undefined && (await createMoveChanges(transaction, file, folderId))),
       ...(currentVersion !== undefined && createRestoreChanges(file, currentVersion)),
       ...(changesAccess && (await createAccessChanges(transaction, file, input))),

@@ -10,7 +10,7 @@ import type { Actor, ServerContext } from '../context.js';
 import { requireRoomAccess } from '../rooms/access.js';
 import { changeRoom, type RoomTransaction } from '../rooms/change-room.js';
 import { matchOpenableFiles, requireManageableAccess } from './access.js';
-import { createNameColumns } from './file-name.js';
+import { createFileNameColumns } from './file-name.js';
 import { withObjectUpload } from './object-upload.js';
 import { getFileEntry, matchFolder } from './read-files.js';
 import { requireFolderInRoom } from './read-folders.js';
@@ -70,7 +70,7 @@ async function insertFile({ database, room }: RoomTransaction, actor: Actor, fie
   const accessColumns = { access, allowedUserIds: access === 'members' ? [actor.id] : [], createdBy: actor.id };
   requireManageableAccess(room.type, accessColumns);
   const folderId = purpose === 'document' ? fields.folderId : null;
-  const values = { roomId: room.id, folderId, purpose, ...createNameColumns(name), ...accessColumns };
+  const values = { roomId: room.id, folderId, purpose, ...createFileNameColumns(name), ...accessColumns };
   return getSingleRow(await database.insert(files).values(values).returning());
 }
 

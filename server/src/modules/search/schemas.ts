@@ -18,7 +18,7 @@ export const searchQuerySchema = z.object({
 });
 
 /** The fields that a search result adds to its entity. */
-export const snippetFields = {
+const snippetFields = {
   snippet: z.string().describe('Plain text around the first match'),
   highlights: z
     .array(z.object({ start: z.int(), end: z.int() }).meta({ id: 'TextRange' }))

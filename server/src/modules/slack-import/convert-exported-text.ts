@@ -1,7 +1,7 @@
 import { escapeMarkdown } from '../messages/markdown/escape-markdown.js';
 import { decodeSlackEntities } from '../messages/markdown/slack-entities.js';
 
-export interface ExportedTextOptions {
+interface ExportedTextOptions {
   /** Returns the Markdown for a reference such as `@U123`, `#C123` or `!here`. By default its label is shown as text. */
   formatReference?(target: string): string | undefined;
   /** Applied to the text outside code and links. */

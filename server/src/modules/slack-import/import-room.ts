@@ -15,7 +15,7 @@ import type { SlackConversation } from './schemas.js';
 
 const UNKNOWN_CREATOR_ID = 'UNKNOWN';
 
-export type ImportedConversation = typeof slackConversations.$inferSelect;
+type ImportedConversation = typeof slackConversations.$inferSelect;
 
 /** Returns the room's owner, an active member if there is one, and all of its members. */
 async function resolveMembers({ userDirectory }: ImportContext, { type, members, creator }: SlackConversation) {

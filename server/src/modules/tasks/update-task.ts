@@ -19,7 +19,7 @@ import {
 } from './task-positions.js';
 import { requireAssignees, requireStage } from './validate-task.js';
 
-export interface TaskChange extends Partial<TaskFields> {
+interface TaskChange extends Partial<TaskFields> {
   taskId: string;
   /** Defaults to now. */
   updatedAt?: string;

@@ -33,7 +33,7 @@ export interface ToolCall {
   input: unknown;
 }
 
-export interface Completion {
+interface Completion {
   text: string;
   /** Not validated. */
   toolCalls: ToolCall[];

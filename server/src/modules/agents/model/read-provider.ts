@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context.js';
 import { DEFAULT_CONTEXT_TOKENS, type ModelConnection, type ModelProvider } from './schemas.js';
 
 /** Holds the decrypted key, so it must not reach a response or a log. */
-export interface ProviderSettings extends ModelConnection {
+interface ProviderSettings extends ModelConnection {
   maxContextTokens: number;
 }
 

@@ -12,7 +12,7 @@ const REQUEST_OVERHEAD_TOKENS = 400;
 /** A message's number, time and reply marker, in which a digit can be a token. */
 const MESSAGE_OVERHEAD_TOKENS = 16;
 
-export interface ModelPrompt {
+interface ModelPrompt {
   system: string;
   prompt: string;
   maxOutputTokens: number;

@@ -15,7 +15,7 @@ interface ToolDefinition<Input> {
   run(context: ServerContext, actor: Actor, input: Input): Promise<object>;
 }
 
-export interface Tool {
+interface Tool {
   scope: ApiTokenScope;
   register(server: McpServer, context: ServerContext, actor: Actor): void;
 }

@@ -3,7 +3,7 @@ import { convertBlocks, createLiteralParagraph } from './convert-blocks.js';
 import { createMentionIndex, type MentionableUser } from './mentions.js';
 import { tokenizeMarkdown } from './tokenize-markdown.js';
 
-export interface ParsedMarkdown {
+interface ParsedMarkdown {
   body: MessageBody;
   plainText: string;
   mentionedUserIds: string[];
