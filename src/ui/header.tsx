@@ -11,6 +11,7 @@ import { IconButtonGroup, type IconButtonProps } from './icon-button';
 import { navigateBack } from './navigate-back';
 import { Pressable } from './pressable';
 import { Text } from './text';
+import { useHasLargeText } from './use-has-large-text';
 
 interface HeaderTitleProps {
   title?: string;
@@ -54,11 +55,12 @@ export function Header({ leading = 'back', actions = [], trailing, children, ...
 }
 
 function HeaderTitle({ title, subtitle, largeTitle, titleAction }: HeaderTitleProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   if (!title) return null;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.compact };
   const content = (
     <>
-      <Text role="heading" variant={largeTitle ? 'title' : 'headline'} {...textProps}>
+      <Text role="heading" variant={largeTitle && !hasLargeText ? 'title' : 'headline'} {...textProps}>
         {title}
       </Text>
       {subtitle ? (

@@ -133,6 +133,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     borderCurve: 'continuous',
     backgroundColor: colors.background,
+    // In the dark theme, the sheet's color alone does not set it apart from the scrim.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   handle: {
     alignSelf: 'center',
