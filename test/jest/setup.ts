@@ -6,10 +6,11 @@ import { resetSystemEvents } from './system-events';
 // With an empty cache, Jest transforms a route's modules while the test is waiting for its screen.
 configure({ asyncUtilTimeout: 45_000 });
 
-// expo-router's drawer reads InteractionManager on import, which would log a warning in every test file.
+// expo-router's drawer uses the first and react-native-dropdown-picker the second.
+const LIBRARY_WARNING_PATTERN = /^(InteractionManager|SafeAreaView) has been deprecated/;
 const logWarning = console.warn;
 console.warn = (...values) => {
-  if (!String(values[0]).startsWith('InteractionManager has been deprecated')) logWarning(...values);
+  if (!LIBRARY_WARNING_PATTERN.test(String(values[0]))) logWarning(...values);
 };
 
 beforeEach(async () => {
