@@ -5,6 +5,9 @@ import { expectAccessibleScreen } from './support/accessibility';
 import { longPress, tapButton } from './support/device';
 import { test } from './support/test';
 
+// Each test analyzes up to 14 screens twice.
+test.slow();
+
 /** Taps a button, and checks the screen that it opens once that shows `text`. */
 async function checkButtonTarget(page: Page, buttonName: string | RegExp, text: string) {
   await tapButton(page, buttonName);
