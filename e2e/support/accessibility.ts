@@ -4,8 +4,12 @@ import { expect, type Page } from '@playwright/test';
 import { setColorScheme, waitForText } from './screen';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-// A browser's Tab key still reaches the closed drawer. On a phone, aria-hidden takes it out of a screen reader's order.
-const BROWSER_ONLY_RULES = ['aria-hidden-focus'];
+const BROWSER_ONLY_RULES = [
+  // A browser's Tab key still reaches the closed drawer. On a phone, aria-hidden removes it from a screen reader.
+  'aria-hidden-focus',
+  // Asks for a Tab stop in a list without buttons. A phone scrolls such a list by touch or with its screen reader.
+  'scrollable-region-focusable',
+];
 
 async function listViolations(builder: AxeBuilder): Promise<string[]> {
   // Legacy mode does not open a second page for each analysis.
