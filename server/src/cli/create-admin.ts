@@ -1,9 +1,9 @@
 import { Command } from 'commander';
-import type { z } from 'zod';
 
 import { createOrResetAdmin } from '../modules/auth/create-admin.js';
 import { newPasswordSchema } from '../modules/auth/schemas.js';
 import { displayNameSchema, emailSchema } from '../modules/users/schemas.js';
+import { parseValue } from './parse-value.js';
 import { promptForPassword, readPasswordFromStdin } from './read-password.js';
 import { withServerContext } from './with-context.js';
 
@@ -11,12 +11,6 @@ interface CreateAdminOptions {
   email: string;
   name: string;
   passwordStdin?: boolean;
-}
-
-function parseValue(command: Command, label: string, schema: z.ZodType<string>, value: string): string {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  return command.error(`error: ${label}: ${result.error.issues.map((issue) => issue.message).join('; ')}`);
 }
 
 export const createAdminCommand = new Command('create-admin')

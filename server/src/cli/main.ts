@@ -4,6 +4,7 @@ import { exitWithError } from '../lib/process.js';
 import { SERVER_VERSION } from '../lib/version.js';
 import { createAdminCommand } from './create-admin.js';
 import { importSlackCommand } from './import-slack.js';
+import { inviteImportedUserCommand } from './invite-imported-user.js';
 import { revokeSessionsCommand } from './revoke-sessions.js';
 import { runRetentionCommand } from './run-retention.js';
 
@@ -15,5 +16,6 @@ await program
   .addCommand(revokeSessionsCommand)
   .addCommand(runRetentionCommand)
   .addCommand(importSlackCommand)
+  .addCommand(inviteImportedUserCommand)
   .parseAsync()
   .catch(exitWithError);

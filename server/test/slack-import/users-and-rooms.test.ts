@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { acceptInvitation } from '../support/accounts.js';
 import { runDueJobs } from '../support/jobs.js';
 import { createTestRoom } from '../support/rooms.js';
 import { useTestServer } from '../support/server.js';
@@ -53,23 +52,6 @@ describe('an imported user', () => {
     expect(server.mailer.sentMails).toEqual([]);
   });
 
-  it('claims the account by accepting an invitation', async () => {
-    await fixture.importFiles();
-    const { id } = await fixture.fetchUser(BEN_EMAIL);
-    const invitation = (await fixture.ada.post('/invitations', { email: BEN_EMAIL })).json();
-
-    const response = await acceptInvitation(server, invitation.code);
-
-    expect(response.json().user).toMatchObject({ id, username: 'ben', claimed: true });
-  });
-
-  it('cannot be invited again after claiming the account', async () => {
-    await fixture.importFiles();
-    await acceptInvitation(server, (await fixture.ada.post('/invitations', { email: BEN_EMAIL })).json().code);
-
-    expect((await fixture.ada.post('/invitations', { email: BEN_EMAIL })).json().code).toBe('email_taken');
-  });
-
   it('does not count as the remaining admin', async () => {
     await fixture.importFiles();
     await fixture.ada.patch(`/users/${(await fixture.fetchUser(BEN_EMAIL)).id}`, { role: 'admin' });
@@ -90,14 +72,6 @@ describe('an imported user', () => {
     await fixture.importFiles();
 
     expect(await fixture.fetchUser(BEN_EMAIL)).toMatchObject({ id });
-  });
-
-  it('is invited by a link to share if the export has no address', async () => {
-    await importWithBen({ profile: {} });
-
-    const response = await fixture.ada.post('/invitations', { email: 'uben@slack.invalid' });
-
-    expect(response.json().isMailed).toBe(false);
   });
 
   it('is named from their message if users.json lacks them', async () => {

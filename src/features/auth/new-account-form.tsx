@@ -41,7 +41,7 @@ export function NewAccountForm({ server, code, invitation }: NewAccountFormProps
     <AuthScreen
       hasBackButton
       title="Create your account"
-      description={`${invitation.inviterName} invited you. You'll sign in as ${invitation.email}.`}
+      description={`${invitation.inviterName ?? 'Your team'} invited you. You'll sign in as ${invitation.email}.`}
       footer={<Button label="Join workspace" loading={isSubmitting} onPress={submitForm} />}
     >
       <ServerCard server={server} />

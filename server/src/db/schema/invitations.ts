@@ -1,4 +1,4 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { idColumn, timestampColumn } from './columns.js';
 import { userRole, users } from './users.js';
@@ -9,9 +9,10 @@ export const invitations = pgTable('invitations', {
   email: text().notNull().unique('invitations_email_unique'),
   role: userRole().notNull(),
   codeHash: text().notNull().unique('invitations_code_hash_unique'),
-  invitedBy: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  /** Only such a code claims an imported account, and no admin sees it. */
+  isForImportedUser: boolean().notNull(),
+  /** Null if the operator issued the code. */
+  invitedBy: uuid().references(() => users.id, { onDelete: 'cascade' }),
   createdAt: timestampColumn().notNull(),
   expiresAt: timestampColumn().notNull(),
 });

@@ -26,16 +26,24 @@ function matchValidCode({ clock }: ServerContext, code: string): SQL | undefined
 /** Describes an invitation to the holder of its code, without consuming it. */
 export async function previewInvitation(context: ServerContext, code: string): Promise<InvitationPreview> {
   const [invitation] = await context.database
-    .select({ email: invitations.email, inviterName: users.displayName })
+    .select({
+      email: invitations.email,
+      inviterName: users.displayName,
+      isForImportedUser: invitations.isForImportedUser,
+    })
     .from(invitations)
-    .innerJoin(users, eq(users.id, invitations.invitedBy))
+    .leftJoin(users, eq(users.id, invitations.invitedBy))
     .where(matchValidCode(context, code));
   if (!invitation) throw new InvalidInvitationError();
 
+  const { email, inviterName, isForImportedUser } = invitation;
+  const importedUser = await findClaimableUser(context.database, email);
+  // They differ if the account was imported, or stopped being claimable, after the code was issued.
+  if (isForImportedUser !== (importedUser !== undefined)) throw new InvalidInvitationError();
+
   const workspace = await getWorkspace(context);
-  const importedUser = await findClaimableUser(context.database, invitation.email);
-  const username = importedUser?.username ?? (await findDefaultUsername(context.database, invitation.email));
-  return { ...invitation, username, workspaceName: workspace.name };
+  const username = importedUser?.username ?? (await findDefaultUsername(context.database, email));
+  return { email, inviterName, username, workspaceName: workspace.name };
 }
 
 /**
@@ -55,7 +63,12 @@ export async function acceptInvitation(
 
     const { email, role } = invitation;
     const account = { email, role, displayName, username, passwordHash };
-    const user = (await claimUser(transaction, account)) ?? (await insertUser(transaction, { ...account, createdAt }));
+    // An admin has seen an ordinary code, so it must not claim an account that was imported since: insertUser throws.
+    const user = invitation.isForImportedUser
+      ? await claimUser(transaction, account)
+      : await insertUser(transaction, { ...account, createdAt });
+    if (!user) throw new InvalidInvitationError();
+
     await recordAuditEvent(context, transaction, { action: 'user.joined', actorId: user.id, details: { role } });
     return startSession(context, transaction, { user, signInMethod: 'invitation', client });
   });

@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { desc, eq } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../db/connection.js';
-import { getSingleRow } from '../../db/rows.js';
 import { invitations, type InvitationRow } from '../../db/schema/invitations.js';
 import { users } from '../../db/schema/users.js';
-import { addMilliseconds, DAY_MS } from '../../lib/clock.js';
 import { NotFoundError } from '../../lib/errors.js';
 import type { List } from '../../lib/schemas.js';
 import { recordAuditEvent } from '../audit/record-audit-event.js';
@@ -14,10 +10,9 @@ import type { Actor, ServerContext } from '../context.js';
 import { findClaimableUser } from '../users/claim-user.js';
 import { EmailTakenError } from '../users/conflicts.js';
 import { lockAdmin } from '../users/read-users.js';
-import { createInvitationUrl } from '../workspace/link-urls.js';
-import { generateInvitationCode, hashInvitationCode } from './codes.js';
+import { issueInvitation } from './issue-invitation.js';
 import type { CreateInvitationInput, Invitation, IssuedInvitation } from './schemas.js';
-import { INVITATION_LIFETIME_DAYS, sendInvitationMail } from './send-invitation-mail.js';
+import { sendInvitationMail } from './send-invitation-mail.js';
 
 function serializeInvitation({ id, email, role, invitedBy, createdAt, expiresAt }: InvitationRow): Invitation {
   return { id, email, role, invitedBy, createdAt: createdAt.toISOString(), expiresAt: expiresAt.toISOString() };
@@ -28,40 +23,26 @@ export async function listInvitations(database: Queryable): Promise<List<Invitat
   return { items: rows.map(serializeInvitation), nextCursor: null };
 }
 
-/** Invites `email`. If it is already invited, that invitation gets a new code, because only a hash of the old one is kept. */
+/**
+ * Issues and mails an invitation. For an imported account, `code` and `url` are null, because the admin could accept
+ * the invitation and read that user's private rooms.
+ */
 export async function createInvitation(
   context: ServerContext,
   actor: Actor,
   { email, role }: CreateInvitationInput,
 ): Promise<{ invitation: IssuedInvitation; isCreated: boolean }> {
-  const newId = randomUUID();
-  const code = generateInvitationCode();
-  const createdAt = context.clock.getCurrentTime();
-  const expiresAt = addMilliseconds(createdAt, INVITATION_LIFETIME_DAYS * DAY_MS);
-  const values = { role, codeHash: hashInvitationCode(code), invitedBy: actor.id, expiresAt };
-
-  const invitation = await context.database.transaction(async (transaction) => {
+  const { row, code, url, isCreated } = await context.database.transaction(async (transaction) => {
     await lockAdmin(transaction, actor.id);
     const hasAccount = (await transaction.$count(users, eq(users.email, email))) > 0;
-    if (hasAccount && !(await findClaimableUser(transaction, email))) throw new EmailTakenError();
-    const row = await transaction
-      .insert(invitations)
-      .values({ id: newId, email, createdAt, ...values })
-      .onConflictDoUpdate({ target: invitations.email, set: values })
-      .returning()
-      .then(getSingleRow);
-    await recordAuditEvent(context, transaction, {
-      action: row.id === newId ? 'invitation.created' : 'invitation.resent',
-      actorId: actor.id,
-      targetId: row.id,
-      targetName: email,
-      details: { role },
-    });
-    return { ...serializeInvitation(row), code, url: createInvitationUrl(context.config, code) };
+    const isForImportedUser = (await findClaimableUser(transaction, email)) !== undefined;
+    if (hasAccount && !isForImportedUser) throw new EmailTakenError();
+    return issueInvitation(context, transaction, { email, role, invitedBy: actor.id, isForImportedUser });
   });
 
-  const isMailed = await sendInvitationMail(context, invitation);
-  return { invitation: { ...invitation, isMailed }, isCreated: invitation.id === newId };
+  const isMailed = await sendInvitationMail(context, actor, { id: row.id, email, code, url });
+  const credentials = row.isForImportedUser ? { code: null, url: null } : { code, url };
+  return { invitation: { ...serializeInvitation(row), ...credentials, isMailed }, isCreated };
 }
 
 export async function resendInvitation(

@@ -59,7 +59,7 @@ export const invitationSchema = z
     id: idSchema,
     email: z.string(),
     role: userRoleSchema,
-    invitedBy: idSchema,
+    invitedBy: idSchema.nullable().describe('Null if the operator issued it'),
     createdAt: timestampSchema,
     expiresAt: timestampSchema,
   })
@@ -67,9 +67,9 @@ export const invitationSchema = z
 
 export const issuedInvitationSchema = invitationSchema
   .extend({
-    code: z.string(),
-    url: z.string(),
-    isMailed: z.boolean().describe('False if mail is not configured or sending failed; the admin then shares `url`'),
+    code: z.string().nullable().describe('Null for an imported account, whose invitation is only mailed'),
+    url: z.string().nullable().describe('Null if `code` is null'),
+    isMailed: z.boolean().describe('False if mail is not configured, `email` is a placeholder or sending failed'),
   })
   .meta({ id: 'IssuedInvitation' });
 
@@ -79,7 +79,7 @@ export const invitationPreviewSchema = z
   .object({
     email: z.string(),
     username: z.string().describe('The username that accepting assigns by default'),
-    inviterName: z.string(),
+    inviterName: z.string().nullable().describe('Null if the operator issued the invitation'),
     workspaceName: z.string(),
   })
   .meta({ id: 'InvitationPreview' });

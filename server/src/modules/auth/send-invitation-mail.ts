@@ -1,21 +1,20 @@
 import { renderMail } from '../../mail/render-mail.js';
-import type { ServerContext } from '../context.js';
+import type { Actor, ServerContext } from '../context.js';
 import { getUser } from '../users/read-users.js';
 import { getWorkspace } from '../workspace/read-workspace.js';
-import type { IssuedInvitation } from './schemas.js';
+import { INVITATION_LIFETIME_DAYS } from './issue-invitation.js';
 
-export const INVITATION_LIFETIME_DAYS = 7;
-
-/** Returns whether the mail was sent. It is not a job, so that the admin learns of a failure and can share the link. */
+/** Returns whether the mail was sent. It is not a job, so that the admin learns of a failure at once. */
 export async function sendInvitationMail(
   context: ServerContext,
-  invitation: Omit<IssuedInvitation, 'isMailed'>,
+  actor: Actor,
+  invitation: { id: string; email: string; code: string; url: string },
 ): Promise<boolean> {
   // An account that was imported without an address has one in the reserved `.invalid` domain.
   if (!context.mailer || invitation.email.endsWith('.invalid')) return false;
 
   const workspace = await getWorkspace(context);
-  const inviter = await getUser(context.database, invitation.invitedBy);
+  const inviter = await getUser(context.database, actor.id);
   const mail = renderMail({
     to: invitation.email,
     subject: `${inviter.displayName} invited you to ${workspace.name}`,

@@ -14,7 +14,7 @@ import { Badge } from '../../../ui/badge';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListRow } from '../../../ui/list-row';
 import { showToast } from '../../../ui/toast';
-import { showInvitationShareSheet } from './issued-invitation';
+import { showDeliveryOptions } from './issued-invitation';
 
 export function InvitationRow({ invitation: { id, email, role, expiresAt } }: { invitation: Invitation }): ReactNode {
   const queryClient = useQueryClient();
@@ -22,9 +22,9 @@ export function InvitationRow({ invitation: { id, email, role, expiresAt } }: { 
 
   async function reissueInvitation(): Promise<void> {
     const issuedInvitation = await resendInvitation(queryClient, id);
-    const shareInvitation = () => showInvitationShareSheet(issuedInvitation);
-    if (issuedInvitation.isMailed) showToast('Invitation sent again', { label: 'Share', onPress: shareInvitation });
-    else shareInvitation();
+    const shareAction = { label: 'Share', onPress: () => showDeliveryOptions(issuedInvitation) };
+    if (issuedInvitation.isMailed) showToast('Invitation sent again', issuedInvitation.url ? shareAction : undefined);
+    else showDeliveryOptions(issuedInvitation);
   }
 
   const resendAction: SheetAction = {

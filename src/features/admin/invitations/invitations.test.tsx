@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { createInvitation } from '../../../../test/fixtures/accounts';
-import { createAdmin } from '../../../../test/fixtures/users';
+import { createAdmin, createUser } from '../../../../test/fixtures/users';
 import { fillField, findHeading, pressButton, pressDialogButton } from '../../../../test/jest/interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
@@ -10,6 +10,11 @@ import { setUpServer } from '../../../../test/jest/set-up-server';
 async function submitInvitations(emails: string) {
   await fillField('Email addresses', emails);
   await pressButton('Invite');
+}
+
+async function renderWithImportedUser(server: ReturnType<typeof setUpServer>, route: string, email = 'ben@work.test') {
+  await createUser(server, 'Ben Okri', { email, claimed: false });
+  await renderApp({ user: await createAdmin(server, 'Ada Byron'), route });
 }
 
 describe('on a server that sends mail', () => {
@@ -28,6 +33,24 @@ describe('on a server that sends mail', () => {
     await submitInvitations('Kit Vale <kit@work.test>, ana@work.test');
 
     expect(await screen.findAllByText('Email sent')).toHaveLength(2);
+  });
+
+  it("does not offer to share an imported user's invitation", async () => {
+    await renderWithImportedUser(server, '/admin/invite');
+
+    await submitInvitations('ben@work.test');
+    await screen.findByText('Email sent');
+
+    expect(screen.queryByText('Share')).not.toBeOnTheScreen();
+  });
+
+  it('explains that an imported user has a placeholder address', async () => {
+    await renderWithImportedUser(server, '/admin/users', 'uben@slack.invalid');
+
+    await pressButton(/Not joined$/);
+    await pressButton(/Slack history$/);
+
+    expect(await screen.findByText(/Slack had no email address for them/)).toBeOnTheScreen();
   });
 
   it('keeps only the address that failed in the field, with its reason', async () => {
@@ -69,6 +92,17 @@ describe('on a server that sends mail', () => {
 
 describe('on a server without mail', () => {
   const server = setUpServer({ hasMailer: false });
+
+  it("offers a request to the operator in place of an imported user's link", async () => {
+    await renderWithImportedUser(server, '/admin/invite');
+    await submitInvitations('ben@work.test');
+
+    await pressButton(/Ask whoever runs your server/);
+    await pressDialogButton("Couldn't email this invitation", 'Copy request');
+    await screen.findByText('Request copied');
+
+    expect(await getStringAsync()).toContain('invite-imported-user --email ben@work.test');
+  });
 
   it('offers the link to copy', async () => {
     await renderApp({ user: await createAdmin(server, 'Ada Byron'), route: '/admin/invite' });

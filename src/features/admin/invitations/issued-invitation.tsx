@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Share } from 'react-native';
@@ -12,8 +13,14 @@ import { TextButton } from '../../../ui/button';
 import { copyToClipboard } from '../../../ui/copy-to-clipboard';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListRow } from '../../../ui/list-row';
+import { showUndeliveredInvitationDialog } from './undelivered-invitation-dialog';
 
-export function showInvitationShareSheet({ email, url, code }: IssuedInvitation): void {
+/** Shows how to deliver an invitation without mail. That of an imported account has no `url` or `code` to share. */
+export function showDeliveryOptions({ email, url, code }: IssuedInvitation): void {
+  if (!url || !code) {
+    void showUndeliveredInvitationDialog(email);
+    return;
+  }
   void showActionSheet({
     title: `Invitation for ${email}`,
     groups: [
@@ -27,18 +34,31 @@ export function showInvitationShareSheet({ email, url, code }: IssuedInvitation)
 }
 
 export function IssuedInvitationRow({ invitation }: { invitation: IssuedInvitation }): ReactNode {
-  const { email, isMailed } = invitation;
+  const { email, url, isMailed } = invitation;
+  if (!url && !isMailed) {
+    return (
+      <ListRow
+        leading={<IconTile icon={MailWarning} tone="warning" />}
+        title={email}
+        subtitle="Not emailed. Ask whoever runs your server."
+        chevron
+        onPress={() => showUndeliveredInvitationDialog(email)}
+      />
+    );
+  }
   return (
     <ListRow
       leading={isMailed ? <IconTile icon={MailCheck} tone="success" /> : <IconTile icon={Link} tone="warning" />}
       title={email}
       subtitle={isMailed ? 'Email sent' : 'Not emailed. Share the link.'}
       control={
-        <TextButton
-          label="Share"
-          aria-label={`Share invitation for ${email}`}
-          onPress={() => showInvitationShareSheet(invitation)}
-        />
+        url !== null && (
+          <TextButton
+            label="Share"
+            aria-label={`Share invitation for ${email}`}
+            onPress={() => showDeliveryOptions(invitation)}
+          />
+        )
       }
     />
   );

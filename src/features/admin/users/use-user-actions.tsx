@@ -16,7 +16,7 @@ import type { User } from '../../../types/users';
 import { showActionSheet, type SheetAction } from '../../../ui/action-sheet';
 import { EntityHeading } from '../../../ui/entity-heading';
 import { showToast } from '../../../ui/toast';
-import { showInvitationShareSheet } from '../invitations/issued-invitation';
+import { showUndeliveredInvitationDialog } from '../invitations/undelivered-invitation-dialog';
 
 export function useUserActions(user: User): { showUserActions: () => void } {
   const queryClient = useQueryClient();
@@ -30,7 +30,7 @@ export function useUserActions(user: User): { showUserActions: () => void } {
     const [invitation] = invitations;
     if (!invitation) showErrorToast(failures[0]?.error);
     else if (invitation.isMailed) showToast(`Invitation sent to ${user.email}`);
-    else showInvitationShareSheet(invitation);
+    else await showUndeliveredInvitationDialog(user.email);
   }
 
   const inviteAction: SheetAction = {
