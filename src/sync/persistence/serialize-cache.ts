@@ -30,8 +30,14 @@ function trimQuery(query: PersistedQuery): PersistedQuery {
   return { ...query, state: { ...state, data, isInvalidated } };
 }
 
-function countBytes(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Returns the JSON of a `PersistedClient` without serializing its queries a second time. */
+function formatClientJson({ timestamp, buster }: PersistedClient, serializedQueries: string[]): string {
+  const clientState = `{"mutations":[],"queries":[${serializedQueries.join(',')}]}`;
+  return `{"timestamp":${timestamp},"buster":${JSON.stringify(buster)},"clientState":${clientState}}`;
 }
 
 /**
@@ -39,18 +45,18 @@ function countBytes(value: unknown): number {
  * `roomIds`. Queries of any other room are left out.
  */
 export function serializeCache(client: PersistedClient, roomIds: string[]): string {
-  const queries: PersistedQuery[] = [];
-  const boundedClient: PersistedClient = { ...client, clientState: { mutations: [], queries } };
-  let remainingBytes = MAX_CACHE_BYTES - countBytes(boundedClient);
+  const serializedQueries: string[] = [];
+  let remainingBytes = MAX_CACHE_BYTES - countBytes(formatClientJson(client, []));
 
   for (const roomId of [undefined, ...roomIds]) {
     const roomQueries = client.clientState.queries.filter((query) => getKeyRoomId(query.queryKey) === roomId);
-    for (const query of roomQueries.map(trimQuery)) {
-      const byteCount = countBytes(query) + ','.length;
+    for (const query of roomQueries) {
+      const serializedQuery = JSON.stringify(trimQuery(query));
+      const byteCount = countBytes(serializedQuery) + ','.length;
       if (byteCount > remainingBytes) continue;
       remainingBytes -= byteCount;
-      queries.push(query);
+      serializedQueries.push(serializedQuery);
     }
   }
-  return JSON.stringify(boundedClient);
+  return formatClientJson(client, serializedQueries);
 }
