@@ -48,6 +48,8 @@ export function getMessagesQuery(source: MessageSource): PagedQueryDefinition<Me
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     getPreviousPageParam: (page) => page.previousCursor,
+    // Structural sharing compares by index, so an insert would copy, and re-render, every other message of its page.
+    structuralSharing: false,
   });
 }
 

@@ -44,7 +44,7 @@ export function Conversation({ room, threadParent, targetMessageId }: Conversati
         room={room}
         threadParentId={threadParent?.id}
         editTarget={editTarget}
-        onChangeEditTarget={setEditTarget}
+        onStopEditing={() => setEditTarget(undefined)}
         onSend={feed.jumpToLatest}
       />
     </>

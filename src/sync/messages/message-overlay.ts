@@ -18,6 +18,15 @@ export interface OverlaidMessage extends Message {
 
 export type PendingMessage = OutboxItem<NewMessage>;
 
+const MESSAGE_WRITE_KINDS = [sendMessageHandler, editMessageHandler, deleteMessageHandler, setReactionHandler].map(
+  (handler) => handler.kind,
+);
+
+/** Returns the queued sends, edits, deletes and reactions of a room. */
+export function selectMessageWrites(items: OutboxItem[], roomId: string): OutboxItem[] {
+  return items.filter((item) => item.roomId === roomId && MESSAGE_WRITE_KINDS.includes(item.kind));
+}
+
 function applyReaction(reactions: Message['reactions'], { emoji, isSet }: ReactionChange, userId: string) {
   const isListed = reactions.some((reaction) => reaction.emoji === emoji);
   return (isListed ? reactions : [...reactions, { emoji, userIds: [] }])

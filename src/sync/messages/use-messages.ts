@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { findMessageInFeeds } from '../../api/messages/message-cache';
 import { listMessagesOldestFirst } from '../../api/messages/message-pages';
@@ -14,12 +15,12 @@ import { getMessageQuery, getMessagesQuery, type MessageSource } from '../../api
 import { useOutboxStore } from '../../store/outbox-store';
 import { useCurrentUserId } from '../../store/session-store';
 import type { Message, MessagePage } from '../../types/messages';
-import { useRoomOutbox } from '../outbox/use-room-outbox';
 import {
   isDeliveredAs,
   type OverlaidMessage,
   overlayMessage,
   type PendingMessage,
+  selectMessageWrites,
   selectQueuedSends,
 } from './message-overlay';
 import { removeDeliveredItems } from './remove-delivered-items';
@@ -39,7 +40,8 @@ export interface MessageList {
 /** Returns a feed or a thread with the user's queued writes laid over it. */
 export function useMessages(source: MessageSource): MessageList {
   const userId = useCurrentUserId();
-  const items = useRoomOutbox(source.roomId);
+  // The room's other writes, such as the read marker that follows each new message, must not rebuild the list.
+  const items = useOutboxStore(useShallow((state) => selectMessageWrites(state.items, source.roomId)));
   const query = useInfiniteQuery(getMessagesQuery(source));
   const { data, isStale, hasNextPage: hasOlder, hasPreviousPage: hasNewer } = query;
 

@@ -14,7 +14,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 
-import { useIsMessageSaved } from '../../../api/messages/collection-queries';
+import { getSavedMessageIdsQuery } from '../../../api/messages/collection-queries';
 import { runAction } from '../../../components/run-action';
 import { removeOutboxItem } from '../../../store/outbox-store';
 import { estimateServerTime } from '../../../store/server-clock-store';
@@ -40,7 +40,6 @@ export function useMessageActions(message: OverlaidMessage): () => void {
   const queryClient = useQueryClient();
   const conversation = useConversation();
   const currentUserId = useCurrentUserId();
-  const isSaved = useIsMessageSaved(message.id);
 
   return () => {
     const { id, pendingEdit } = message;
@@ -53,6 +52,7 @@ export function useMessageActions(message: OverlaidMessage): () => void {
     );
     const hasContent = message.deletedAt === null;
     const isPinned = message.pinnedAt !== null;
+    const isSaved = queryClient.getQueryData(getSavedMessageIdsQuery().queryKey)?.includes(id);
 
     const conversationActions = [
       canWrite &&

@@ -21,7 +21,7 @@ function formatPlaceholder({ room, threadParentId }: MessageComposerOptions, roo
 }
 
 export function MessageComposer(options: MessageComposerOptions): ReactNode {
-  const { room, editTarget, onChangeEditTarget } = options;
+  const { room, editTarget, onStopEditing } = options;
   const { text, attachments, canSubmit, commandSuggestions, changeText, submitText } = useMessageComposer(options);
   const getMentionSuggestions = useMentionSuggestions(room);
   const roomName = useRoomName(room);
@@ -48,7 +48,7 @@ export function MessageComposer(options: MessageComposerOptions): ReactNode {
       onSubmit={submitText}
       onAttach={isEditing ? undefined : attachments.pickAttachments}
     >
-      {isEditing && <EditingBar onCancel={() => onChangeEditTarget(undefined)} />}
+      {isEditing && <EditingBar onCancel={onStopEditing} />}
       {!isEditing && <AttachmentTray attachments={attachments} />}
     </Composer>
   );

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Suggestion } from '../../../components/composer/suggestion-list';
 import { runAction } from '../../../components/run-action';
@@ -16,7 +16,7 @@ export interface MessageComposerOptions {
   room: Room;
   threadParentId?: string;
   editTarget: EditTarget | undefined;
-  onChangeEditTarget: (target: EditTarget | undefined) => void;
+  onStopEditing: () => void;
   /** Called once a new message is in the outbox. */
   onSend: () => void;
 }
@@ -35,7 +35,7 @@ export function useMessageComposer({
   room,
   threadParentId,
   editTarget,
-  onChangeEditTarget,
+  onStopEditing,
   onSend,
 }: MessageComposerOptions): MessageComposerState {
   const draftTarget = { roomId: room.id, threadParentId };
@@ -45,10 +45,12 @@ export function useMessageComposer({
   const reportTyping = useTypingAnnouncer(draftTarget);
   // The text stays until the outbox has stored it, and a second tap meanwhile must not send it again.
   const isSubmittingRef = useRef(false);
-  const text = editTarget?.text ?? draft;
+  // Held here rather than in `editTarget`, so that a keystroke does not re-render the conversation.
+  const [edit, setEdit] = useState<{ target: EditTarget; text: string }>();
+  const text = edit && edit.target === editTarget ? edit.text : (editTarget?.text ?? draft);
 
   function changeText(nextText: string): void {
-    if (editTarget) return onChangeEditTarget({ ...editTarget, text: nextText });
+    if (editTarget) return setEdit({ target: editTarget, text: nextText });
     saveDraft(draftTarget, nextText);
     if (nextText !== '') reportTyping();
   }
@@ -64,8 +66,8 @@ export function useMessageComposer({
   }
 
   async function saveEdit(target: EditTarget): Promise<void> {
-    await target.saveText(target.text.trim());
-    onChangeEditTarget(undefined);
+    await target.saveText(text.trim());
+    onStopEditing();
   }
 
   async function submitText(): Promise<void> {

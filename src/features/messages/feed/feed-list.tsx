@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState, type ReactNode } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { createStyles } from '../../../theme/create-styles';
@@ -48,6 +48,17 @@ export function FeedList({ feed, startContent }: { feed: Feed; startContent: Rea
     }
   }
 
+  // Scrolling changes this component's state, and a new `renderItem` would re-render every cell.
+  const renderRow = useCallback(
+    ({ item: row }: ListRenderItemInfo<FeedRow>) =>
+      row.type === 'start' ? (
+        <>{startContent}</>
+      ) : (
+        <MessageRowView row={row} highlightedMessageId={highlightedMessageId} />
+      ),
+    [highlightedMessageId, startContent],
+  );
+
   return (
     <View style={styles.container}>
       <FlashList
@@ -56,13 +67,7 @@ export function FeedList({ feed, startContent }: { feed: Feed; startContent: Rea
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={getRowType}
-        renderItem={({ item: row }) =>
-          row.type === 'start' ? (
-            <>{startContent}</>
-          ) : (
-            <MessageRowView row={row} highlightedMessageId={highlightedMessageId} />
-          )
-        }
+        renderItem={renderRow}
         renderScrollComponent={FeedScrollView}
         contentContainerStyle={styles.content}
         initialScrollIndex={opensAtEnd ? rows.length - 1 : initialRowIndex}

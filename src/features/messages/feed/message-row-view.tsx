@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { formatDateWithWeekday } from '../../../lib/format-date';
 import { createStyles } from '../../../theme/create-styles';
@@ -14,8 +15,16 @@ interface MessageRowViewProps {
   highlightedMessageId: string | undefined;
 }
 
+/** Compares `row` by its fields, because `buildFeedRows` creates every row anew. */
+function arePropsEqual(previous: MessageRowViewProps, next: MessageRowViewProps): boolean {
+  return previous.highlightedMessageId === next.highlightedMessageId && shallow(previous.row, next.row);
+}
+
 /** A message with the separator that precedes it. */
-export function MessageRowView({ row, highlightedMessageId }: MessageRowViewProps): ReactNode {
+export const MessageRowView = memo(function MessageRowView({
+  row,
+  highlightedMessageId,
+}: MessageRowViewProps): ReactNode {
   const styles = useStyles();
   const { isGroupStart, isGroupEnd } = row;
   const isHighlighted = row.type === 'message' && row.message.id === highlightedMessageId;
@@ -35,7 +44,7 @@ export function MessageRowView({ row, highlightedMessageId }: MessageRowViewProp
       </View>
     </View>
   );
-}
+}, arePropsEqual);
 
 const useStyles = createStyles(({ colors }) => ({
   row: { paddingHorizontal: spacing.page, paddingTop: 3 },

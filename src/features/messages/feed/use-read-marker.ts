@@ -1,6 +1,6 @@
 import { focusManager, noop } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useReducer, useRef, useState, useSyncExternalStore } from 'react';
 
 import { markMessageUnread, setReadMarker } from '../../../sync/messages/message-writes';
 import type { Message } from '../../../types/messages';
@@ -22,7 +22,11 @@ export function useReadMarker(room: RoomListEntry | undefined, threadParentId: s
   // The app does not know a thread's marker, so it treats a thread as possibly unread and shows no "New" line there.
   const unreadRoom = !threadParentId && room?.unreadCount ? room : undefined;
   const [unreadAfterSequence, setUnreadAfterSequence] = useState(unreadRoom?.lastReadSequence);
-  const [visibleSequence, setVisibleSequence] = useState(0);
+  // Only the maximum is kept, so that scrolling back does not re-render the conversation.
+  const [visibleSequence, setVisibleSequence] = useReducer(
+    (current: number, next: number) => Math.max(current, next),
+    0,
+  );
   const [isMarkedUnread, setIsMarkedUnread] = useState(false);
   const reportedSequenceRef = useRef(unreadRoom?.lastReadSequence ?? 0);
 
