@@ -22,7 +22,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking', '--disable-gpu'] },
   },
   projects: [
-    { name: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+    { name: 'e2e', testIgnore: ['**/e2e/screenshots/**', '**/e2e/bench/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'e2e/bench', timeout: 600_000 },
   ],
 });
