@@ -27,16 +27,14 @@ const stage = fc.constantFrom(...STAGES);
 /** The neighbors are arbitrary, as those of an out-of-date device are. */
 const randomMoves = fc.array(fc.record({ taskIndex, stage, previousIndex: neighborIndex, nextIndex: neighborIndex }));
 /** Moves the other tasks behind one anchor again and again, which halves the gap until the column is renumbered. */
-const gapExhaustingBatches = fc
-  .record({ anchorIndex: taskIndex, stage })
-  .map(({ anchorIndex, stage }): Move[][] => [
-    [{ taskIndex: anchorIndex, stage }],
-    Array.from({ length: 36 }, (_, index) => ({
-      taskIndex: index % TITLES.length,
-      stage,
-      previousIndex: anchorIndex,
-    })).filter((move) => move.taskIndex !== anchorIndex),
-  ]);
+const gapExhaustingBatches = fc.record({ anchorIndex: taskIndex, stage }).map(({ anchorIndex, stage }): Move[][] => [
+  [{ taskIndex: anchorIndex, stage }],
+  Array.from({ length: 36 }, (_, index) => ({
+    taskIndex: index % TITLES.length,
+    stage,
+    previousIndex: anchorIndex,
+  })).filter((move) => move.taskIndex !== anchorIndex),
+]);
 const moveBatches = fc
   .array(fc.oneof(fc.tuple(randomMoves), fc.tuple(randomMoves), gapExhaustingBatches), { minLength: 1, maxLength: 4 })
   .map((groups) => groups.flat());
