@@ -113,7 +113,7 @@ test('Saved and pinned messages', async ({ sampleUsers: { maya, noor }, openApp 
   const room = await getRoomByName(maya, 'design');
   for (const { id } of (await listMessages(maya, room)).slice(0, 4)) await maya.api.put(`/messages/${id}/saved`);
 
-  await captureWithText(await openApp({ user: maya, route: '/saved' }), 'Two things', 'saved');
+  await captureWithText(await openApp({ user: maya, route: '/saved' }), 'before noon', 'saved');
   await captureWithText(await openApp({ user: noor, route: '/saved' }), 'Nothing saved yet', 'saved-empty');
   await captureWithText(await openApp({ user: maya, route: `/rooms/${room.id}/pinned` }), 'Thursdays', 'pinned');
 });
