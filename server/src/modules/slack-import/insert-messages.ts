@@ -50,6 +50,8 @@ async function loadParentIds(database: Transaction, messageIds: string[]): Promi
 
 /** `refreshThreadSummary` for many threads in one statement, without events. */
 async function updateThreadSummaries(database: Transaction, parentIds: string[], sequence: number): Promise<void> {
+  // The table's statistics lag during an import, so the planner overestimates the cost and compiles this for each batch.
+  await database.execute(sql`set local jit = off`);
   await database.execute(sql`
     update ${messages} as parent
     set updated_sequence = ${sequence}, (reply_count, last_reply_at, replier_ids) = (
