@@ -42,7 +42,7 @@ describe('a message link', () => {
 
     await renderApp({ user: await createUser(server, 'Cal Reed'), route: `/messages/${message.id}` });
 
-    expect(await screen.findByText("You don't have access")).toBeVisible();
+    await waitFor(() => expect(screen.getByText("You don't have access")).toBeVisible());
   });
 
   it('says when it belongs to another server', async () => {

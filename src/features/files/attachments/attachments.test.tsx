@@ -123,5 +123,5 @@ it('replaces the card of a file that becomes restricted', async () => {
 
   await ada.api.patch(`/files/${file.id}`, { access: 'owners' });
 
-  expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText("You don't have access")).toBeOnTheScreen());
 });

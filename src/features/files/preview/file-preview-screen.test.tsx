@@ -91,8 +91,11 @@ it('hides an open file as soon as an owner restricts it', async () => {
 
   await ada.api.patch(`/files/${file.id}`, { access: 'owners' });
 
-  expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
-  expect(screen.queryByLabelText('notes.txt')).toBeNull();
+  // The version history can show its own refusal a moment before the screen's replaces the whole preview.
+  await waitFor(() => {
+    expect(screen.getByText("You don't have access")).toBeOnTheScreen();
+    expect(screen.queryByLabelText('notes.txt')).not.toBeOnTheScreen();
+  });
 });
 
 it('says that an open file was deleted', async () => {
@@ -100,5 +103,5 @@ it('says that an open file was deleted', async () => {
 
   await ada.api.delete(`/files/${file.id}`);
 
-  expect(await screen.findByText('This file was deleted')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('This file was deleted')).toBeOnTheScreen());
 });

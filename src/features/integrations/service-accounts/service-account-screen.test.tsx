@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { createAdminRoom, createServiceAccount } from '../../../../test/fixtures/integrations';
@@ -59,5 +59,5 @@ it('says so when the app is deleted on another device', async () => {
 
   await ada.api.delete(`/service-accounts/${account.id}`);
 
-  expect(await screen.findByText('This app was deleted')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('This app was deleted')).toBeOnTheScreen());
 });

@@ -140,7 +140,7 @@ it('says so when a colleague deletes the task', async () => {
 
   await ben.api.delete(`/tasks/${task.id}`);
 
-  expect(await screen.findByText('This task was deleted')).toBeVisible();
+  await waitFor(() => expect(screen.getByText('This task was deleted')).toBeVisible());
 });
 
 it('says so when the linked message is deleted', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createRoom } from '../../../../test/fixtures/rooms';
 import { createBoard, createTask, listTaskLists } from '../../../../test/fixtures/tasks';
@@ -90,7 +90,7 @@ describe('states', () => {
 
     await renderApp({ user: ada, route: `/rooms/${group.id}/lists` });
 
-    expect(await screen.findByText("You don't have access")).toBeVisible();
+    await waitFor(() => expect(screen.getByText("You don't have access")).toBeVisible());
   });
 });
 
