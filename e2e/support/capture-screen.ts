@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { setColorScheme, waitForText } from './screen';
 
@@ -33,4 +33,29 @@ export async function captureScreen(page: Page, name: string, waitForReload?: ()
 export async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
   await waitForText(page, text);
   await captureScreen(page, name);
+}
+
+/**
+ * Opens `route` and saves `<name>-loading` while the requests that match `requestUrl` are pending, then `<name>-failed`
+ * once they have failed. The app must not have cached their responses. Afterwards, Retry succeeds.
+ */
+export async function captureLoadStates(
+  page: Page,
+  route: string,
+  requestUrl: string | RegExp,
+  name: string,
+): Promise<void> {
+  let failRequests = (): void => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(requestUrl, (interception, request) =>
+    request.isNavigationRequest() ? interception.fallback() : failure.then(() => interception.abort()),
+  );
+
+  await page.goto(route);
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await captureScreen(page, `${name}-loading`);
+
+  failRequests();
+  await captureWithText(page, 'Retry', `${name}-failed`);
+  await page.unroute(requestUrl);
 }
