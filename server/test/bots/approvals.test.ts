@@ -8,6 +8,7 @@ import {
   fetchApprovals,
   fetchBotMessages,
   fetchBotRuns,
+  fetchBotTexts,
   fetchRoomTasks,
   postDecision,
 } from '../support/bots.js';
@@ -141,6 +142,42 @@ describe('deciding', () => {
       state: 'approved',
       decidedBy: admin.id,
     });
+  });
+});
+
+describe('a request by the only approver', () => {
+  async function createSoleApproverFixture({ escalatesToAdmin = false } = {}) {
+    const fixture = await createBotRoomFixture(server);
+    const { admin, member, room } = fixture;
+    const escalation = escalatesToAdmin ? { afterMinutes: 30, approverIds: [admin.id] } : undefined;
+    const bot = await createTestBot(admin, [room], {
+      actions: [
+        { kind: 'requestApproval', text: 'OK?', approverIds: [member.id], escalation },
+        { kind: 'postMessage', text: 'Approved' },
+      ],
+    });
+    await fixture.sendAndRunJobs('/echo x');
+    return { ...fixture, bot };
+  }
+
+  it('is answered with the reason instead of a card', async () => {
+    const { member, room } = await createSoleApproverFixture();
+
+    expect(await fetchBotTexts(member, room)).toEqual([expect.stringContaining('Jonas Weber is my only approver')]);
+  });
+
+  it('cancels the run instead of failing it', async () => {
+    const { admin, bot } = await createSoleApproverFixture();
+
+    expect(await fetchBotRuns(admin, bot)).toMatchObject([
+      { status: 'cancelled', errorCode: 'requester_is_only_approver', completedActionCount: 0 },
+    ]);
+  });
+
+  it('escalates without the delay', async () => {
+    const { admin } = await createSoleApproverFixture({ escalatesToAdmin: true });
+
+    expect(await fetchNotifications(admin)).toMatchObject([{ title: 'OK?', needsAction: true }]);
   });
 });
 

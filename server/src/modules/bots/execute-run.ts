@@ -42,7 +42,8 @@ async function performNextAction(transaction: RoomTransaction, expectedRun: Stor
       completedActionCount: run.completedActionCount + 1,
       status: action.kind === 'requestApproval' ? 'waiting' : 'running',
     })
-    .where(eq(botRuns.id, run.id));
+    // The action may have ended the run.
+    .where(and(eq(botRuns.id, run.id), eq(botRuns.status, 'running')));
 }
 
 /** Answers the command that started `run`, whose sender would otherwise wait for nothing. */

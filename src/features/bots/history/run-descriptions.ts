@@ -31,6 +31,7 @@ const APPROVAL_STATUSES: BotRun['status'][] = ['waiting', 'rejected', 'expired']
 const FAILURE_REASONS: Record<string, string> = {
   bot_not_in_destination: "The bot isn't in the other room",
   no_approver_in_room: 'None of the approvers is in this room',
+  requester_is_only_approver: 'The only approver made the request',
   agent_not_in_room: "The agent isn't in this room",
   model_not_configured: 'No model is connected for agents',
   room_archived: 'The room is archived',

@@ -5,13 +5,27 @@ import { approvals } from '../../../db/schema/bots.js';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../../lib/clock.js';
 import { ConflictError } from '../../../lib/errors.js';
+import { createPlainContent } from '../../messages/message-content.js';
 import { filterActiveMembers } from '../../rooms/member-filters.js';
+import { getUser } from '../../users/read-users.js';
 import { escalateApprovalJob, expireApprovalJob } from '../approvals/approval-deadlines.js';
 import { notifyApprovers } from '../approvals/approval-notifications.js';
 import { serializeApproval } from '../approvals/read-approvals.js';
 import { APPROVAL_LIFETIME_HOURS, type ActionOfKind } from '../schemas.js';
+import { finishBotRun } from '../write-runs.js';
 import type { ActionContext } from './action-context.js';
 import { postBotMessage, renderMessageContent } from './post-bot-message.js';
+
+/** Not a failure: the bot still works for everyone else, so these runs must not move it to `error`. */
+async function cancelUndecidableRequest(actionContext: ActionContext, requesterId: string): Promise<void> {
+  const { transaction, run, sourceMessage } = actionContext;
+  const { displayName } = await getUser(transaction.database, requesterId);
+  const content = createPlainContent(
+    `${displayName} is my only approver here, and can't approve their own request. Ask a workspace admin to add another.`,
+  );
+  await postBotMessage(actionContext, { content, threadParentId: sourceMessage?.threadParentId });
+  await finishBotRun(transaction, run.id, { status: 'cancelled', errorCode: 'requester_is_only_approver' });
+}
 
 /** Posts an approval card, notifies the approvers who are in the room, and schedules the escalation and the expiry. */
 export async function requestApproval(
@@ -23,6 +37,11 @@ export async function requestApproval(
   const memberApproverIds = await filterActiveMembers(transaction, approverIds);
   if (memberApproverIds.length === 0) {
     throw new ConflictError('no_approver_in_room', `approverIds names no active member of room "${room.id}"`);
+  }
+  const escalationApproverIds = await filterActiveMembers(transaction, escalation?.approverIds ?? []);
+  const canDecide = (userId: string) => userId !== run.requestedBy;
+  if (run.requestedBy && ![...memberApproverIds, ...escalationApproverIds].some(canDecide)) {
+    return cancelUndecidableRequest(actionContext, run.requestedBy);
   }
 
   const approvalId = randomUUID();
@@ -43,7 +62,7 @@ export async function requestApproval(
       updatedSequence: transaction.getNextSequence(),
       requestedBy: run.requestedBy,
       approverIds: memberApproverIds,
-      escalationApproverIds: await filterActiveMembers(transaction, escalation?.approverIds ?? []),
+      escalationApproverIds,
       expiresAt: addMilliseconds(currentTime, APPROVAL_LIFETIME_HOURS * HOUR_MS),
       createdAt: currentTime,
     })
@@ -54,7 +73,8 @@ export async function requestApproval(
 
   await enqueueJob(database, expireApprovalJob, { approvalId }, { runAt: approval.expiresAt });
   if (escalation) {
-    const runAt = addMilliseconds(currentTime, escalation.afterMinutes * MINUTE_MS);
+    const delayMinutes = memberApproverIds.some(canDecide) ? escalation.afterMinutes : 0;
+    const runAt = addMilliseconds(currentTime, delayMinutes * MINUTE_MS);
     await enqueueJob(database, escalateApprovalJob, { approvalId }, { runAt });
   }
 }
