@@ -62,6 +62,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   // Tasks
   stage_not_empty: "Move this stage's tasks first",
   stage_name_taken: 'Another stage has that name',
+  stages_changed: 'Someone else changed these stages. Their changes now show with yours. Check them and save again.',
   unknown_stage: 'That stage was renamed or deleted',
   unknown_assignee: 'An assignee is no longer in this room',
   invalid_source_message: 'The linked message no longer exists',

@@ -63,6 +63,16 @@ describe('stages', () => {
     expect(response.json().stages).toEqual(['Done', 'Review', 'To do']);
   });
 
+  it('accepts only the first of two changes with the same expectedStages', async () => {
+    const { owner, member, list } = await createTaskFixture(server);
+    const expectedStages = list.stages;
+    await owner.patch(`/lists/${list.id}`, { expectedStages, stages: ['Ideas', ...expectedStages] });
+
+    const response = await member.patch(`/lists/${list.id}`, { expectedStages, stages: ['Inbox', ...expectedStages] });
+
+    expect(response.json()).toMatchObject({ status: 409, code: 'stages_changed' });
+  });
+
   it('refuses to delete a stage that has tasks', async () => {
     const { owner, list } = await createTaskFixture(server, ['First']);
 

@@ -69,6 +69,25 @@ describe('PATCH /teams/:id', () => {
     expect(response.json()).toMatchObject({ name: 'Design', memberIds: [admin.id] });
   });
 
+  it('applies an addition and a removal that are sent concurrently', async () => {
+    const { admin, member, team } = await createTeamFixture();
+
+    await Promise.all([
+      admin.patch(`/teams/${team.id}`, { addedMemberIds: [admin.id] }),
+      admin.patch(`/teams/${team.id}`, { removedMemberIds: [member.id] }),
+    ]);
+
+    expect((await admin.get('/teams')).json().items).toMatchObject([{ memberIds: [admin.id] }]);
+  });
+
+  it('accepts the addition of an existing member', async () => {
+    const { admin, member, team } = await createTeamFixture();
+
+    const response = await admin.patch(`/teams/${team.id}`, { addedMemberIds: [member.id] });
+
+    expect(response.json().memberIds).toEqual([member.id]);
+  });
+
   it("returns 409 for another team's name", async () => {
     const { admin, team } = await createTeamFixture();
     await admin.post('/teams', { name: 'Brand' });

@@ -13,6 +13,15 @@ import { getTeam } from '../teams/read-teams.js';
 import { replaceTeamMembers } from '../teams/replace-team-members.js';
 import type { Team, UpdateTeamInput } from '../teams/schemas.js';
 
+/** Returns the member list that `input` asks for, or undefined if it has no member field. */
+function applyMemberChanges(team: Team, input: UpdateTeamInput): string[] | undefined {
+  if (!input.memberIds && !input.addedMemberIds && !input.removedMemberIds) return undefined;
+  const { memberIds = team.memberIds, addedMemberIds = [], removedMemberIds = [] } = input;
+  const newMemberIds = new Set([...memberIds, ...addedMemberIds]);
+  for (const userId of removedMemberIds) newMemberIds.delete(userId);
+  return [...newMemberIds];
+}
+
 /** A user who leaves the team leaves its cross-team rooms. A user who joins it is not added to them. */
 export async function updateTeam(
   context: ServerContext,
@@ -23,7 +32,8 @@ export async function updateTeam(
     const [current] = await transaction.select().from(teams).where(eq(teams.id, teamId)).for('no key update');
     if (!current) throw new NotFoundError('Team', teamId);
 
-    const { name = current.name, memberIds } = input;
+    const { name = current.name } = input;
+    const memberIds = applyMemberChanges(await getTeam(transaction, teamId), input);
     await transaction
       .update(teams)
       .set({ name, normalizedName: foldCase(name) })

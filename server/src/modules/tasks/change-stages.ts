@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
 
 import { tasks } from '../../db/schema/tasks.js';
@@ -35,8 +37,11 @@ async function requireEmptyStages({ database }: RoomTransaction, listId: string,
 export async function changeStages(
   transaction: RoomTransaction,
   list: TaskList,
-  { stages: requestedStages, renamedStages = {} }: UpdateTaskListInput,
+  { stages: requestedStages, renamedStages = {}, expectedStages }: UpdateTaskListInput,
 ): Promise<string[]> {
+  if (expectedStages && !isDeepStrictEqual(expectedStages, list.stages)) {
+    throw new ConflictError('stages_changed', `expectedStages differs from the stages of list "${list.id}"`);
+  }
   const newNames = new Map(Object.entries(renamedStages));
   const stages = requestedStages ?? list.stages.map((stage) => newNames.get(stage) ?? stage);
   requireValidRenames(list, stages, newNames);

@@ -83,6 +83,11 @@ const renamedStagesSchema = z.preprocess(
 
 export const updateTaskListSchema = createTaskListSchema.extend({
   renamedStages: renamedStagesSchema.optional().describe('Maps old stage names to new ones. Their tasks follow.'),
+  expectedStages: z
+    .array(stageNameSchema)
+    .max(MAX_STAGE_COUNT)
+    .optional()
+    .describe("The stages that the change is based on. If the list's differ, the answer is 409 `stages_changed`."),
 });
 
 export const taskFieldsSchema = z.object({

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../lib/schemas.js';
 import { nameSchema } from '../../lib/text.js';
 
-const MAX_TEAM_SIZE = 5000;
+export const MAX_TEAM_SIZE = 5000;
 
 const memberIdsSchema = z
   .array(idSchema)
@@ -17,7 +17,12 @@ export const teamSchema = z
 export const createTeamSchema = z.object({ name: nameSchema, memberIds: memberIdsSchema.default([]) });
 
 export const updateTeamSchema = z
-  .object({ name: nameSchema, memberIds: memberIdsSchema.describe('Replaces the whole member list') })
+  .object({
+    name: nameSchema,
+    memberIds: memberIdsSchema.describe('Replaces the whole member list'),
+    addedMemberIds: memberIdsSchema.describe('Added to the member list, so that concurrent changes all apply'),
+    removedMemberIds: memberIdsSchema.describe('Removed from the member list, after any addition'),
+  })
   .partial();
 
 export type Team = z.infer<typeof teamSchema>;

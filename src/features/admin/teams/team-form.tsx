@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -10,6 +10,7 @@ import { runAction } from '../../../components/run-action';
 import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { nameSchema } from '../../../lib/account-schemas';
+import type { RequestBody } from '../../../types/api';
 import type { Team } from '../../../types/users';
 import { Banner } from '../../../ui/banner';
 import { FormTextField } from '../../../ui/form-text-field';
@@ -18,9 +19,22 @@ import { TeamMembersSection } from './team-members-section';
 
 const teamSchema = z.object({ name: nameSchema, memberIds: z.array(z.string()) });
 
+/** Holds only what the user changed, so that saving keeps another admin's concurrent changes. */
+function getTeamChanges(
+  initialTeam: Team,
+  { name, memberIds }: z.infer<typeof teamSchema>,
+): RequestBody<'patch', '/teams/{id}'> {
+  return {
+    name: name === initialTeam.name ? undefined : name,
+    addedMemberIds: memberIds.filter((userId) => !initialTeam.memberIds.includes(userId)),
+    removedMemberIds: initialTeam.memberIds.filter((userId) => !memberIds.includes(userId)),
+  };
+}
+
 /** Edits `team`, or creates a team when it is undefined. */
 export function TeamForm({ team }: { team?: Team }): ReactNode {
   const queryClient = useQueryClient();
+  const [initialTeam] = useState(team);
   const form = useForm({
     resolver: zodResolver(teamSchema),
     defaultValues: { name: team?.name ?? '', memberIds: team?.memberIds ?? [] },
@@ -29,11 +43,12 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
     control: form.control,
     name: 'memberIds',
   }).field;
-  const isRemovingMembers = team?.memberIds.some((userId) => !memberIds.includes(userId));
+  const isRemovingMembers = initialTeam?.memberIds.some((userId) => !memberIds.includes(userId));
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, {
     onSubmit: async (values) => {
-      await (team ? updateTeam(queryClient, team.id, values) : createTeam(queryClient, values));
+      if (initialTeam) await updateTeam(queryClient, initialTeam.id, getTeamChanges(initialTeam, values));
+      else await createTeam(queryClient, values);
       leaveScreen();
     },
     fieldsByErrorCode: { team_name_taken: 'name' },

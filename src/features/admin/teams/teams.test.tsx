@@ -4,14 +4,16 @@ import { createAdmin, createUser } from '../../../../test/fixtures/users';
 import { fillField, findHeading, pressButton, pressDialogButton } from '../../../../test/jest/interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
+import type { Team } from '../../../types/users';
 
 const server = setUpServer();
 
 async function renderTeams(route = '/admin/teams') {
   const ada = await createAdmin(server, 'Ada Byron');
-  await ada.api.post('/teams', { name: 'Design', memberIds: [ada.id] });
+  const team = await ada.api.post<Team>('/teams', { name: 'Design', memberIds: [ada.id] });
   await createUser(server, 'Kit Vale');
   await renderApp({ user: ada, route });
+  return { ada, team };
 }
 
 async function addMembers(...names: RegExp[]) {
@@ -40,14 +42,16 @@ it('reports a team name that is taken', async () => {
   expect(await screen.findByText('A team already has that name')).toBeOnTheScreen();
 });
 
-it('saves a changed member list', async () => {
-  await renderTeams();
+it('saves an added member beside the changes that were saved since the form opened', async () => {
+  const { ada, team } = await renderTeams();
   await pressButton(/Design/);
   await addMembers(/Kit Vale/);
+  const ben = await createUser(server, 'Ben Okri');
+  await ada.api.patch(`/teams/${team.id}`, { name: 'Brand', addedMemberIds: [ben.id] });
 
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: /Design/ })).toHaveTextContent(/2 members/);
+  expect(await screen.findByRole('button', { name: /Brand/ })).toHaveTextContent(/3 members/);
 });
 
 it("warns that a removed member leaves the team's rooms", async () => {

@@ -135,6 +135,20 @@ describe('stage editor', () => {
     expect(await listTaskLists(ada, room)).toMatchObject([{ stages: ['Ideas', 'Planned', 'Done'] }]);
   });
 
+  it("keeps a colleague's concurrent change, and saves both after a refusal", async () => {
+    const { ada, ben, room, list } = await renderLists(['P']);
+    await pressMenuItem('Edit stages');
+    await fillField('Stage 1', 'Planned');
+    await ben.api.patch(`/lists/${list.id}`, { stages: ['To do', 'In progress', 'Review', 'Done'] });
+    await pressButton('Save');
+    await screen.findByText(/Someone else changed these stages/);
+
+    await pressButton('Save');
+
+    await waitForColumnOrder('Planned', 'P');
+    expect(await listTaskLists(ada, room)).toMatchObject([{ stages: ['Planned', 'In progress', 'Review', 'Done'] }]);
+  });
+
   it('keeps a stage that has tasks', async () => {
     await renderLists(['P']);
     await pressMenuItem('Edit stages');

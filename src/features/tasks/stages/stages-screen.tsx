@@ -1,22 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 
-import { updateTaskList } from '../../../api/tasks/task-list-requests';
 import { FormLoader } from '../../../components/form-loader';
 import { SettingsFormScreen } from '../../../components/settings-form-screen';
-import { useFormSubmission } from '../../../components/use-form-submission';
 import { useTasks } from '../../../sync/tasks/use-tasks';
 import type { TaskList } from '../../../types/tasks';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
-import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
 import { useSelectedList } from '../selected-list';
-import { MAX_STAGE_COUNT, stagesFormSchema, type StagesFormValues } from '../task-schemas';
+import { MAX_STAGE_COUNT } from '../task-schemas';
 import { StageRow } from './stage-row';
+import { useStagesForm } from './use-stages-form';
 
 export function StagesScreen(): ReactNode {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
@@ -27,28 +23,10 @@ export function StagesScreen(): ReactNode {
   );
 }
 
-function getRenamedStages({ stages }: StagesFormValues): Record<string, string> {
-  return Object.fromEntries(
-    stages.flatMap(({ name, savedName }) => (savedName === undefined || savedName === name ? [] : [[savedName, name]])),
-  );
-}
-
 function StagesForm({ list }: { list: TaskList }): ReactNode {
-  const queryClient = useQueryClient();
   const { data: tasks = [] } = useTasks(list);
-  const form = useForm<StagesFormValues>({
-    resolver: zodResolver(stagesFormSchema),
-    defaultValues: { stages: list.stages.map((name) => ({ name, savedName: name })) },
-  });
+  const { form, submission } = useStagesForm(list);
   const { fields, insert, move, remove } = useFieldArray({ control: form.control, name: 'stages' });
-  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const submission = useFormSubmission(form, {
-    async onSubmit(values) {
-      const stages = values.stages.map(({ name }) => name);
-      await updateTaskList(queryClient, list, { stages, renamedStages: getRenamedStages(values) });
-      leaveScreen();
-    },
-  });
 
   // A new stage goes before the last one, so that it does not take over the meaning of done.
   const addStage = () => insert(fields.length - 1, { name: '' });
