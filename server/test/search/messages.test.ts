@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { DAY_MS } from '../../src/lib/clock.js';
+import { MAX_RARE_MATCH_COUNT } from '../../src/modules/search/rare-terms.js';
 import type { TestClient } from '../support/client.js';
 import { sendTestMessage, sendTestReply } from '../support/messages.js';
 import { createRoomFixture, createTestRoom } from '../support/rooms.js';
@@ -90,6 +91,15 @@ describe('results', () => {
     for (const text of ['budget review', 'budget plan', 'design review']) await sendTestMessage(owner, room, text);
 
     expect(await searchTexts(owner, 'budget r')).toEqual(['budget review']);
+  });
+
+  it('requires a common word that it leaves out of the index lookup', async () => {
+    const { room, owner } = await createRoomFixture(server);
+    for (let index = 0; index <= MAX_RARE_MATCH_COUNT; index++)
+      await sendMessageAt('2020-01-01', owner, room, 'the plan');
+    for (const text of ['the budget', 'a budget']) await sendMessageAt('2020-01-08', owner, room, text);
+
+    expect(await searchTexts(owner, 'the budget')).toEqual(['the budget']);
   });
 
   it.each([

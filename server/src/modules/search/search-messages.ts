@@ -12,12 +12,12 @@ import type { Actor, ServerContext } from '../context.js';
 import { messageColumns, serializeMessage } from '../messages/message-columns.js';
 import { formatLexemePrefix, getSearchBucket } from '../messages/search-vector.js';
 import { matchVisibleRooms } from '../rooms/access.js';
+import { matchRareQuery, selectRareTerms } from './rare-terms.js';
 import { runSearch } from './run-search.js';
 import { SEARCH_PAGE_SIZE, type MessageSearchQuery, type MessageSearchResult } from './schemas.js';
 
 /** With more rooms than this, discarding rows costs less than looking up every room in the index. */
 const MAX_INDEXED_ROOM_COUNT = 32;
-const MAX_BROAD_PREFIX_LENGTH = 2;
 
 /** Returns the buckets that can hold a result, newest first. */
 async function listBuckets(
@@ -54,16 +54,8 @@ async function matchSearchScope(
   );
 }
 
-/** The index reads every word that begins with such a prefix, even in a bucket that lacks the other terms. */
-function isBroadPrefix({ tokenValues, isPrefix }: SearchTerm): boolean {
-  return isPrefix && tokenValues.join('').length <= MAX_BROAD_PREFIX_LENGTH;
-}
-
-// `materialized` keeps the planner on the index; it would otherwise scan the table, expecting an early match.
-const hasNarrowMatch = sql`exists (
-  with narrow_matches as materialized (select from ${messages} where ${messages.searchVector} @@ narrow_query)
-  select from narrow_matches
-)`;
+// A term that is rare in the sample can be common in another bucket.
+const cheaperQuery = sql`(select case when ${matchRareQuery(sql`rare_query`)} then rare_query else bucket_query end)`;
 
 /** Finds messages in the rooms that `actor` may read, newest first. */
 export function searchMessages(
@@ -75,13 +67,15 @@ export function searchMessages(
     const buckets = await listBuckets(database, input);
     const formatBucketQueries = (queryTerms: SearchTerm[]) =>
       sql`${sql.param(buckets.map((bucket) => formatSearchQuery(queryTerms, formatLexemePrefix(bucket))))}::tsquery[]`;
-    const narrowTerms = terms.every(isBroadPrefix) ? terms : terms.filter((term) => !isBroadPrefix(term));
+    // The newest bucket is a poor sample, because its week may have just begun.
+    const rareTerms = await selectRareTerms(database, terms, buckets[1]);
+    const indexQuery = rareTerms.length < terms.length ? cheaperQuery : sql`bucket_query`;
     const indexCondition = and(
-      narrowTerms.length < terms.length ? hasNarrowMatch : undefined,
-      sql`${messages.searchVector} @@ bucket_query`,
+      sql`${messages.searchVector} @@ ${indexQuery}`,
       await matchSearchScope(database, actor, input),
     );
     const rowCondition = and(
+      sql`${messages.searchVector} @@ bucket_query`,
       matchVisibleRooms(messages.roomId, actor),
       input.createdAfter && gte(messages.createdAt, input.createdAfter),
       input.createdBefore && lt(messages.createdAt, input.createdBefore),
@@ -92,11 +86,13 @@ export function searchMessages(
     // using another index for `rowCondition`, and `is true` makes it compute the visible rooms once, not per bucket.
     const resultIds = sql`(
       select bucket_results.id
-      from unnest(${formatBucketQueries(terms)}, ${formatBucketQueries(narrowTerms)})
-        as bucket_queries (bucket_query, narrow_query)
+      from unnest(${formatBucketQueries(terms)}, ${formatBucketQueries(rareTerms)})
+        as bucket_queries (bucket_query, rare_query)
       cross join lateral (
         select id
-        from (select id, room_id, sequence, created_at from ${messages} where ${indexCondition} offset 0) as messages
+        from (
+          select id, room_id, sequence, created_at, search_vector from ${messages} where ${indexCondition} offset 0
+        ) as messages
         where (${rowCondition}) is true
         order by ${sql.join(orderNewestFirst(messages), sql`, `)}
         limit ${SEARCH_PAGE_SIZE + 1}
