@@ -88,7 +88,8 @@ export const messages = pgTable(
     // Covers the unread count, which therefore reads no table rows.
     index('messages_unread_index').on(table.roomId, table.sequence, table.senderId).where(isConversationMessage),
     index('messages_attachment_index').using('gin', table.attachmentIds).where(hasAttachments),
-    index('messages_created_at_index').on(table.createdAt),
+    // The last three columns let a retention preview count without reading table rows.
+    index('messages_created_at_index').on(table.createdAt, table.roomId, table.senderKind, table.deletedAt),
     // A search probes the index once per week of history, and each probe would scan the `fastupdate` pending list.
     index('messages_search_index')
       .using('gin', table.searchVector, messageSearchScope)
