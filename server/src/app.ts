@@ -33,8 +33,8 @@ export async function buildApp(
 
   await app.register(errorsPlugin);
   for (const plugin of entryPlugins) await app.register(plugin);
-  await app.register(securityHeadersPlugin);
   await app.register(socketPlugin, { realtime: context.realtime });
+  await app.register(securityHeadersPlugin);
   await app.register(authenticationPlugin, { findActor: createActorFinder(context), clock: context.clock });
   await app.register(rateLimitsPlugin, { config });
   for (const plugin of routePlugins) await app.register(plugin, { context });

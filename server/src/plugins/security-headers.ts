@@ -11,6 +11,8 @@ const setSecurityHeaders = helmet({
 /** No response is cached or may load anything. A route that serves a page overwrites the policy header. */
 export const securityHeadersPlugin = fastifyPlugin(async (app) => {
   app.addHook('onRequest', (request, reply, done) => {
+    // An upgrade does not send these headers, and would keep them in memory while its socket is open.
+    if (request.ws) return done();
     reply.header('cache-control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });

@@ -4,18 +4,13 @@ import type { Database } from '../db/connection.js';
 import type { Connection } from './connection.js';
 import { RoomFanOut } from './room-fan-out.js';
 
-/** Identifies one membership: a user who leaves and rejoins a room has a new `joinedSequence`. */
-export interface Subscription {
-  roomId: string;
-  joinedSequence: number;
-}
-
 /** This process's sockets, indexed by user and by room. */
 export class ConnectionRegistry {
   readonly #database: Database;
   readonly #logger: Logger;
   readonly #connectionsByUserId = new Map<string, Connection[]>();
-  readonly #joinedSequencesByConnection = new Map<Connection, Map<string, number>>();
+  /** Arrays, because a `Set` for each socket takes twice the memory. */
+  readonly #roomIdsByConnection = new Map<Connection, string[]>();
   readonly #fanOutsByRoomId = new Map<string, RoomFanOut>();
 
   constructor(database: Database, logger: Logger) {
@@ -25,47 +20,41 @@ export class ConnectionRegistry {
 
   addConnection(connection: Connection): void {
     this.#connectionsByUserId.set(connection.userId, [...this.listUserConnections(connection.userId), connection]);
-    this.#joinedSequencesByConnection.set(connection, new Map());
+    this.#roomIdsByConnection.set(connection, []);
   }
 
   removeConnection(connection: Connection): void {
-    for (const { roomId } of this.listSubscriptions(connection)) this.removeSubscription(connection, roomId);
-    this.#joinedSequencesByConnection.delete(connection);
+    for (const roomId of this.listRoomIds(connection)) this.#removeFromFanOut(connection, roomId);
+    this.#roomIdsByConnection.delete(connection);
     const otherConnections = this.listUserConnections(connection.userId).filter((other) => other !== connection);
     if (otherConnections.length > 0) this.#connectionsByUserId.set(connection.userId, otherConnections);
     else this.#connectionsByUserId.delete(connection.userId);
   }
 
   listConnections(): Connection[] {
-    return [...this.#joinedSequencesByConnection.keys()];
+    return [...this.#roomIdsByConnection.keys()];
   }
 
   listUserConnections(userId: string): Connection[] {
     return this.#connectionsByUserId.get(userId) ?? [];
   }
 
-  addSubscription(connection: Connection, { roomId, joinedSequence }: Subscription, afterSequence: number): void {
+  addSubscription(connection: Connection, roomId: string, afterSequence: number): void {
     const fanOut = this.findFanOut(roomId) ?? new RoomFanOut(roomId, this.#database, this.#logger);
     this.#fanOutsByRoomId.set(roomId, fanOut);
     fanOut.addConnection(connection, afterSequence);
     // The fan-out's copy of the id is shared by all of the room's sockets; `roomId` would be one more string for each.
-    this.#joinedSequencesByConnection.get(connection)?.set(fanOut.roomId, joinedSequence);
+    this.#roomIdsByConnection.get(connection)?.push(fanOut.roomId);
   }
 
   removeSubscription(connection: Connection, roomId: string): void {
-    this.#joinedSequencesByConnection.get(connection)?.delete(roomId);
-    const fanOut = this.findFanOut(roomId);
-    fanOut?.removeConnection(connection);
-    if (fanOut?.isEmpty) this.#fanOutsByRoomId.delete(roomId);
+    const otherRoomIds = this.#roomIdsByConnection.get(connection)?.filter((otherRoomId) => otherRoomId !== roomId);
+    if (otherRoomIds) this.#roomIdsByConnection.set(connection, otherRoomIds);
+    this.#removeFromFanOut(connection, roomId);
   }
 
-  hasSubscription(connection: Connection, roomId: string): boolean {
-    return this.#joinedSequencesByConnection.get(connection)?.has(roomId) ?? false;
-  }
-
-  listSubscriptions(connection: Connection): Subscription[] {
-    const joinedSequencesByRoomId = this.#joinedSequencesByConnection.get(connection) ?? [];
-    return Array.from(joinedSequencesByRoomId, ([roomId, joinedSequence]) => ({ roomId, joinedSequence }));
+  listRoomIds(connection: Connection): readonly string[] {
+    return this.#roomIdsByConnection.get(connection) ?? [];
   }
 
   listSubscribedRoomIds(): string[] {
@@ -75,5 +64,11 @@ export class ConnectionRegistry {
   /** Returns undefined if no socket of this process is subscribed to the room. */
   findFanOut(roomId: string): RoomFanOut | undefined {
     return this.#fanOutsByRoomId.get(roomId);
+  }
+
+  #removeFromFanOut(connection: Connection, roomId: string): void {
+    const fanOut = this.findFanOut(roomId);
+    fanOut?.removeConnection(connection);
+    if (fanOut?.isEmpty) this.#fanOutsByRoomId.delete(roomId);
   }
 }

@@ -55,7 +55,7 @@ export class Connection {
     return this.#webSocket.readyState === this.#webSocket.OPEN;
   }
 
-  sendFrame(frame: Buffer): void {
+  sendFrame(frame: Buffer, expectsMoreFrames = false): void {
     if (!this.isOpen) return;
     // Bytes behind a cork have not been offered to the client yet, so only an uncorked backlog shows a slow reader.
     if (!this.#stream.writableCorked && this.#webSocket.bufferedAmount > MAX_BUFFERED_BYTES) {
@@ -63,7 +63,7 @@ export class Connection {
       this.#webSocket.terminate();
       return;
     }
-    this.#writeCoalescer.corkStream(this.#stream);
+    this.#writeCoalescer.corkStream(this.#stream, expectsMoreFrames);
     this.#webSocket.send(frame, TEXT_FRAME_OPTIONS);
   }
 

@@ -4,10 +4,12 @@ import type { Database } from '../db/connection.js';
 import { roomMembers, rooms } from '../db/schema/rooms.js';
 import { sessions } from '../db/schema/sessions.js';
 import { users } from '../db/schema/users.js';
-import type { Subscription } from './connection-registry.js';
 import type { Connection } from './connection.js';
 
-export interface Membership extends Subscription {
+export interface Membership {
+  roomId: string;
+  /** A user who leaves and rejoins a room has a new one. */
+  joinedSequence: number;
   lastSequence: number;
 }
 

@@ -68,11 +68,11 @@ export class RealtimeHub<Event extends TransientEvent> {
     await Promise.all(userIds.map((userId) => this.#broadcastMessage({ kind: 'accessChanged', userId })));
   }
 
-  /** Delivers the log entries of one committed room transaction. */
-  publishLogEntries(roomId: string, entries: readonly LogEntry[]): void {
+  /** Delivers the log entries of one committed room transaction. `hasQueuedWrites` says that another follows at once. */
+  publishLogEntries(roomId: string, entries: readonly LogEntry[], hasQueuedWrites: boolean): void {
     const lastEntry = entries.at(-1);
     if (!lastEntry) return;
-    this.#registry.findFanOut(roomId)?.sendEntries(entries);
+    this.#registry.findFanOut(roomId)?.sendEntries(entries, hasQueuedWrites);
     void this.#broadcastMessage({ kind: 'roomCommitted', roomId, sequence: lastEntry.sequence });
   }
 

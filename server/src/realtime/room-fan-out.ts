@@ -12,6 +12,8 @@ export class RoomFanOut {
   readonly #logger: Logger;
   /** Each socket has its own position, so it can subscribe from a snapshot that is already behind the others. */
   readonly #deliveredSequences = new Map<Connection, number>();
+  /** The sockets that have received their user's removal, until they are reconciled. */
+  readonly #removalSequences = new Map<Connection, number>();
   readonly #logReadQueue = new BatchQueue<void>(() => this.#deliverFromLog(this.#lastKnownSequence));
   #lastKnownSequence = 0;
 
@@ -22,7 +24,7 @@ export class RoomFanOut {
   }
 
   get isEmpty(): boolean {
-    return this.#deliveredSequences.size === 0;
+    return this.#deliveredSequences.size === 0 && this.#removalSequences.size === 0;
   }
 
   addConnection(connection: Connection, afterSequence: number): void {
@@ -32,6 +34,14 @@ export class RoomFanOut {
 
   removeConnection(connection: Connection): void {
     this.#deliveredSequences.delete(connection);
+    this.#removalSequences.delete(connection);
+  }
+
+  /** True if the socket subscribed during a membership that ended before the one that began at `joinedSequence`. */
+  hasEarlierMembership(connection: Connection, joinedSequence: number): boolean {
+    const deliveredSequence = this.#deliveredSequences.get(connection) ?? Infinity;
+    const earliestRemovalSequence = this.#removalSequences.get(connection) ?? deliveredSequence + 1;
+    return earliestRemovalSequence < joinedSequence;
   }
 
   sendTransientFrame(frame: Buffer): void {
@@ -39,14 +49,18 @@ export class RoomFanOut {
   }
 
   /** Sends each entry to the sockets for which it is the next one. */
-  sendEntries(entries: readonly LogEntry[]): void {
+  sendEntries(entries: readonly LogEntry[], expectsMoreFrames = false): void {
     for (const { sequence, removedUserId, frame } of entries) {
       const encodedFrame = Buffer.from(frame);
       for (const [connection, deliveredSequence] of this.#deliveredSequences) {
         if (sequence !== deliveredSequence + 1) continue;
-        connection.sendFrame(encodedFrame);
-        if (connection.userId === removedUserId) this.#deliveredSequences.delete(connection);
-        else this.#deliveredSequences.set(connection, sequence);
+        connection.sendFrame(encodedFrame, expectsMoreFrames);
+        if (connection.userId === removedUserId) {
+          this.#deliveredSequences.delete(connection);
+          this.#removalSequences.set(connection, sequence);
+        } else {
+          this.#deliveredSequences.set(connection, sequence);
+        }
       }
     }
   }

@@ -60,10 +60,12 @@ export class SubscriptionReconciler {
 
   async #removeEndedSubscriptions(connection: Connection, memberships: Membership[]): Promise<void> {
     const membershipsByRoomId = new Map(memberships.map((membership) => [membership.roomId, membership]));
-    for (const { roomId, joinedSequence } of this.#registry.listSubscriptions(connection)) {
-      if (membershipsByRoomId.get(roomId)?.joinedSequence === joinedSequence) continue;
+    for (const roomId of this.#registry.listRoomIds(connection)) {
+      const membership = membershipsByRoomId.get(roomId);
+      const fanOut = this.#registry.findFanOut(roomId);
+      if (membership && !fanOut?.hasEarlierMembership(connection, membership.joinedSequence)) continue;
       // The socket is still due the events up to its removal.
-      await this.#registry.findFanOut(roomId)?.deliverKnownEvents();
+      await fanOut?.deliverKnownEvents();
       this.#registry.removeSubscription(connection, roomId);
       connection.sendFrame(encodeFrame({ type: 'room.left', roomId, data: {} }));
     }
@@ -76,11 +78,12 @@ export class SubscriptionReconciler {
     }
     connection.isReady = true;
 
+    const subscribedRoomIds = new Set(this.#registry.listRoomIds(connection));
     for (const { roomId, joinedSequence, lastSequence } of memberships) {
-      if (!this.#registry.hasSubscription(connection, roomId)) {
+      if (!subscribedRoomIds.has(roomId)) {
         // A new socket's client fetches the current state; an established socket is due every event since the join.
         const afterSequence = isNewConnection ? lastSequence : Math.max(joinedSequence - 1, 0);
-        this.#registry.addSubscription(connection, { roomId, joinedSequence }, afterSequence);
+        this.#registry.addSubscription(connection, roomId, afterSequence);
         if (!isNewConnection) connection.sendFrame(encodeFrame({ type: 'room.joined', roomId, data: {} }));
       }
       this.#registry

@@ -138,6 +138,20 @@ describe('a membership change that was never published', () => {
 
     expect(await socket.waitForEvent('room.left')).toMatchObject({ roomId: room.id });
   });
+
+  it('does not keep a user who rejoins from being subscribed again', async () => {
+    const { room, owner, member } = await createRoomFixture(server);
+    const socket = await connectSocket(server, member);
+    dropNextPublication();
+    dropNextAccessChange();
+    await owner.delete(`/rooms/${room.id}/members/${member.id}`);
+
+    dropNextPublication();
+    await owner.put(`/rooms/${room.id}/members/${member.id}`);
+    await sendTestMessage(owner, room, 'after');
+
+    expect(await socket.waitForMessage('after')).toMatchObject({ roomId: room.id });
+  });
 });
 
 describe('losing the LISTEN connection', () => {

@@ -82,7 +82,7 @@ async function runRoomTransaction<Access, Result>(
   // A busy room's writes wait here rather than on the row lock, where each would hold a pooled connection.
   const result = await context.roomWriteQueue.run(roomId, async () => {
     const committedResult = await context.database.transaction(lockAndChangeRoom);
-    context.realtime.publishLogEntries(roomId, logEntries);
+    context.realtime.publishLogEntries(roomId, logEntries, context.roomWriteQueue.countOperations(roomId) > 1);
     return committedResult;
   });
   for (const callback of commitCallbacks) await callback();
