@@ -2,13 +2,19 @@ import { fireEvent, renderAsync, screen, waitFor, within } from '@testing-librar
 
 import { addReaction, createConversation, sendNumberedMessages } from '../../test/fixtures/conversations';
 import { sendMessage } from '../../test/fixtures/messages';
+import { createRoom, listRooms } from '../../test/fixtures/rooms';
+import { pressButton } from '../../test/jest/interactions';
 import { findInFeed, selectMessageAction, typeInComposer } from '../../test/jest/message-interactions';
 import { readStorage } from '../../test/jest/read-storage';
 import { renderApp } from '../../test/jest/render-app';
 import { holdResponses } from '../../test/jest/request-faults';
 import { setUpServer } from '../../test/jest/set-up-server';
 import { resetSystemEvents, setAppState } from '../../test/jest/system-events';
+import * as roomHeaderModule from '../components/room-header/room-header';
+import * as feedListModule from '../features/messages/feed/feed-list';
 import * as messageTextModule from '../features/messages/message/message-text';
+import * as roomListModule from '../features/rooms/list/room-list';
+import * as roomPreviewModule from '../features/rooms/list/room-preview';
 import { createApp } from './create-app';
 
 const PAGE_SIZE = 50;
@@ -17,6 +23,9 @@ const MAX_MOUNTED_ROW_COUNT = 30;
 
 const server = setUpServer();
 const messageTextSpy = jest.spyOn(messageTextModule, 'MessageText');
+const roomHeaderSpy = jest.spyOn(roomHeaderModule, 'RoomHeader');
+const roomListSpy = jest.spyOn(roomListModule, 'RoomList');
+const roomPreviewSpy = jest.spyOn(roomPreviewModule, 'RoomPreview');
 
 /** Returns the text of each message that has rendered since `openShortRoom`, once per message. */
 function listRenderedTexts() {
@@ -39,7 +48,7 @@ async function openRoom(messageCount: number) {
 async function openShortRoom() {
   const conversation = await openRoom(5);
   await waitFor(() => expect(countMountedMessages()).toBe(5));
-  messageTextSpy.mockClear();
+  for (const spy of [messageTextSpy, roomHeaderSpy, roomListSpy]) spy.mockClear();
   return conversation;
 }
 
@@ -97,6 +106,29 @@ describe('rendering', () => {
     expect(listRenderedTexts()).toEqual(['Hello']);
   });
 
+  it('renders neither the header nor Room List for a new message and its read marker', async () => {
+    const { ada, ben, room } = await openShortRoom();
+
+    await sendMessage(ben, room, 'Hello');
+
+    await waitFor(async () => expect(await listRooms(ada)).toMatchObject([{ unreadCount: 0 }]));
+    expect(roomHeaderSpy).not.toHaveBeenCalled();
+    expect(roomListSpy).not.toHaveBeenCalled();
+  });
+
+  it('renders only the row of Room List whose room gets a message', async () => {
+    const { ada, ben, room } = await createConversation(server);
+    await createRoom(ada, { name: 'hiring' });
+    await renderApp({ user: ada });
+    await waitFor(() => expect(screen.getAllByText('No messages yet')).toHaveLength(2));
+    roomPreviewSpy.mockClear();
+
+    await sendMessage(ben, room, 'Hello');
+
+    await screen.findByText('Ben: Hello');
+    expect(new Set(roomPreviewSpy.mock.calls.map(([props]) => props.room.name))).toEqual(new Set(['design']));
+  });
+
   it('renders only the message that gets a reaction', async () => {
     const { ben, messages } = await openShortRoom();
 
@@ -114,6 +146,18 @@ describe('scrolling back', () => {
     await scrollToFirstMessage();
 
     expect(countMountedMessages()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+  });
+
+  it('holds only the newest page when the room is opened again', async () => {
+    await openRoom(2 * PAGE_SIZE);
+    await scrollToFirstMessage();
+    await pressButton('Back');
+    const feedListSpy = jest.spyOn(feedListModule, 'FeedList');
+
+    await pressButton(/^design/);
+
+    await screen.findByTestId('message-feed');
+    expect(feedListSpy.mock.calls[0]?.[0].feed.messageList.messages).toHaveLength(PAGE_SIZE);
   });
 
   it('persists only the newest page', async () => {

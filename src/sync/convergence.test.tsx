@@ -13,7 +13,8 @@ import { startHeadlessApp, waitUntilIdle } from '../../test/jest/headless-app';
 import { interceptRequests } from '../../test/jest/request-faults';
 import type { TestServer } from '../../test/test-server';
 
-const SEEDS = Array.from({ length: Number(process.env.SYNC_SEED_COUNT ?? 5) }, (_, index) => index + 1);
+const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
+const SEEDS = Array.from({ length: Number(process.env.SYNC_SEED_COUNT ?? 5) }, (_, index) => FIRST_SEED + index);
 const ROUND_COUNT = 4;
 const ACTIONS_PER_ROUND = 12;
 // Unequal latencies reorder responses against each other and against events.

@@ -4,7 +4,7 @@ import type { Message, MessagePage } from '../../types/messages';
 import { selectNewer, updateQueries } from '../query-cache';
 import { getCachedRooms, isCachedRoom } from '../rooms/room-cache';
 import { upsertIntoPages } from './message-pages';
-import { createConversationKey, getFeedQuery, getMessageQuery } from './message-queries';
+import { createConversationKey, getFeedQuery, getMessageQuery, getMessagesQuery } from './message-queries';
 
 /** Writes a message from a response or an event to its feed or thread, their windows, and its own query. */
 export function upsertMessage(queryClient: QueryClient, message: Message): void {
@@ -14,6 +14,15 @@ export function upsertMessage(queryClient: QueryClient, message: Message): void 
     (data) => ({ ...data, pages: upsertIntoPages(data.pages, message) }),
   );
   updateQueries<Message>(queryClient, getMessageQuery(message.id).queryKey, (cached) => selectNewer(cached, message));
+}
+
+/** Reduces a feed or thread to its newest page, unless it is on screen. */
+export function dropOlderPages(queryClient: QueryClient, roomId: string, threadParentId?: string): void {
+  const { queryKey } = getMessagesQuery({ roomId, threadParentId, isMember: true });
+  updateQueries<InfiniteData<MessagePage>>(queryClient, queryKey, (data) => {
+    if (data.pages.length === 1 || queryClient.getQueryCache().find({ queryKey })?.isActive()) return data;
+    return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+  });
 }
 
 /** Caches a joined room's newest page, so that it is readable offline without having been opened. */

@@ -5,7 +5,7 @@ import { api } from '../client';
 import { createRoomKey, createWorkspaceKey, PERSISTED } from '../query-keys';
 import type { QueryDefinition } from '../query-options';
 
-/** Every joined room, including archived ones. Screens read it through `useRooms`, which adds queued read markers. */
+/** Every joined room, including archived ones. Screens read it through the hooks in `src/sync/rooms/`. */
 export function getRoomsQuery(): QueryDefinition<RoomListEntry[]> {
   return queryOptions({
     queryKey: createWorkspaceKey('rooms'),

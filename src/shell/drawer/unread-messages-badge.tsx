@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useRooms } from '../../sync/rooms/use-rooms';
+import { useRoomEntries } from '../../sync/rooms/use-room-entries';
 import { CountBadge } from '../../ui/badge';
 
 export function UnreadMessagesBadge(): ReactNode {
-  const { data: rooms = [] } = useRooms();
-  const unreadCount = rooms
+  const unreadCount = useRoomEntries()
     .filter((room) => !room.muted && !room.archived)
     .reduce((sum, room) => sum + room.unreadCount, 0);
   return <CountBadge count={unreadCount} label={`Unread messages: ${unreadCount}`} />;

@@ -22,9 +22,9 @@ const MESSAGE_WRITE_KINDS = [sendMessageHandler, editMessageHandler, deleteMessa
   (handler) => handler.kind,
 );
 
-/** Returns the queued sends, edits, deletes and reactions of a room. */
-export function selectMessageWrites(items: OutboxItem[], roomId: string): OutboxItem[] {
-  return items.filter((item) => item.roomId === roomId && MESSAGE_WRITE_KINDS.includes(item.kind));
+/** Returns the queued sends, edits, deletes and reactions. */
+export function selectMessageWrites(items: OutboxItem[]): OutboxItem[] {
+  return items.filter((item) => MESSAGE_WRITE_KINDS.includes(item.kind));
 }
 
 function applyReaction(reactions: Message['reactions'], { emoji, isSet }: ReactionChange, userId: string) {

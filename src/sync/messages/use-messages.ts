@@ -9,7 +9,7 @@ import {
 import { useCallback, useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { findMessageInFeeds } from '../../api/messages/message-cache';
+import { dropOlderPages, findMessageInFeeds } from '../../api/messages/message-cache';
 import { listMessagesOldestFirst } from '../../api/messages/message-pages';
 import { getMessageQuery, getMessagesQuery, type MessageSource } from '../../api/messages/message-queries';
 import { useOutboxStore } from '../../store/outbox-store';
@@ -39,9 +39,13 @@ export interface MessageList {
 
 /** Returns a feed or a thread with the user's queued writes laid over it. */
 export function useMessages(source: MessageSource): MessageList {
+  const { roomId, threadParentId } = source;
+  const queryClient = useQueryClient();
   const userId = useCurrentUserId();
   // The room's other writes, such as the read marker that follows each new message, must not rebuild the list.
-  const items = useOutboxStore(useShallow((state) => selectMessageWrites(state.items, source.roomId)));
+  const items = useOutboxStore(
+    useShallow((state) => selectMessageWrites(state.items).filter((item) => item.roomId === roomId)),
+  );
   const query = useInfiniteQuery(getMessagesQuery(source));
   const { data, isStale, hasNextPage: hasOlder, hasPreviousPage: hasNewer } = query;
 
@@ -51,10 +55,14 @@ export function useMessages(source: MessageSource): MessageList {
   );
   const pendingMessages = useMemo(() => {
     const isDelivered = (item: PendingMessage) => messages.some((message) => isDeliveredAs(item, message, userId));
-    return hasNewer ? [] : selectQueuedSends(items, source.threadParentId).filter((item) => !isDelivered(item));
-  }, [hasNewer, items, messages, source.threadParentId, userId]);
+    return hasNewer ? [] : selectQueuedSends(items, threadParentId).filter((item) => !isDelivered(item));
+  }, [hasNewer, items, messages, threadParentId, userId]);
 
   useEffect(() => removeDeliveredItems(messages, userId), [messages, userId]);
+  useEffect(() => {
+    // Deferred, so that a screen that replaces this one has subscribed, and keeps the pages that it has rendered.
+    return () => queueMicrotask(() => dropOlderPages(queryClient, roomId, threadParentId));
+  }, [queryClient, roomId, threadParentId]);
 
   // Fetching one more page marks every page fresh, so it must neither cancel nor replace a resync's refetch.
   async function loadPage(fetchPage: typeof query.fetchNextPage) {
@@ -81,7 +89,7 @@ export function useMessages(source: MessageSource): MessageList {
 export function useMessage(messageId: string): UseQueryResult<OverlaidMessage> {
   const queryClient = useQueryClient();
   const userId = useCurrentUserId();
-  const items = useOutboxStore((state) => state.items);
+  const items = useOutboxStore(useShallow((state) => selectMessageWrites(state.items)));
   return useQuery({
     ...getMessageQuery(messageId),
     initialData: () => findMessageInFeeds(queryClient, messageId),

@@ -1,48 +1,48 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { getRoomQuery, getRoomsQuery } from '../../api/rooms/room-queries';
-import { useOutboxStore } from '../../store/outbox-store';
-import type { Room, RoomListEntry } from '../../types/rooms';
-import { isItemOfKind } from '../outbox/outbox-handler';
-import { advanceReadMarkerHandler, markUnreadHandler } from './read-marker-outbox';
-import { applyReadMarker } from './room-entry-rules';
+import { sortRoomsByActivity } from '../../lib/room-activity';
+import type { JoinedRoom, Room, RoomListEntry } from '../../types/rooms';
 
-function useEntryOverlay(): (entry: RoomListEntry) => RoomListEntry {
-  const markers = useOutboxStore(
-    useShallow(({ items }) =>
-      items
-        .filter((item) => isItemOfKind(item, advanceReadMarkerHandler) || isItemOfKind(item, markUnreadHandler))
-        .map((item) => item.payload),
-    ),
-  );
-  return useCallback((entry) => markers.reduce(applyReadMarker, entry), [markers]);
+function omitActivity(entry: RoomListEntry): JoinedRoom {
+  const {
+    unreadCount,
+    mentionCount,
+    threadMentionCount,
+    lastMessage,
+    lastSequence,
+    lastReadSequence,
+    lastReadAt,
+    ...room
+  } = entry;
+  return room;
 }
 
-/** Returns every joined room, including archived ones, with the queued read markers applied. */
-export function useRooms(): UseQueryResult<RoomListEntry[]> {
-  const overlayEntry = useEntryOverlay();
-  const selectRooms = useCallback((rooms: RoomListEntry[]) => rooms.map(overlayEntry), [overlayEntry]);
-  return useQuery({ ...getRoomsQuery(), select: selectRooms });
+function selectJoinedRooms(entries: RoomListEntry[]): JoinedRoom[] {
+  return sortRoomsByActivity(entries).map(omitActivity);
 }
 
-export function isJoinedRoom(room: Room | RoomListEntry): room is RoomListEntry {
+/** Returns every joined room, including archived ones, the most recently active first. */
+export function useRooms(): UseQueryResult<JoinedRoom[]> {
+  return useQuery({ ...getRoomsQuery(), select: selectJoinedRooms });
+}
+
+export function isJoinedRoom(room: Room): room is JoinedRoom {
   return 'role' in room;
 }
 
-/** Returns a joined room's list entry, or else the room as the server shows it to a non-member. */
-export function useRoom(roomId: string): UseQueryResult<Room | RoomListEntry | undefined> {
-  const overlayEntry = useEntryOverlay();
-  const selectEntry = useCallback(
-    (rooms: RoomListEntry[]) => {
-      const entry = rooms.find((room) => room.id === roomId);
-      return entry && overlayEntry(entry);
+/** Returns a joined room, or else the room as the server shows it to a non-member. */
+export function useRoom(roomId: string): UseQueryResult<Room | JoinedRoom | undefined> {
+  const selectRoom = useCallback(
+    (entries: RoomListEntry[]) => {
+      const entry = entries.find(({ id }) => id === roomId);
+      return entry && omitActivity(entry);
     },
-    [overlayEntry, roomId],
+    [roomId],
   );
-  const entryQuery = useQuery({ ...getRoomsQuery(), select: selectEntry });
-  const isUnlisted = entryQuery.dataUpdatedAt > 0 && !entryQuery.data;
+  const joinedRoomQuery = useQuery({ ...getRoomsQuery(), select: selectRoom });
+  const isUnlisted = joinedRoomQuery.dataUpdatedAt > 0 && !joinedRoomQuery.data;
   const roomQuery = useQuery({ ...getRoomQuery(roomId), enabled: isUnlisted });
-  return isUnlisted ? roomQuery : entryQuery;
+  return isUnlisted ? roomQuery : joinedRoomQuery;
 }

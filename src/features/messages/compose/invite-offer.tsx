@@ -9,7 +9,7 @@ import { showErrorToast } from '../../../components/show-error-toast';
 import { formatNames } from '../../../lib/format-names';
 import { floatingShadow, spacing } from '../../../theme/metrics';
 import type { Message } from '../../../types/messages';
-import type { RoomListEntry } from '../../../types/rooms';
+import type { Room } from '../../../types/rooms';
 import { useAnnouncement } from '../../../ui/announce';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -17,14 +17,14 @@ import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { useInviteOffer } from './use-invite-offer';
 
-function describeOffer(room: RoomListEntry, canAddMembers: boolean): string {
+function describeOffer(room: Room, canAddMembers: boolean): string {
   if (room.type === 'direct') return "They can't see this conversation.";
   if (!canAddMembers) return 'Only an owner can invite them.';
   return room.type === 'channel' ? "They weren't notified." : "If invited, they'll see its history.";
 }
 
 /** Offers to add the people whom the user has just mentioned and who are not in the room. */
-export function InviteOffer({ room, messages }: { room: RoomListEntry; messages: Message[] }): ReactNode {
+export function InviteOffer({ room, messages }: { room: Room; messages: Message[] }): ReactNode {
   const queryClient = useQueryClient();
   const { invitees, dismissOffer } = useInviteOffer(room, messages);
   const inviteMutation = useMutation({

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { createStyles } from '../../../theme/create-styles';
@@ -9,6 +9,7 @@ import { FeedScrollView } from '../keyboard-layout';
 import { findSequenceAtRow, type FeedRow } from './feed-rows';
 import { JumpToLatestButton } from './jump-to-latest-button';
 import { MessageRowView } from './message-row-view';
+import { ReadMarkerUpdater } from './read-marker-updater';
 import type { Feed } from './use-feed';
 
 // Thresholds are in list heights.
@@ -30,15 +31,13 @@ function getRowType(row: FeedRow): string {
 /** The virtualized list of a feed. `startContent` is shown above the first message of the conversation. */
 export function FeedList({ feed, startContent }: { feed: Feed; startContent: ReactNode }): ReactNode {
   const styles = useStyles();
-  const { rows, listRef, initialRowIndex, highlightedMessageId, unreadCount, setVisibleSequence, jumpToLatest } = feed;
+  const { rows, listRef, initialRowIndex, highlightedMessageId, isMarkedUnread, jumpToLatest } = feed;
+  const { roomId, threadParentId, isMember } = feed.source;
   const { hasNewer, loadOlder, loadNewer } = feed.messageList;
   const { isThread } = useConversation();
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const [lastVisibleKey, setLastVisibleKey] = useState<string>();
   const opensAtEnd = initialRowIndex === -1;
-
-  const visibleSequence = findSequenceAtRow(rows, lastVisibleKey);
-  useEffect(() => setVisibleSequence(visibleSequence), [setVisibleSequence, visibleSequence]);
 
   // A list that fits on screen gets no scroll event, so FlashList computes its viewable items from an estimated offset.
   function handleLayoutCommit(): void {
@@ -86,7 +85,14 @@ export function FeedList({ feed, startContent }: { feed: Feed; startContent: Rea
         onCommitLayoutEffect={handleLayoutCommit}
       />
       <View style={[StyleSheet.absoluteFill, styles.edgeFade]} />
-      {(isScrolledAway || hasNewer) && <JumpToLatestButton unreadCount={unreadCount} onPress={jumpToLatest} />}
+      {(isScrolledAway || hasNewer) && <JumpToLatestButton roomId={roomId} onPress={jumpToLatest} />}
+      {isMember && !isMarkedUnread && (
+        <ReadMarkerUpdater
+          roomId={roomId}
+          threadParentId={threadParentId}
+          visibleSequence={findSequenceAtRow(rows, lastVisibleKey)}
+        />
+      )}
     </View>
   );
 }

@@ -3,14 +3,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useRoomEntry } from '../../../sync/rooms/use-room-entries';
 import { createStyles } from '../../../theme/create-styles';
 import { durations, floatingShadow, sizes, spacing } from '../../../theme/metrics';
 import { CountBadge } from '../../../ui/badge';
 import { IconButton } from '../../../ui/icon-button';
+import { useConversation } from '../conversation-context';
 import { AboveKeyboardView } from '../keyboard-layout';
 
-export function JumpToLatestButton({ unreadCount, onPress }: { unreadCount: number; onPress: () => void }): ReactNode {
+export function JumpToLatestButton({ roomId, onPress }: { roomId: string; onPress: () => void }): ReactNode {
   const styles = useStyles();
+  const { isThread } = useConversation();
+  const entry = useRoomEntry(roomId);
+  const unreadCount = entry && !isThread ? entry.unreadCount : 0;
 
   return (
     <AboveKeyboardView style={styles.container}>

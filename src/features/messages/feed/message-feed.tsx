@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '../../../components/query-state';
@@ -23,11 +23,12 @@ export function MessageFeed({ feed, room, threadParent }: MessageFeedProps): Rea
   const { data, error, isPaused, refetch } = query;
   // What the device holds stays on screen when the history cannot be loaded.
   const hasLocalContent = threadParent !== undefined || pendingMessages.length > 0;
-  const isListVisible = data !== undefined || (hasLocalContent && (isPaused || error !== null));
-  const startContent = threadParent ? (
-    <ThreadParent message={threadParent} />
-  ) : (
-    data && <RoomIntroduction room={room} />
+  const isLoaded = data !== undefined;
+  const isListVisible = isLoaded || (hasLocalContent && (isPaused || error !== null));
+  // A new element would re-render every cell of the list.
+  const startContent = useMemo(
+    () => (threadParent ? <ThreadParent message={threadParent} /> : isLoaded && <RoomIntroduction room={room} />),
+    [isLoaded, room, threadParent],
   );
 
   return (

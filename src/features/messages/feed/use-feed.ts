@@ -2,15 +2,17 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useRef, useState, type RefObject } from 'react';
 
+import type { MessageSource } from '../../../api/messages/message-queries';
 import { useIsOffline } from '../../../store/connection-store';
 import { useCurrentUserId } from '../../../store/session-store';
 import type { OverlaidMessage } from '../../../sync/messages/message-overlay';
 import { useMessages, type MessageList } from '../../../sync/messages/use-messages';
+import { getRoomEntry } from '../../../sync/rooms/use-room-entries';
 import { isJoinedRoom } from '../../../sync/rooms/use-rooms';
 import type { Room } from '../../../types/rooms';
 import { buildFeedRows, type FeedRow } from './feed-rows';
 import { selectFeedWindow } from './select-feed-window';
-import { useReadMarker, type ReadMarkerState } from './use-read-marker';
+import { useUnreadState, type UnreadState } from './use-unread-state';
 
 interface FeedOptions {
   room: Room;
@@ -18,7 +20,8 @@ interface FeedOptions {
   targetMessageId?: string;
 }
 
-export interface Feed extends ReadMarkerState {
+export interface Feed extends UnreadState {
+  source: MessageSource;
   messageList: MessageList;
   rows: FeedRow[];
   listRef: RefObject<FlashListRef<FeedRow> | null>;
@@ -27,7 +30,6 @@ export interface Feed extends ReadMarkerState {
   /** The index of the target or of the first unread message; -1 opens at the end. */
   initialRowIndex: number;
   highlightedMessageId: string | undefined;
-  unreadCount: number;
   jumpToLatest: () => void;
 }
 
@@ -37,24 +39,23 @@ export function useFeed({ room, threadParent, targetMessageId }: FeedOptions): F
   const currentUserId = useCurrentUserId();
   const isOffline = useIsOffline();
   const listRef = useRef<FlashListRef<FeedRow>>(null);
-  const joinedRoom = isJoinedRoom(room) ? room : undefined;
-  const source = { roomId: room.id, threadParentId: threadParent?.id, isMember: joinedRoom !== undefined };
+  const source = { roomId: room.id, threadParentId: threadParent?.id, isMember: isJoinedRoom(room) };
 
   const [feedWindow, setFeedWindow] = useState(() =>
     selectFeedWindow(queryClient, source, {
       targetMessageId,
-      unreadRoom: threadParent ? undefined : joinedRoom,
+      unreadRoom: threadParent ? undefined : getRoomEntry(queryClient, room.id),
     }),
   );
   const [hasJumpedToLatest, setHasJumpedToLatest] = useState(false);
   const messageList = useMessages({ ...source, ...feedWindow });
-  const readMarker = useReadMarker(joinedRoom, threadParent?.id);
+  const unreadState = useUnreadState(source);
 
   const { query, messages, pendingMessages, hasOlder, hasNewer } = messageList;
   // Without a connection, the cached newest page replaces the window around the first unread message.
   if (isOffline && !query.data && feedWindow?.aroundSequence !== undefined) setFeedWindow(undefined);
 
-  const { unreadAfterSequence } = readMarker;
+  const { unreadAfterSequence } = unreadState;
   const startTime = threadParent?.createdAt;
   const rows = useMemo(
     () => buildFeedRows({ messages, pendingMessages, hasOlder, currentUserId, unreadAfterSequence, startTime }),
@@ -64,14 +65,14 @@ export function useFeed({ room, threadParent, targetMessageId }: FeedOptions): F
     row.type === 'message' && (targetMessageId ? row.message.id === targetMessageId : row.isFirstUnread);
 
   return {
-    ...readMarker,
+    ...unreadState,
+    source,
     messageList,
     rows,
     listRef,
     listKey: `${feedWindow ? 'window' : 'newest'}/${query.data ? 'loaded' : 'unloaded'}`,
     initialRowIndex: hasJumpedToLatest ? -1 : rows.findIndex(isInitialRow),
     highlightedMessageId: hasJumpedToLatest ? undefined : targetMessageId,
-    unreadCount: threadParent ? 0 : (joinedRoom?.unreadCount ?? 0),
     jumpToLatest() {
       setHasJumpedToLatest(true);
       if (hasNewer || !query.data) setFeedWindow(undefined);

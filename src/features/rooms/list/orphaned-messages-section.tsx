@@ -7,7 +7,7 @@ import { removeOutboxItem, useOutboxStore } from '../../../store/outbox-store';
 import { editMessageHandler, sendMessageHandler } from '../../../sync/messages/message-outbox';
 import { isItemOfKind } from '../../../sync/outbox/outbox-handler';
 import type { OutboxItem } from '../../../types/outbox';
-import type { RoomListEntry } from '../../../types/rooms';
+import type { JoinedRoom } from '../../../types/rooms';
 import { showActionSheet } from '../../../ui/action-sheet';
 import { copyToClipboard } from '../../../ui/copy-to-clipboard';
 import { ListRow } from '../../../ui/list-row';
@@ -29,7 +29,7 @@ function showMessageActions({ clientTempId, payload }: OutboxItem<{ text: string
 }
 
 /** Unsent text whose room, thread or message is gone, which no other screen can show. */
-export function OrphanedMessagesSection({ rooms }: { rooms: RoomListEntry[] }): ReactNode {
+export function OrphanedMessagesSection({ rooms }: { rooms: JoinedRoom[] }): ReactNode {
   const isRoomLost = (item: OutboxItem) => !rooms.some((room) => room.id === item.roomId);
   const orphanedItems = useOutboxStore((state) => state.items)
     .filter((item) => item.errorCode !== null && (isRoomLost(item) || MISSING_TARGET_CODES.includes(item.errorCode)))

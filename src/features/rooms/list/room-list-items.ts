@@ -1,5 +1,4 @@
-import { sortRoomsByActivity } from '../../../lib/room-activity';
-import type { RoomListEntry, RoomType } from '../../../types/rooms';
+import type { JoinedRoom, RoomType } from '../../../types/rooms';
 
 const GROUPS: { type: RoomType; title: string }[] = [
   { type: 'channel', title: 'Channels' },
@@ -10,11 +9,11 @@ const GROUPS: { type: RoomType; title: string }[] = [
 
 export type RoomListItem =
   | { kind: 'header'; key: string; title: string }
-  | { kind: 'room'; key: string; room: RoomListEntry; isFirst: boolean; isLast: boolean };
+  | { kind: 'room'; key: string; room: JoinedRoom; isFirst: boolean; isLast: boolean };
 
-/** Flattens the rooms that are not archived into their groups, each most recent first. Empty groups are left out. */
-export function buildRoomListItems(rooms: RoomListEntry[]): RoomListItem[] {
-  const activeRooms = sortRoomsByActivity(rooms.filter((room) => !room.archived));
+/** Flattens the rooms that are not archived into their groups, keeping their order. Empty groups are left out. */
+export function buildRoomListItems(rooms: JoinedRoom[]): RoomListItem[] {
+  const activeRooms = rooms.filter((room) => !room.archived);
   return GROUPS.flatMap(({ type, title }): RoomListItem[] => {
     const groupRooms = activeRooms.filter((room) => room.type === type);
     if (groupRooms.length === 0) return [];

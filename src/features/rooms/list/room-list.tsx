@@ -8,7 +8,7 @@ import { type ReactNode, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme/metrics';
-import type { RoomListEntry } from '../../../types/rooms';
+import type { JoinedRoom } from '../../../types/rooms';
 import { EmptyState } from '../../../ui/empty-state';
 import { ListRow } from '../../../ui/list-row';
 import { ListCell, ListSection, SectionHeader } from '../../../ui/list-section';
@@ -18,7 +18,7 @@ import { OrphanedMessagesSection } from './orphaned-messages-section';
 import { buildRoomListItems, type RoomListItem } from './room-list-items';
 import { RoomRow } from './room-row';
 
-export function RoomList({ rooms }: { rooms: RoomListEntry[] }): ReactNode {
+export function RoomList({ rooms }: { rooms: JoinedRoom[] }): ReactNode {
   const contentStyle = useScrollContentStyle();
   const items = useMemo(() => buildRoomListItems(rooms), [rooms]);
   const archivedCount = rooms.filter((room) => room.archived).length;
@@ -83,7 +83,7 @@ function renderItem({ item, index }: ListRenderItemInfo<RoomListItem>) {
     </View>
   ) : (
     <ListCell isFirst={item.isFirst} isLast={item.isLast}>
-      <RoomRow room={item.room} />
+      <RoomRow roomId={item.room.id} />
     </ListCell>
   );
 }

@@ -15,6 +15,7 @@ import { sendMessageHandler } from '../../../sync/messages/message-outbox';
 import { isItemOfKind } from '../../../sync/outbox/outbox-handler';
 import { isFailedItem } from '../../../sync/outbox/outbox-rules';
 import { useRoomOutbox } from '../../../sync/outbox/use-room-outbox';
+import { useRoomEntry } from '../../../sync/rooms/use-room-entries';
 import { spacing } from '../../../theme/metrics';
 import type { RoomListEntry } from '../../../types/rooms';
 import { CountBadge } from '../../../ui/badge';
@@ -25,7 +26,13 @@ import { Text } from '../../../ui/text';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { RoomPreview } from './room-preview';
 
-export const RoomRow = memo(function RoomRow({ room }: { room: RoomListEntry }): ReactNode {
+/** Subscribes to its own entry, so that a message in one room does not re-render the list. */
+export function RoomRow({ roomId }: { roomId: string }): ReactNode {
+  const entry = useRoomEntry(roomId);
+  return entry && <RoomRowContent room={entry} />;
+}
+
+const RoomRowContent = memo(function RoomRowContent({ room }: { room: RoomListEntry }): ReactNode {
   const name = useRoomName(room);
   const hasLargeText = useHasLargeText();
   const outboxItems = useRoomOutbox(room.id);

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { setRoomMuted } from '../../../api/rooms/room-requests';
 import { showErrorToast } from '../../../components/show-error-toast';
 import { isJoinedRoom } from '../../../sync/rooms/use-rooms';
-import type { Room, RoomListEntry } from '../../../types/rooms';
+import type { JoinedRoom, Room } from '../../../types/rooms';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { SwitchRow } from '../../../ui/switch';
@@ -22,7 +22,7 @@ export function PreferencesSection({ room }: { room: Room }): ReactNode {
   );
 }
 
-function NotificationsRow({ room }: { room: RoomListEntry }): ReactNode {
+function NotificationsRow({ room }: { room: JoinedRoom }): ReactNode {
   const queryClient = useQueryClient();
   const muteMutation = useMutation({
     mutationFn: (muted: boolean) => setRoomMuted(queryClient, room.id, muted),
