@@ -7,6 +7,8 @@ import { useServices } from '../services/services';
 import { restoreData, watchSession } from './data-lifecycle';
 
 function subscribeToAppState(setFocused: (isFocused: boolean) => void) {
+  // Android can remount the app in a running process, whose focusManager last heard `background`.
+  setFocused(AppState.currentState !== 'background');
   // iOS is `inactive` under a system dialog or the app switcher, where the socket stays open.
   const subscription = AppState.addEventListener('change', (state) => setFocused(state !== 'background'));
   return () => subscription.remove();

@@ -90,6 +90,16 @@ describe('read marker', () => {
     expect(await findInFeed('New · Today')).toBeVisible();
   });
 
+  it('advances after the app is remounted in the same process', async () => {
+    const { ada, ben, room, route } = await createConversation(server);
+    await sendMessage(ben, room, 'Hello');
+    const app = await renderApp({ user: ada });
+
+    await app.restart(route);
+
+    await waitForUnreadCount(ada, 0);
+  });
+
   it('puts a message that arrives in the background under the New line', async () => {
     const { ada, ben, room, route } = await createConversation(server);
     await renderApp({ user: ada, route });
