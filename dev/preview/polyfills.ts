@@ -32,9 +32,9 @@ export function installPolyfills(): void {
   // A browser has no native views to restyle.
   Appearance.setColorScheme = () => {};
 
-  // On a phone, a multiline input grows with its text.
+  // On a phone, a multiline input grows with its text, and no text font supplies a monochrome emoji.
   const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content; }';
+  style.textContent = 'textarea { field-sizing: content; } * { font-variant-emoji: unicode !important; }';
   document.head.append(style);
 
   suppressClickAfterLongPress();
