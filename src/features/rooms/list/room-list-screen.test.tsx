@@ -89,9 +89,8 @@ it('retries a message that was not sent', async () => {
   await queueMessage({ roomId: room.id, text: 'hello' });
   await waitFor(() => expect(useOutboxStore.getState().items).toMatchObject([{ errorCode: 'room_archived' }]));
   await ada.api.patch(`/rooms/${room.id}`, { archived: false });
-  await screen.findByText('Not sent – tap to retry');
 
-  await pressButton('Retry sending in design');
+  await pressButton(/Not sent – tap to retry/);
 
   await waitUntilTextIsGone('Not sent – tap to retry');
   await waitFor(async () => expect(await listMessages(ada, room)).toMatchObject([{ text: 'hello' }]));

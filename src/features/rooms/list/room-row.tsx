@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,8 +37,13 @@ const RoomRowContent = memo(function RoomRowContent({ room }: { room: RoomListEn
   const hasLargeText = useHasLargeText();
   const outboxItems = useRoomOutbox(room.id);
   const failedItems = outboxItems.filter(isFailedItem);
+  const hasFailed = failedItems.length > 0;
   const queuedSends = outboxItems.filter((item) => isItemOfKind(item, sendMessageHandler));
   const unreadCount = room.muted ? 0 : room.unreadCount;
+
+  function retryFailedItems(): void {
+    for (const { clientTempId } of failedItems) retryOutboxItem(clientTempId);
+  }
 
   function openRoom(): void {
     // A failed reply shows only in its thread, which the user could not find from the feed.
@@ -75,17 +80,11 @@ const RoomRowContent = memo(function RoomRowContent({ room }: { room: RoomListEn
         </View>
       }
       isControlFixed
+      // While a press retries, this button opens the room without sending anything.
       control={
-        failedItems.length > 0 && (
-          <IconButton
-            icon={RotateCw}
-            color="danger"
-            label={`Retry sending in ${name}`}
-            onPress={() => failedItems.forEach((item) => retryOutboxItem(item.clientTempId))}
-          />
-        )
+        hasFailed && <IconButton icon={ChevronRight} color="textTertiary" label={`Open ${name}`} onPress={openRoom} />
       }
-      onPress={openRoom}
+      onPress={hasFailed ? retryFailedItems : openRoom}
     />
   );
 });
