@@ -9,7 +9,6 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   'lucide-react-native',
-  'rn-emoji-keyboard',
   'uuid',
 ];
 

@@ -21,10 +21,10 @@ interface EmojiButtonProps {
   onLongPress?: () => void;
 }
 
-export function EmojiButton({ entry: { emoji, name }, onSelect, onLongPress }: EmojiButtonProps): ReactNode {
+export function EmojiButton({ entry: { emoji, label }, onSelect, onLongPress }: EmojiButtonProps): ReactNode {
   return (
     <Pressable
-      aria-label={name}
+      aria-label={label}
       feedback="highlight"
       longPressLabel="Choose a skin tone"
       onPress={() => onSelect(emoji)}
@@ -70,7 +70,7 @@ export function EmojiGrid({ entries, onSelect, onShowSkinTones }: EmojiGridProps
               key={entry.emoji}
               entry={entry}
               onSelect={onSelect}
-              onLongPress={entry.toneEnabled ? () => onShowSkinTones(entry) : undefined}
+              onLongPress={entry.skins ? () => onShowSkinTones(entry) : undefined}
             />
           ))}
         </View>

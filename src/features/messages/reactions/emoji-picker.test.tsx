@@ -40,7 +40,7 @@ it('offers skin tones on a long press', async () => {
   await fillField('Search emoji', 'thumbs up');
   fireEvent(await screen.findByRole('button', { name: 'thumbs up' }), 'longPress');
 
-  await pressButton('thumbs up, medium skin tone');
+  await pressButton('thumbs up: medium skin tone');
 
   expect(await findInFeed('👍🏽 1')).toBeVisible();
 });

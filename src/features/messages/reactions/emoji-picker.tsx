@@ -26,7 +26,7 @@ export function showEmojiPicker(): Promise<string | undefined> {
 function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void }): ReactNode {
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
-  const [selectedCategory, setSelectedCategory] = useState<EmojiCategory>('smileys_emotion');
+  const [selectedCategory, setSelectedCategory] = useState<EmojiCategory>(EMOJI_CATEGORIES[0]);
   const [skinToneEntry, setSkinToneEntry] = useState<EmojiEntry>();
   const query = searchText.trim();
 
@@ -54,11 +54,11 @@ function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void }): React
             </View>
           ) : (
             <ChipRow>
-              {EMOJI_CATEGORIES.map(({ category, label }) => (
+              {EMOJI_CATEGORIES.map((category) => (
                 <Chip
-                  key={category}
+                  key={category.group}
                   role="radio"
-                  label={label}
+                  label={category.label}
                   selected={!query && category === selectedCategory}
                   onPress={() => selectCategory(category)}
                 />
@@ -68,7 +68,7 @@ function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void }): React
         </View>
         <EmojiGrid
           // A new key scrolls back to the first column.
-          key={`${selectedCategory}/${query}`}
+          key={`${selectedCategory.group}/${query}`}
           entries={query ? searchEmojis(query) : listCategoryEmojis(selectedCategory)}
           onSelect={onSelect}
           onShowSkinTones={setSkinToneEntry}
