@@ -11,6 +11,7 @@ import type { Message } from '../types/messages';
 import { IconButton, type IconButtonProps } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
+import { useHasLargeText } from '../ui/use-has-large-text';
 import { SenderAvatar, SenderBadge, useSenderName } from './message-sender';
 import { useRoomTitle } from './use-room-title';
 
@@ -25,6 +26,7 @@ interface MessagePreviewRowProps {
 /** A list row for a message outside its conversation. Pressing it opens the message in context. */
 export function MessagePreviewRow({ message, action, children }: MessagePreviewRowProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const senderName = useSenderName(message);
   const roomTitle = useRoomTitle(useRoom(message.roomId).data);
 
@@ -34,12 +36,16 @@ export function MessagePreviewRow({ message, action, children }: MessagePreviewR
         <SenderAvatar sender={message} size={36} />
         <View style={styles.body}>
           <View style={action && styles.headingBesideAction}>
-            <View style={styles.senderLine}>
+            <View style={[styles.senderLine, hasLargeText && styles.wrappingLine]}>
               <Text variant="label" numberOfLines={1} style={styles.senderName}>
                 {senderName}
               </Text>
               <SenderBadge sender={message} />
-              <Text variant="caption" color="textTertiary" style={[styles.date, !action && styles.trailingDate]}>
+              <Text
+                variant="caption"
+                color="textTertiary"
+                style={[styles.date, !action && !hasLargeText && styles.trailingDate]}
+              >
                 {formatDate(message.createdAt)}
               </Text>
             </View>
@@ -66,7 +72,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   headingBesideAction: { paddingRight: spacing.xxxl },
-  senderLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  senderLine: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrappingLine: { flexWrap: 'wrap' },
   senderName: { flexShrink: 1 },
   date: { flexShrink: 0 },
   trailingDate: { marginLeft: 'auto' },

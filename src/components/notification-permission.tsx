@@ -7,6 +7,7 @@ import { createWorkspaceKey } from '../api/query-keys';
 import type { QueryDefinition } from '../api/query-options';
 import type { PushService } from '../services/push-service';
 import { useServices } from '../services/services';
+import { maxFontScales } from '../theme/typography';
 import { Banner } from '../ui/banner';
 
 /** Refetched whenever the app returns to the foreground, for example from the system settings. */
@@ -29,6 +30,7 @@ export function NotificationPermissionBanner({ style }: { style?: StyleProp<View
       icon={BellOff}
       message="Notifications are off. Badges in the app still work."
       action={{ label: 'Settings', onPress: () => systemSettings.openAppSettings() }}
+      maxFontSizeMultiplier={maxFontScales.compact}
       style={style}
     />
   );

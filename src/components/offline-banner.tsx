@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { type ConnectionStatus, useConnectionStore } from '../store/connection-store';
 import { spacing } from '../theme/metrics';
+import { maxFontScales } from '../theme/typography';
 import { Banner } from '../ui/banner';
 
 const CAUSES: Partial<Record<ConnectionStatus, string>> = {
@@ -15,7 +16,14 @@ const CAUSES: Partial<Record<ConnectionStatus, string>> = {
 export function OfflineBanner({ consequence = 'Messages will send later.' }: { consequence?: string }): ReactNode {
   const cause = useConnectionStore(({ status }) => CAUSES[status]);
   if (!cause) return null;
-  return <Banner icon={CloudOff} message={`${cause} ${consequence}`} style={styles.banner} />;
+  return (
+    <Banner
+      icon={CloudOff}
+      message={`${cause} ${consequence}`}
+      maxFontSizeMultiplier={maxFontScales.compact}
+      style={styles.banner}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { maxFontScales } from '../theme/typography';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import type { IconButtonProps } from '../ui/icon-button';
@@ -32,7 +33,9 @@ export function SettingsFormScreen({
       header={<SettingsHeader leading="close" {...headerProps} />}
       footer={
         <>
-          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          {errorMessage ? (
+            <Banner tone="danger" message={errorMessage} maxFontSizeMultiplier={maxFontScales.compact} />
+          ) : null}
           {notice}
           <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
         </>

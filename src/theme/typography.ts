@@ -27,5 +27,15 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Limits for `maxFontSizeMultiplier`. `compact` is for text in bars and badges, whose space is fixed. */
-export const maxFontScales = { content: 2, heading: 1.5, compact: 1.3 } as const;
+const MAX_SHORT_TITLE_LENGTH = 48;
+
+/** A title that contains a long name is set in smaller type. */
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_SHORT_TITLE_LENGTH ? 'headline' : 'title';
+}
+
+/**
+ * Limits for `maxFontSizeMultiplier`. `control` keeps a button, a chip or a search field on one line. `compact` is for
+ * badges, and for bars that stay on screen and would leave no room for the content.
+ */
+export const maxFontScales = { content: 2, heading: 1.5, control: 1.5, compact: 1.3 } as const;

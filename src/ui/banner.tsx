@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { tones, type Tone } from '../theme/tones';
+import { maxFontScales } from '../theme/typography';
 import { useAnnouncement } from './announce';
 import { TextButton } from './button';
 import { Icon } from './icon';
@@ -19,6 +20,7 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
   /** Whether screen readers speak `message` as it appears. By default they do for the tones of an outcome. */
   isAnnounced?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function Banner({
   icon = CircleAlert,
   action,
   isAnnounced = OUTCOME_TONES.includes(tone),
+  maxFontSizeMultiplier = maxFontScales.content,
   style,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
@@ -36,7 +39,13 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} size={16} color={foreground} />
-      <Text role="alert" variant="label" color={foreground} style={styles.message}>
+      <Text
+        role="alert"
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && <TextButton color={foreground} {...action} />}

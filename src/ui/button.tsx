@@ -5,6 +5,7 @@ import type { ColorName } from '../theme/colors';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { tones } from '../theme/tones';
+import { maxFontScales } from '../theme/typography';
 import { Icon } from './icon';
 import { Pressable, type PressableProps } from './pressable';
 import { Spinner } from './spinner';
@@ -53,7 +54,13 @@ export function Button({
       {...pressableProps}
     >
       {loading ? <Spinner color={foreground} /> : icon && <Icon icon={icon} color={foreground} />}
-      <Text variant={size === 'small' ? 'label' : 'headline'} color={foreground} align="center" style={styles.label}>
+      <Text
+        variant={size === 'small' ? 'label' : 'headline'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.control}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>
@@ -71,7 +78,7 @@ export function TextButton({
   return (
     <Pressable style={[styles.button, styles.text, style]} {...pressableProps}>
       {icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant="label" color={color} style={styles.label}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScales.control} style={styles.label}>
         {label}
       </Text>
     </Pressable>

@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
+import { maxFontScales } from '../theme/typography';
 
 const COLUMN_GAP = spacing.xs;
 const CHIP_PADDING = 2 * spacing.md;
@@ -17,7 +18,8 @@ export function ChipGrid({ labelWidth, children }: ChipGridProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const chipCount = Children.count(children);
   const gridWidth = width - 2 * spacing.page + COLUMN_GAP;
-  const maxColumnCount = Math.max(1, Math.floor(gridWidth / (labelWidth * fontScale + CHIP_PADDING + COLUMN_GAP)));
+  const chipWidth = labelWidth * Math.min(fontScale, maxFontScales.control) + CHIP_PADDING;
+  const maxColumnCount = Math.max(1, Math.floor(gridWidth / (chipWidth + COLUMN_GAP)));
   const rowCount = Math.ceil(chipCount / maxColumnCount);
   const columnCount = Math.ceil(chipCount / rowCount);
   // Rounding down keeps the last column from wrapping.

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createStyles } from '../theme/create-styles';
 import { radii, sizes, spacing } from '../theme/metrics';
+import { maxFontScales } from '../theme/typography';
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
 import { Pressable, type PressableProps } from './pressable';
@@ -41,7 +42,13 @@ export function Chip({
       {...pressableProps}
     >
       <View style={[styles.chip, selected && styles.selectedChip]}>
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.control}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={14} color={color} />}

@@ -4,10 +4,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { createStyles } from '../theme/create-styles';
 import { durations, radii, spacing, zIndices } from '../theme/metrics';
+import { getTitleVariant, maxFontScales } from '../theme/typography';
 import { Button, ButtonRow } from './button';
 import { Card } from './card';
 import { Text } from './text';
 import { useHardwareBack } from './use-hardware-back';
+import { useHasLargeText } from './use-has-large-text';
 
 export interface DialogOptions {
   /** A question that names the object, such as `Delete “design”?`. */
@@ -42,6 +44,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   useHardwareBack(true, onCancel);
   return (
     <Animated.View
@@ -56,13 +59,17 @@ export function Dialog({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, hasLargeText && styles.largeTextContent]}
         >
           <Card style={styles.card}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={getTitleVariant(title)} maxFontSizeMultiplier={maxFontScales.heading}>
               {title}
             </Text>
-            {message ? <Text color="textSecondary">{message}</Text> : null}
+            {message ? (
+              <Text variant={hasLargeText ? 'subhead' : 'body'} color="textSecondary">
+                {message}
+              </Text>
+            ) : null}
             {children}
             <ButtonRow>
               <Button label={cancelLabel} variant="neutral" size="small" onPress={onCancel} />
@@ -91,5 +98,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.xxl,
     paddingVertical: 2 * spacing.xxxl,
   },
+  largeTextContent: { paddingHorizontal: spacing.sm },
   card: { width: '100%', maxWidth: 380, gap: spacing.lg, padding: spacing.xl, borderRadius: radii.sheet },
 }));

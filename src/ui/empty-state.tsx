@@ -9,6 +9,7 @@ import type { Tone } from '../theme/tones';
 import { Button, type ButtonProps } from './button';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
+import { useHasLargeText } from './use-has-large-text';
 
 // In points at the default text size. Below it, the illustration would push the action off the screen.
 const MIN_ILLUSTRATED_HEIGHT = 450;
@@ -37,14 +38,20 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, hasLargeText && styles.largeTextContainer]}>
       {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration {...illustrationProps} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
       {description ? (
-        <Text color="textSecondary" align="center" style={styles.description}>
+        <Text
+          variant={hasLargeText ? 'subhead' : 'body'}
+          color="textSecondary"
+          align="center"
+          style={styles.description}
+        >
           {description}
         </Text>
       ) : null}
@@ -60,7 +67,11 @@ export function EmptyState({
 export function ScrollingEmptyState(stateProps: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView keyboardDismissMode="interactive" contentContainerStyle={styles.scrollContent}>
+    <ScrollView
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
       <EmptyState {...stateProps} />
     </ScrollView>
   );
@@ -89,6 +100,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xxl,
     paddingBottom: 2 * spacing.xxxl,
   },
+  largeTextContainer: { paddingHorizontal: spacing.sm },
   description: { maxWidth: 300 },
   actions: { minWidth: 240, maxWidth: '100%', gap: spacing.md, marginTop: spacing.md },
   illustration: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },

@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { EmptyState, type EmptyStateProps } from './empty-state';
+import { ScrollingEmptyState, type EmptyStateProps } from './empty-state';
 
 interface ErrorStateProps extends Partial<EmptyStateProps> {
   /** What went wrong, in the user's words. */
@@ -12,5 +12,7 @@ interface ErrorStateProps extends Partial<EmptyStateProps> {
 
 export function ErrorState({ onRetry, ...stateProps }: ErrorStateProps): ReactNode {
   const retryAction = onRetry && { label: 'Retry', icon: RotateCw, onPress: onRetry };
-  return <EmptyState icon={TriangleAlert} tone="warning" sideIcons={null} action={retryAction} {...stateProps} />;
+  return (
+    <ScrollingEmptyState icon={TriangleAlert} tone="warning" sideIcons={null} action={retryAction} {...stateProps} />
+  );
 }

@@ -7,7 +7,7 @@ import { matchesSearchText } from '../lib/match-search-text';
 import { createStyles } from '../theme/create-styles';
 import { sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
-import { typography } from '../theme/typography';
+import { maxFontScales, typography } from '../theme/typography';
 import { Chip } from './chip';
 import { Footnote } from './footnote';
 import { ListRow } from './list-row';
@@ -20,6 +20,8 @@ const MAX_ROW_COUNT = 40;
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
 // The picker always sets a maximum height.
 const UNBOUNDED_HEIGHT = 100_000;
+// Spread, because the picker's type declarations omit `itemLabelProps`.
+const ITEM_LABEL_PROPS = { itemLabelProps: { numberOfLines: 2, maxFontSizeMultiplier: maxFontScales.content } };
 
 export interface FilterOption<Value extends string> {
   value: Value;
@@ -122,6 +124,7 @@ function OptionList<Value extends string>({
           listItemLabelStyle={styles.label}
           iconContainerStyle={styles.leading}
           itemProps={{ accessibilityRole: 'button' }}
+          {...ITEM_LABEL_PROPS}
           showTickIcon={false}
           ListEmptyComponent={() => <ListRow title="No matches" />}
         />
@@ -139,6 +142,8 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.row,
     marginLeft: spacing.lg,
     paddingLeft: 0,
+    paddingRight: spacing.lg,
+    paddingVertical: 10,
     borderBottomWidth: sizes.divider,
     borderBottomColor: colors.border,
   },

@@ -124,7 +124,9 @@ export function ListRow({
           {content}
         </View>
       )}
-      {control && <View style={[styles.control, styles.divider]}>{control}</View>}
+      {control && (
+        <View style={[styles.control, hasStackedControl && styles.stackedControl, styles.divider]}>{control}</View>
+      )}
     </View>
   );
 }
@@ -155,8 +157,9 @@ const useStyles = createStyles(({ colors }) => ({
   },
   value: { flexShrink: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  inlineDetails: { maxWidth: '58%' },
+  inlineDetails: { maxWidth: '50%' },
   stackedDetails: { flexWrap: 'wrap', paddingTop: spacing.xs },
   wrappingDetails: { maxWidth: '100%', paddingTop: 0 },
   control: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: spacing.lg },
+  stackedControl: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 }));

@@ -73,6 +73,6 @@ const useStyles = createStyles(({ colors }) => ({
   cell: { overflow: 'hidden', backgroundColor: colors.surface, borderCurve: 'continuous' },
   firstCell: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastCell: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  // Every row draws a divider below itself; the last one falls outside the cell.
-  clippedDivider: { marginBottom: -sizes.divider },
+  // Every row draws a divider below itself; the last one falls outside the cell, also after pixel rounding.
+  clippedDivider: { marginBottom: -2 * sizes.divider },
 }));

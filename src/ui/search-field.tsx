@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../theme/create-styles';
 import { radii, sizes, spacing } from '../theme/metrics';
+import { maxFontScales } from '../theme/typography';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { TextInput, type TextInputProps } from './text-input';
@@ -30,6 +31,7 @@ export function SearchField({ label, value, onChangeText, style, ...inputProps }
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={maxFontScales.control}
         style={styles.input}
         {...inputProps}
       />

@@ -8,6 +8,7 @@ import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
+import { useHasLargeText } from './use-has-large-text';
 
 export interface Segment<Value extends string> {
   value: Value;
@@ -32,6 +33,8 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  // With large text, the longest label needs more than an equal share.
+  const widthStyle = useHasLargeText() ? styles.proportionalWidth : styles.equalWidth;
 
   function selectValue(nextValue: Value): void {
     if (nextValue === value) return;
@@ -50,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => selectValue(segment.value)}
-            style={[styles.touchTarget, !compact && styles.equalWidth]}
+            style={[styles.touchTarget, !compact && widthStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {segment.icon && <Icon icon={segment.icon} size={16} color={color} />}
@@ -75,6 +78,7 @@ const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.capsule, backgroundColor: colors.surfaceMuted },
   touchTarget: { height: sizes.touchTarget, padding: 3 },
   equalWidth: { flex: 1 },
+  proportionalWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -6,10 +6,13 @@ import { durations, radii, sizes } from '../theme/metrics';
 import { playSelectionHaptic } from './haptics';
 import { ListRow, type ListRowProps } from './list-row';
 import { Pressable, type PressableProps } from './pressable';
+import { useHasLargeText } from './use-has-large-text';
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
+// Below it, a one-word title such as "Notifications" does not fit beside the switch.
+const MIN_INLINE_SWITCH_WIDTH = 180;
 
 interface SwitchState {
   value: boolean;
@@ -28,9 +31,9 @@ export function Switch({ label, disabled, ...state }: SwitchState & { label: str
 
 /** A row that toggles when any part of it is pressed. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchState & Omit<ListRowProps, 'value'>): ReactNode {
-  return (
-    <ListRow indicator={<SwitchTrack value={value} />} {...createSwitchProps({ value, onValueChange })} {...rowProps} />
-  );
+  const track = <SwitchTrack value={value} />;
+  const trackProps = useHasLargeText(MIN_INLINE_SWITCH_WIDTH) ? { trailing: track } : { indicator: track };
+  return <ListRow {...trackProps} {...createSwitchProps({ value, onValueChange })} {...rowProps} />;
 }
 
 function createSwitchProps({

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createStyles } from '../theme/create-styles';
 import { durations, floatingShadow, radii, sizes, spacing, zIndices } from '../theme/metrics';
+import { maxFontScales } from '../theme/typography';
 import { announceMessage } from './announce';
 import { TextButton } from './button';
 import { Text } from './text';
@@ -53,7 +54,14 @@ export function ToastHost(): ReactNode {
   return (
     <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Animated.View entering={FadeIn.duration(durations.long)} style={styles.toast}>
-        <Text role="status" variant="subhead" weight="semibold" color="onInverseSurface" style={styles.message}>
+        <Text
+          role="status"
+          variant="subhead"
+          weight="semibold"
+          color="onInverseSurface"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && (

@@ -3,16 +3,15 @@ import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode, type RefObject } from 'react';
-import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput as NativeTextInput, type TextStyle } from 'react-native';
 
 import { createStyles } from '../../theme/create-styles';
 import { floatingShadow, radii, sizes, spacing } from '../../theme/metrics';
-import { typography } from '../../theme/typography';
+import { maxFontScales, typography } from '../../theme/typography';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Pressable } from '../../ui/pressable';
 import { TextInput } from '../../ui/text-input';
-import { useHasLargeText } from '../../ui/use-has-large-text';
 import { completeWord, getWordBeforeCaret } from './completion';
 import { FormattingToolbar } from './formatting-toolbar';
 import { LengthCounter } from './length-counter';
@@ -25,8 +24,10 @@ export const COMPOSER_MIN_HEIGHT = 52;
 const MAX_LINE_COUNT = 6;
 // With large text, six lines would fill the space above the keyboard.
 const MAX_WINDOW_FRACTION = 0.25;
-const INPUT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 const SUBMIT_CIRCLE_SIZE = 36;
+// Three buttons, and the capsule's margins and padding.
+const WIDTH_BESIDE_INPUT = 3 * sizes.touchTarget + 36;
+const AVERAGE_CHARACTER_WIDTH = 8.2;
 
 interface ComposerProps {
   value: string;
@@ -48,6 +49,21 @@ interface ComposerProps {
   children?: ReactNode;
 }
 
+/** Centers one line of text beside the buttons, and limits the input to a whole number of lines. */
+function calculateInputSize(windowHeight: number, fontScale: number): TextStyle {
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, maxFontScales.content);
+  const padding = Math.max(0, (sizes.touchTarget - lineHeight) / 2);
+  const lineCount = Math.min(MAX_LINE_COUNT, Math.floor((windowHeight * MAX_WINDOW_FRACTION) / lineHeight));
+  // iOS gives a multiline input its own top padding unless paddingTop is set.
+  return { paddingTop: padding, paddingBottom: padding, maxHeight: lineCount * lineHeight + 2 * padding };
+}
+
+/** Keeps only the verb of a placeholder that would wrap, such as "Reply" of "Reply in thread". */
+function shortenPlaceholder(placeholder: string, windowWidth: number, fontScale: number): string {
+  const textWidth = placeholder.length * AVERAGE_CHARACTER_WIDTH * fontScale;
+  return textWidth <= windowWidth - WIDTH_BESIDE_INPUT ? placeholder : placeholder.replace(/ .*/, '');
+}
+
 /** The capsule in which Markdown is written. Its owner holds the text and positions it above the keyboard. */
 export function Composer({
   value,
@@ -64,19 +80,12 @@ export function Composer({
   children,
 }: ComposerProps): ReactNode {
   const styles = useStyles();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const editor = useEditor(value, onChangeText);
   const [isToolbarVisible, setIsToolbarVisible] = useState(false);
-  const hasLargeText = useHasLargeText();
 
-  // At large text sizes only the placeholder's verb fits on one line, such as "Reply" of "Reply in thread".
-  const visiblePlaceholder = hasLargeText ? placeholder.split(' ')[0] : placeholder;
   const remainingCount = maxLength - [...value.trim()].length;
   const isSubmitEnabled = canSubmit && remainingCount >= 0;
-  const maxTextHeight = Math.min(
-    MAX_LINE_COUNT * typography.body.lineHeight * fontScale,
-    windowHeight * MAX_WINDOW_FRACTION,
-  );
 
   function applyEdit(state: EditorState): void {
     editor.applyEdit(state);
@@ -98,8 +107,8 @@ export function Composer({
           multiline
           nativeID={inputNativeId}
           aria-label={placeholder}
-          placeholder={visiblePlaceholder}
-          style={[styles.input, !onAttach && styles.leadingInput, { maxHeight: maxTextHeight + 2 * INPUT_PADDING }]}
+          placeholder={shortenPlaceholder(placeholder, windowWidth, fontScale)}
+          style={[styles.input, !onAttach && styles.leadingInput, calculateInputSize(windowHeight, fontScale)]}
           {...editor.inputProps}
         />
         <IconButton
@@ -133,14 +142,7 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: floatingShadow,
   },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', padding: (COMPOSER_MIN_HEIGHT - sizes.touchTarget) / 2 },
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    paddingLeft: spacing.xs,
-    // iOS gives a multiline input its own top padding unless paddingTop is set.
-    paddingTop: INPUT_PADDING,
-    paddingBottom: INPUT_PADDING,
-  },
+  input: { flex: 1, minHeight: sizes.touchTarget, paddingLeft: spacing.xs },
   leadingInput: { paddingLeft: spacing.lg },
   submitButton: { padding: (sizes.touchTarget - SUBMIT_CIRCLE_SIZE) / 2 },
   submitCircle: {

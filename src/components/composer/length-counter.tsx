@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../lib/format-count';
 import { spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import { useAnnouncement } from '../../ui/announce';
 import { Text } from '../../ui/text';
 
@@ -15,7 +16,12 @@ export function LengthCounter({ remainingCount }: { remainingCount: number }): R
   if (remainingCount > WARNING_THRESHOLD) return null;
 
   return (
-    <Text variant="caption" color={isOverLimit ? 'danger' : 'textTertiary'} style={styles.counter}>
+    <Text
+      variant="caption"
+      color={isOverLimit ? 'danger' : 'textTertiary'}
+      maxFontSizeMultiplier={maxFontScales.compact}
+      style={styles.counter}
+    >
       {`${formatCount(Math.abs(remainingCount), 'character')} ${isOverLimit ? 'too many' : 'left'}`}
     </Text>
   );

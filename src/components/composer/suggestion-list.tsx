@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { createStyles } from '../../theme/create-styles';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 
@@ -37,10 +38,17 @@ export function SuggestionList({ suggestions, onSelect }: SuggestionListProps): 
           style={styles.row}
         >
           {suggestion.leading}
-          <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+          <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.compact} style={styles.title}>
             {suggestion.title}
           </Text>
-          <Text variant="subhead" color="textTertiary" numberOfLines={1} align="right" style={styles.description}>
+          <Text
+            variant="subhead"
+            color="textTertiary"
+            numberOfLines={1}
+            align="right"
+            maxFontSizeMultiplier={maxFontScales.compact}
+            style={styles.description}
+          >
             {suggestion.description}
           </Text>
         </Pressable>

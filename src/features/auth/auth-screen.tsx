@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from '../../theme/metrics';
 import { Header } from '../../ui/header';
 import { Logo } from '../../ui/logo';
 import { FormScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 
 interface AuthScreenProps {
   title: string;
@@ -13,13 +15,22 @@ interface AuthScreenProps {
   /** Shows a back button in place of the logo. */
   hasBackButton?: boolean;
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** The page layout of every screen that precedes sign-in. */
-export function AuthScreen({ title, description, hasBackButton, footer, children }: AuthScreenProps): ReactNode {
+export function AuthScreen({
+  title,
+  description,
+  hasBackButton,
+  footer,
+  scrollRef,
+  children,
+}: AuthScreenProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <FormScreen header={hasBackButton && <Header />} footer={footer}>
+    <FormScreen header={hasBackButton && <Header />} footer={footer} scrollRef={scrollRef}>
       {!hasBackButton && <View style={styles.spacer} />}
       <View style={styles.heading}>
         {!hasBackButton && (
@@ -27,11 +38,11 @@ export function AuthScreen({ title, description, hasBackButton, footer, children
             <Logo size={72} />
           </View>
         )}
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={hasLargeText ? 'title' : 'display'}>
           {title}
         </Text>
         {description ? (
-          <Text color="textSecondary" style={styles.description}>
+          <Text variant={hasLargeText ? 'subhead' : 'body'} color="textSecondary" style={styles.description}>
             {description}
           </Text>
         ) : null}

@@ -3,11 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import ServerIcon from 'lucide-react-native/icons/server';
 import ServerOff from 'lucide-react-native/icons/server-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { isSecureUrl } from '../../lib/server-address';
 import { saveServer } from '../../store/server-store';
+import { spacing } from '../../theme/metrics';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { Footnote } from '../../ui/footnote';
@@ -24,6 +26,12 @@ export function ConnectScreen(): ReactNode {
   const params = useLocalSearchParams<{ address?: string }>();
   const { address, changeAddress, checkServer, isChecking, addressError, connectionError, reachedServer } =
     useServerCheck(params.address);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // On a small screen the result is below the edge.
+  function scrollToResult(): void {
+    if (addressError || connectionError || reachedServer) scrollRef.current?.scrollToEnd();
+  }
 
   async function submitAddress(): Promise<void> {
     // The result appears below the field, where the keyboard would cover it.
@@ -35,6 +43,7 @@ export function ConnectScreen(): ReactNode {
 
   return (
     <AuthScreen
+      scrollRef={scrollRef}
       hasBackButton={navigation.canGoBack()}
       title="Connect to your workspace"
       description="Enter the address your organisation gave you."
@@ -45,33 +54,35 @@ export function ConnectScreen(): ReactNode {
         </>
       }
     >
-      <TextField
-        label="Server address"
-        icon={ServerIcon}
-        placeholder="work.example.com"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="go"
-        value={address}
-        error={addressError}
-        onChangeText={changeAddress}
-        onSubmitEditing={submitAddress}
-      />
-      {reachedServer && (
-        <CheckResult
-          leading={<IconTile icon={Check} tone="success" />}
-          title={reachedServer.name}
-          subtitle={`Roomstead ${reachedServer.version} · ${isSecureUrl(reachedServer.url) ? 'Secure connection' : 'Not encrypted'}`}
+      <View style={{ gap: spacing.md }} onLayout={scrollToResult}>
+        <TextField
+          label="Server address"
+          icon={ServerIcon}
+          placeholder="work.example.com"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="go"
+          value={address}
+          error={addressError}
+          onChangeText={changeAddress}
+          onSubmitEditing={submitAddress}
         />
-      )}
-      {connectionError && (
-        <CheckResult
-          leading={<IconTile icon={ServerOff} tone="danger" />}
-          title="Can't reach server"
-          subtitle={describeConnectionFailure(connectionError)}
-        />
-      )}
+        {reachedServer && (
+          <CheckResult
+            leading={<IconTile icon={Check} tone="success" />}
+            title={reachedServer.name}
+            subtitle={`Roomstead ${reachedServer.version} · ${isSecureUrl(reachedServer.url) ? 'Secure connection' : 'Not encrypted'}`}
+          />
+        )}
+        {connectionError && (
+          <CheckResult
+            leading={<IconTile icon={ServerOff} tone="danger" />}
+            title="Can't reach server"
+            subtitle={describeConnectionFailure(connectionError)}
+          />
+        )}
+      </View>
     </AuthScreen>
   );
 }

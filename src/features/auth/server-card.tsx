@@ -15,6 +15,7 @@ export function ServerCard({ server, onChange }: { server: Server; onChange?: ()
         leading={<IconTile icon={ServerIcon} />}
         title={server.name}
         subtitle={formatServerUrl(server.url)}
+        numberOfLines={1}
         emphasized
         control={onChange && <TextButton label="Change" aria-label="Change server" onPress={onChange} />}
       />

@@ -15,11 +15,14 @@ import { showActionSheet } from '../../ui/action-sheet';
 import { IconTile } from '../../ui/icon-tile';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { getKindDefinition, getNotificationRoute } from './notification-kinds';
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactNode {
   const styles = useStyles();
   const queryClient = useQueryClient();
+  const hasLargeText = useHasLargeText();
+  const lineLimit = hasLargeText ? 3 : 2;
   const { id, title, isRead, needsAction, createdAt } = notification;
   const { icon, tone } = getKindDefinition(notification.kind);
   const body = notification.body.replace(/\s+/g, ' ');
@@ -41,6 +44,12 @@ export function NotificationRow({ notification }: { notification: Notification }
     showActionSheet({ title, groups: [[toggleAction]] });
   }
 
+  const timeLabel = (
+    <Text variant="caption" color={isRead ? 'textTertiary' : 'primary'}>
+      {time}
+    </Text>
+  );
+  const unreadDot = <View style={[styles.dot, !isRead && styles.unreadDot]} />;
   return (
     <Pressable
       aria-label={`${isRead ? '' : 'Unread, '}${title}, ${body}, ${time}`}
@@ -53,24 +62,28 @@ export function NotificationRow({ notification }: { notification: Notification }
       <IconTile icon={icon} tone={tone} />
       <View style={styles.content}>
         <View style={[styles.line, styles.titleLine]}>
-          <Text variant="rowTitle" weight={isRead ? undefined : 'bold'} numberOfLines={2} style={styles.text}>
+          <Text variant="rowTitle" weight={isRead ? undefined : 'bold'} numberOfLines={lineLimit} style={styles.text}>
             {title}
           </Text>
-          <Text variant="caption" color={isRead ? 'textTertiary' : 'primary'}>
-            {time}
-          </Text>
+          {!hasLargeText && timeLabel}
         </View>
         <View style={styles.line}>
           <Text
             variant="subhead"
             color={isRead ? 'textTertiary' : 'textSecondary'}
-            numberOfLines={2}
+            numberOfLines={lineLimit}
             style={styles.text}
           >
             {body}
           </Text>
-          <View style={[styles.dot, !isRead && styles.unreadDot]} />
+          {!hasLargeText && unreadDot}
         </View>
+        {hasLargeText && (
+          <View style={styles.line}>
+            {timeLabel}
+            {unreadDot}
+          </View>
+        )}
       </View>
     </Pressable>
   );

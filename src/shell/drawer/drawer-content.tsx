@@ -10,6 +10,7 @@ import { getWorkspaceQuery } from '../../api/workspace/workspace-queries';
 import { formatServerUrl } from '../../lib/server-address';
 import { useServerStore } from '../../store/server-store';
 import { drawerEdgeShadow, spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import { Logo } from '../../ui/logo';
 import { Text } from '../../ui/text';
 import { ADMIN_DRAWER_ITEMS, MEMBER_DRAWER_ITEMS, type DrawerItem } from './drawer-items';
@@ -65,10 +66,10 @@ function WorkspaceHeading(): ReactNode {
     <View style={styles.heading}>
       <Logo size={46} />
       <View style={styles.headingText}>
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={maxFontScales.compact}>
           {workspace?.name ?? server.name}
         </Text>
-        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+        <Text variant="caption" color="textTertiary" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.compact}>
           {formatServerUrl(server.url)}
         </Text>
       </View>
@@ -78,7 +79,7 @@ function WorkspaceHeading(): ReactNode {
 
 const styles = StyleSheet.create({
   drawer: { flex: 1, paddingHorizontal: spacing.sm, boxShadow: drawerEdgeShadow },
-  items: { gap: spacing.xxs },
+  items: { gap: spacing.xxs, paddingBottom: spacing.sm },
   groupTitle: { paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   heading: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../../../theme/create-styles';
 import { sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import { Icon } from '../../../ui/icon';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
@@ -15,7 +16,7 @@ export function EditingBar({ onCancel }: { onCancel: () => void }): ReactNode {
   return (
     <View style={styles.bar}>
       <Icon icon={Pencil} size={16} color="primary" />
-      <Text variant="label" color="primary" style={styles.title}>
+      <Text variant="label" color="primary" maxFontSizeMultiplier={maxFontScales.compact} style={styles.title}>
         Editing message
       </Text>
       <IconButton icon={X} iconSize={18} color="textTertiary" label="Cancel editing" onPress={onCancel} />

@@ -8,6 +8,7 @@ import { getRoomPermissions } from '../../../components/room-permissions';
 import { showErrorToast } from '../../../components/show-error-toast';
 import { formatNames } from '../../../lib/format-names';
 import { floatingShadow, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import type { Message } from '../../../types/messages';
 import type { Room } from '../../../types/rooms';
 import { useAnnouncement } from '../../../ui/announce';
@@ -45,10 +46,10 @@ export function InviteOffer({ room, messages }: { room: Room; messages: Message[
   return (
     <Card style={styles.card}>
       <View style={styles.labels}>
-        <Text variant="label" numberOfLines={3}>
+        <Text variant="label" numberOfLines={3} maxFontSizeMultiplier={maxFontScales.compact}>
           {title}
         </Text>
-        <Text variant="caption" color="textTertiary">
+        <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={maxFontScales.compact}>
           {describeOffer(room, canAddMembers)}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { joinChannel, updateRoom } from '../../../api/rooms/room-requests';
 import { getRoomPermissions } from '../../../components/room-permissions';
 import { showErrorToast } from '../../../components/show-error-toast';
 import { floatingShadow, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import type { Room } from '../../../types/rooms';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -22,7 +23,7 @@ export function ReadOnlyBar({ room }: { room: Room }): ReactNode {
 
   return (
     <Card style={styles.bar}>
-      <Text variant="subhead" color="textSecondary" align="center">
+      <Text variant="subhead" color="textSecondary" align="center" maxFontSizeMultiplier={maxFontScales.compact}>
         {room.archived
           ? 'This room is archived. You can still read it.'
           : "You're previewing this channel. Join to write."}

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { isAutomatedSender, SenderAvatar, SenderBadge, useSenderName } from '../../../components/message-sender';
 import { showUserCard } from '../../../components/user-card';
@@ -10,6 +10,7 @@ import { createStyles } from '../../../theme/create-styles';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { useMessageActions } from '../actions/use-message-actions';
 import { AVATAR_SIZE, Bubble, BubbleColumn, MessagePressable, type GroupPosition } from './bubble';
 import { QueuedStatus, SentStatus } from './delivery-status';
@@ -63,11 +64,7 @@ function BubbleMessage({ message, ...position }: MessageItemProps): ReactNode {
     <View>
       {showsSender && <AvatarButton message={message} />}
       <BubbleColumn isOwn={isOwn}>
-        {showsSender && !isDeleted && (
-          <View style={[styles.senderLine, styles.bubbleSenderLine]}>
-            <SenderLabels message={message} />
-          </View>
-        )}
+        {showsSender && !isDeleted && <SenderLabels message={message} style={styles.bubbleSenderLabels} />}
         <Bubble isOwn={isOwn} isDeleted={isDeleted} onLongPress={showActions} {...position}>
           <MessageContent message={message} onLongPress={showActions} />
         </Bubble>
@@ -94,12 +91,13 @@ function AvatarButton({ message }: { message: OverlaidMessage }): ReactNode {
   );
 }
 
-function SenderLabels({ message }: { message: OverlaidMessage }): ReactNode {
+function SenderLabels({ message, style }: { message: OverlaidMessage; style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
   const senderName = useSenderName(message);
+  const hasLargeText = useHasLargeText();
 
   return (
-    <>
+    <View style={[styles.senderLabels, hasLargeText && styles.wrappingLabels, style]}>
       <Text variant="label" numberOfLines={1} style={styles.senderName}>
         {senderName}
       </Text>
@@ -107,7 +105,7 @@ function SenderLabels({ message }: { message: OverlaidMessage }): ReactNode {
       <Text variant="caption" color="textTertiary">
         {formatTime(message.createdAt)}
       </Text>
-    </>
+    </View>
   );
 }
 
@@ -121,7 +119,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   avatarButton: { position: 'absolute', width: sizes.touchTarget, height: sizes.touchTarget },
-  senderLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  bubbleSenderLine: { paddingLeft: spacing.xs },
+  senderLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  senderLabels: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrappingLabels: { flexWrap: 'wrap' },
+  bubbleSenderLabels: { maxWidth: '100%', paddingLeft: spacing.xs },
   senderName: { flexShrink: 1 },
 }));

@@ -18,6 +18,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { ChannelRow } from './channel-row';
 
 const NEW_CHANNEL_ACTION = { label: 'New channel', icon: Plus, onPress: () => router.navigate('/rooms/new') };
@@ -29,6 +30,7 @@ const ARCHIVED_ROOMS_ACTION = {
 
 export function BrowseChannelsScreen(): ReactNode {
   const channelsQuery = useQuery(getChannelsQuery());
+  const title = useHasLargeText() ? 'Channels' : 'Browse channels';
   const [searchText, setSearchText] = useState('');
 
   const isMatch = ({ archived, name, topic }: Channel) => !archived && matchesSearchText(searchText, [name, topic]);
@@ -50,9 +52,7 @@ export function BrowseChannelsScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      header={<Header leading="menu" title="Browse channels" actions={[ARCHIVED_ROOMS_ACTION, NEW_CHANNEL_ACTION]} />}
-    >
+    <Screen header={<Header leading="menu" title={title} actions={[ARCHIVED_ROOMS_ACTION, NEW_CHANNEL_ACTION]} />}>
       <OfflineBanner consequence="Joining needs a connection." />
       <SearchField label="Search channels" value={searchText} onChangeText={setSearchText} style={styles.search} />
       <QueryState query={channelsQuery} skeleton={<CardListSkeleton />}>

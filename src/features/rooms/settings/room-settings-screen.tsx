@@ -6,7 +6,9 @@ import { QueryState } from '../../../components/query-state';
 import { getRoomPermissions } from '../../../components/room-permissions';
 import { SettingsHeader } from '../../../components/settings-header';
 import { useRoom } from '../../../sync/rooms/use-rooms';
+import { EntityHeadingSkeleton } from '../../../ui/entity-heading';
 import { ScrollScreen } from '../../../ui/screen';
+import { ListSkeleton } from '../../../ui/skeleton';
 import { AppsAndWebhooksSection } from '../../integrations/apps-and-webhooks-section';
 import { AgentsAndBotsSection } from './agents-and-bots-section';
 import { LifecycleSection } from './lifecycle-section';
@@ -28,7 +30,7 @@ export function RoomSettingsScreen(): ReactNode {
 
   return (
     <ScrollScreen header={<SettingsHeader title="Room settings" actions={canEdit ? [editAction] : []} />}>
-      <QueryState query={roomQuery} notFoundTitle="This room was deleted">
+      <QueryState query={roomQuery} skeleton={<RoomSettingsSkeleton />} notFoundTitle="This room was deleted">
         {(room) => (
           <>
             <SummarySection room={room} />
@@ -43,5 +45,15 @@ export function RoomSettingsScreen(): ReactNode {
         )}
       </QueryState>
     </ScrollScreen>
+  );
+}
+
+function RoomSettingsSkeleton(): ReactNode {
+  return (
+    <>
+      <EntityHeadingSkeleton />
+      <ListSkeleton rowCount={2} />
+      <ListSkeleton rowCount={4} />
+    </>
   );
 }
