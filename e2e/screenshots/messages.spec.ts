@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createConversation, postAutomatedMessage } from '../../test/fixtures/conversations';
 import { listMessages, sendMessage } from '../../test/fixtures/messages';
 import { getRoomByName } from '../../test/fixtures/rooms';
-import { captureScreen, captureWithText } from '../support/capture-screen';
+import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
 import { longPress, setOnline, tapButton } from '../support/device';
 import { expect, test } from '../support/test';
 
@@ -47,6 +47,11 @@ test('Message actions', async ({ sampleUsers: { maya }, openApp }) => {
   await tapButton(page, 'Edit');
   await captureWithText(page, 'Editing message', 'message-editing');
   await tapButton(page, 'Cancel editing');
+
+  await longPress(getFeedText(page, 'Looks great'));
+  await tapButton(page, 'Delete');
+  await captureWithText(page, /^Delete .*\?$/, 'message-delete');
+  await tapButton(page, 'Cancel');
 
   await longPress(page.getByRole('button', { name: '👍 3 reactions' }));
   await captureWithText(page, 'Reactions', 'message-reactions');
@@ -113,7 +118,13 @@ test('Saved and pinned messages', async ({ sampleUsers: { maya, noor }, openApp 
   const room = await getRoomByName(maya, 'design');
   for (const { id } of (await listMessages(maya, room)).slice(0, 4)) await maya.api.put(`/messages/${id}/saved`);
 
-  await captureWithText(await openApp({ user: maya, route: '/saved' }), 'before noon', 'saved');
+  const page = await openApp({ user: maya, route: '/saved' });
+  await captureWithText(page, 'before noon', 'saved');
+  await page
+    .getByRole('button', { name: /^Remove/ })
+    .first()
+    .tap();
+  await captureWithText(page, 'Undo', 'saved-undo');
   await captureWithText(await openApp({ user: noor, route: '/saved' }), 'Nothing saved yet', 'saved-empty');
   await captureWithText(await openApp({ user: maya, route: `/rooms/${room.id}/pinned` }), 'Thursdays', 'pinned');
 });
@@ -125,7 +136,7 @@ test('Rooms that cannot be written to', async ({ sampleUsers: { maya, noor }, op
   await captureWithText(await openApp({ user: noor, route: `/rooms/${channel.id}` }), 'before noon', 'room-not-joined');
   await captureWithText(await openApp({ user: noor, route: `/rooms/${group.id}` }), 'have access', 'room-refused');
   await maya.api.patch(`/rooms/${channel.id}`, { archived: true });
-  await captureWithText(await openApp({ user: maya, route: `/rooms/${channel.id}` }), 'before noon', 'room-archived');
+  await captureWithText(await openApp({ user: maya, route: `/rooms/${channel.id}` }), 'Looks great', 'room-archived');
 });
 
 test('Room empty, loading and failed', async ({ server, openApp }) => {
@@ -133,12 +144,16 @@ test('Room empty, loading and failed', async ({ server, openApp }) => {
   const page = await openApp({ user: ada, route });
   await captureWithText(page, 'No messages yet', 'room-empty');
 
-  await page.route(/aroundMessageId/, () => {});
-  await page.goto(`${route}?messageId=${crypto.randomUUID()}`);
-  await expect(page.getByRole('textbox')).toBeVisible();
-  await captureScreen(page, 'room-loading');
+  await captureLoadStates(page, `${route}?messageId=${crypto.randomUUID()}`, /aroundMessageId/, 'room');
+});
 
-  await page.route(/aroundMessageId/, (request) => request.abort());
-  await page.reload();
-  await captureWithText(page, "Couldn't load this", 'room-failed');
+test('Thread, Saved and Pinned without content', async ({ server, openApp }) => {
+  const { ada, route } = await createConversation(server);
+  const page = await openApp({ user: ada, route: `${route}/pinned` });
+  await captureWithText(page, 'Nothing pinned yet', 'pinned-empty');
+
+  await captureLoadStates(page, '/saved', /saved-messages/, 'saved');
+  await captureLoadStates(page, `/threads/${crypto.randomUUID()}`, /\/messages\//, 'thread');
+  await tapButton(page, 'Retry');
+  await captureWithText(page, 'no longer exists', 'thread-gone');
 });

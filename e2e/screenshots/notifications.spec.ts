@@ -1,5 +1,6 @@
 import { createUser } from '../../test/fixtures/users';
-import { captureScreen } from '../support/capture-screen';
+import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
+import { setOnline } from '../support/device';
 import { expect, test } from '../support/test';
 
 test('Activity', async ({ sampleUsers, openApp }) => {
@@ -24,6 +25,18 @@ test('Activity with no entries and permission denied', async ({ server, openApp 
   await captureScreen(page, 'activity-empty');
 });
 
+test('Activity loading, failed and offline', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server, 'Ada Byron') });
+  await captureLoadStates(page, '/activity', /\/notifications/, 'activity');
+
+  await page.getByRole('radio', { name: 'Threads' }).tap();
+  await captureWithText(page, 'Nothing here yet', 'activity-no-matches');
+
+  await setOnline(page, false);
+  await page.getByRole('radio', { name: 'Mentions' }).tap();
+  await captureWithText(page, 'Not available offline', 'activity-offline');
+});
+
 test('Notification settings', async ({ server, openApp }) => {
   const page = await openApp({ user: await createUser(server, 'Ada Byron'), route: '/profile' });
 
@@ -33,6 +46,5 @@ test('Notification settings', async ({ server, openApp }) => {
   await captureScreen(page, 'notification-settings');
 
   await page.getByRole('button', { name: /From/ }).tap();
-  await expect(page.getByRole('radio', { name: '23:00' })).toBeInViewport();
-  await captureScreen(page, 'notification-quiet-hours');
+  await captureWithText(page, '23:00', 'notification-quiet-hours');
 });

@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, captureWithText } from '../support/capture-screen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/test';
 
@@ -31,6 +31,15 @@ test('Search', async ({ sampleUsers, openApp }) => {
   await page.getByRole('button', { name: 'Clear text' }).tap();
   await expect(page.getByRole('heading', { name: 'Recent' })).toBeVisible();
   await captureScreen(page, 'search-recent');
+
+  await page.route(/\/search\/.*launch/, () => {});
+  await searchField.fill('launch');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'search-loading');
+
+  await page.route(/\/search\/.*budget/, (route) => route.abort());
+  await searchField.fill('budget');
+  await captureWithText(page, 'Retry', 'search-failed');
 
   await setOnline(page, false);
   await searchField.fill('release');
