@@ -26,12 +26,14 @@ export function listCategoryEmojis({ group }: EmojiCategory): EmojiEntry[] {
   return emojibaseEntries.filter((entry) => entry.group === group && entry.version <= MAX_EMOJI_VERSION);
 }
 
-/** Lists the matches by name before those by keyword. */
+/** Lists an exact name first, then the other matches by name, then those by keyword. */
 export function searchEmojis(searchText: string): EmojiEntry[] {
   const matches = EMOJI_CATEGORIES.flatMap(listCategoryEmojis).filter(({ emoji, label, tags = [] }) =>
     matchesSearchText(searchText, [emoji, label, ...tags]),
   );
-  return [...new Set([...matches.filter(({ label }) => matchesSearchText(searchText, [label])), ...matches])];
+  const nameMatches = matches.filter(({ label }) => matchesSearchText(searchText, [label]));
+  const exactMatches = nameMatches.filter(({ label }) => label.toLowerCase() === searchText.toLowerCase());
+  return [...new Set([...exactMatches, ...nameMatches, ...matches])];
 }
 
 /** Omits the variants that mix two tones. */
