@@ -123,6 +123,10 @@ describe('formatting', () => {
     },
   );
 
+  it.each(['24*60*60', '2*(3+4)*5', '2**8 or 2**16', '5~10 or 20~30'])('keeps the operators of %j', (text) => {
+    expect(parseInlines(text)).toEqual([{ type: 'text', text }]);
+  });
+
   it('keeps the text of 5,000 nested quotes', () => {
     expect(parseMarkdown(`${'>'.repeat(5000)} deep`).plainText).toMatch(/^>+ deep$/);
   });

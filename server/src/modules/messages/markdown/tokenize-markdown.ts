@@ -18,6 +18,11 @@ function truncateAt(source: string, endPattern: RegExp): string {
   return endIndex === -1 ? source : source.slice(0, endIndex);
 }
 
+/** Markdown would drop the operators of `2*3*4` and `5~10 or 20~30`, and so show other numbers. */
+function isNumericOperator(source: string, previousCharacter: string): boolean {
+  return /[\d*]/.test(previousCharacter) && /^(?:\*{1,2}|~)[\d(]/.test(source);
+}
+
 /** GitHub-flavored Markdown with bounded work. A rule that returns undefined leaves its source as text. */
 class MessageTokenizer extends Tokenizer {
   #nestingDepth = 0;
@@ -49,12 +54,12 @@ class MessageTokenizer extends Tokenizer {
   ): Tokens.Em | Tokens.Strong | undefined {
     // Delimiters that cannot open a span, as in snake_case or `2 * 3`, must not count as unclosed.
     if (source.startsWith('_') && ALPHANUMERIC_PATTERN.test(previousCharacter)) return undefined;
-    if (!EMPHASIS_OPENER_PATTERN.test(source)) return undefined;
+    if (!EMPHASIS_OPENER_PATTERN.test(source) || isNumericOperator(source, previousCharacter)) return undefined;
     return this.#tokenizeDelimited(() => super.emStrong(source, maskedSource, previousCharacter));
   }
 
   override del(source: string, maskedSource: string, previousCharacter = ''): Tokens.Del | undefined {
-    if (!STRIKETHROUGH_OPENER_PATTERN.test(source)) return undefined;
+    if (!STRIKETHROUGH_OPENER_PATTERN.test(source) || isNumericOperator(source, previousCharacter)) return undefined;
     return this.#tokenizeDelimited(() => super.del(source, maskedSource, previousCharacter));
   }
 
