@@ -6,6 +6,11 @@ umask 077
 backup_directory=${1:?usage: backup.sh BACKUP_DIRECTORY}
 : "${DATABASE_URL:?is required}" "${STORAGE_DIRECTORY:?is required}"
 
+if [ ! -d "$STORAGE_DIRECTORY" ]; then
+  echo "error: STORAGE_DIRECTORY $STORAGE_DIRECTORY is not a directory" >&2
+  exit 1
+fi
+
 mkdir "$backup_directory"
 # The database comes first: objects never change, so every object that the dump refers to is already complete.
 pg_dump --format custom --file "$backup_directory/database.dump" --dbname "$DATABASE_URL"

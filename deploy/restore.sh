@@ -19,7 +19,8 @@ mkdir -p "$STORAGE_DIRECTORY"
 [ -z "$(ls -A "$STORAGE_DIRECTORY")" ] || exit_with_error "STORAGE_DIRECTORY $STORAGE_DIRECTORY is not empty"
 
 pg_restore --no-owner --no-privileges --single-transaction --dbname "$DATABASE_URL" "$backup_directory/database.dump"
-psql --no-psqlrc --quiet --dbname "$DATABASE_URL" --command 'ANALYZE'
+# For a role that is not a superuser, ANALYZE warns about every shared catalog that it skips.
+psql --no-psqlrc --quiet --dbname "$DATABASE_URL" --command 'SET client_min_messages = error' --command 'ANALYZE'
 tar --extract --numeric-owner --file "$backup_directory/objects.tar" --directory "$STORAGE_DIRECTORY"
 
 echo "Restored $backup_directory. Run revoke-sessions before starting the server."

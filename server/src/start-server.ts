@@ -1,3 +1,5 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+
 import type { FastifyInstance, FastifyPluginAsync } from 'fastify';
 
 import { buildApp } from './app.js';
@@ -19,6 +21,16 @@ function startListening(app: FastifyInstance, { host, port }: Config): Promise<s
   return app.listen({ host, port }).catch((error: Error) => {
     throw new ConfigError(`Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`, { cause: error });
   });
+}
+
+/** Reports an unusable directory now instead of at the first upload, and lets a backup precede that upload. */
+async function createStorageDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new ConfigError(`Cannot write to STORAGE_DIRECTORY ${directory}: ${String(error)}`, { cause: error });
+  }
 }
 
 /** Runs jobs and serves requests on a `context` that the caller starts and stops. */
@@ -45,6 +57,8 @@ export async function startServing(
 
 /** Migrates the database, then runs jobs and serves requests. */
 export async function startServer(context: ServerContext, entryPlugins?: FastifyPluginAsync[]): Promise<RunningServer> {
+  const { storage } = context.config;
+  if (storage.kind === 'disk') await createStorageDirectory(storage.directory);
   await startServerContext(context);
   const server = await startServing(context, entryPlugins);
 

@@ -25,6 +25,12 @@ describe('the server process', () => {
 
     expect(await result).toEqual({ exitCode: 1, output: 'Invalid configuration:\n  ENCRYPTION_KEY is required\n' });
   });
+
+  it('refuses a STORAGE_DIRECTORY that it cannot create', async () => {
+    const { result } = startProcess(['src/server.ts'], { PORT: '0', STORAGE_DIRECTORY: 'package.json/objects' });
+
+    expect(await result).toEqual({ exitCode: 1, output: expect.stringMatching(/^Cannot write to STORAGE_DIRECTORY/) });
+  });
 });
 
 describe('migrateDatabase', () => {
