@@ -29,6 +29,12 @@ describe('link pages', () => {
     expect(invitation.url).toBe(`https://work.test/Team/links/invitation#code=${invitation.code}`);
   });
 
+  it('open Server Connect from the root, always with PUBLIC_URL', async () => {
+    expect(await getAppUrl('/', '#address=https://other.test')).toBe(
+      `roomstead://connect?address=${encodeURIComponent('https://work.test/Team')}`,
+    );
+  });
+
   it('pass an invitation code to the app', async () => {
     expect(await getAppUrl('/links/invitation', '#code=7K3M')).toBe(
       `roomstead://invitation?${serverParameter}&code=7K3M`,

@@ -4,8 +4,8 @@ import { escapeHtml } from '../../lib/html.js';
 
 interface LinkPage {
   heading: string;
-  /** The app route to open, without a leading slash. */
-  appPath: string;
+  /** The `roomstead://` address to open. */
+  appUrl: string;
   serverUrl: string;
 }
 
@@ -14,7 +14,7 @@ const SCRIPT = `
 const link = document.querySelector('a');
 const appUrl = new URL(link.href);
 for (const [name, value] of new URLSearchParams(location.hash.slice(1))) {
-  if (name !== 'server') appUrl.searchParams.set(name, value);
+  if (!appUrl.searchParams.has(name)) appUrl.searchParams.set(name, value);
 }
 link.href = appUrl.href;
 if (matchMedia('(pointer: coarse)').matches) location.href = link.href;
@@ -57,8 +57,7 @@ export const LINK_PAGE_POLICY = [
   `style-src ${createHashSource(STYLE)}`,
 ].join('; ');
 
-export function renderLinkPage({ heading, appPath, serverUrl }: LinkPage): string {
-  const appUrl = `roomstead://${appPath}?${new URLSearchParams({ server: serverUrl })}`;
+export function renderLinkPage({ heading, appUrl, serverUrl }: LinkPage): string {
   return `<!doctype html>
 <html lang="en">
 <head>

@@ -6,12 +6,24 @@ import { LINK_PAGE_POLICY, renderLinkPage } from './link-page.js';
 
 /** Pages that open the app. They never query the database, so a mail scanner's visit reveals and consumes nothing. */
 export const linkRoutes: RoutePlugin = async (app, { context }) => {
-  function sendLinkPage(reply: FastifyReply, heading: string, appPath: string): FastifyReply {
+  const serverUrl = context.config.publicUrl;
+
+  function sendLinkPage(
+    reply: FastifyReply,
+    heading: string,
+    appPath: string,
+    parameters: Record<string, string> = { server: serverUrl },
+  ): FastifyReply {
+    const appUrl = `roomstead://${appPath}?${new URLSearchParams(parameters)}`;
     return reply
       .type('text/html; charset=utf-8')
       .header('content-security-policy', LINK_PAGE_POLICY)
-      .send(renderLinkPage({ heading, appPath, serverUrl: context.config.publicUrl }));
+      .send(renderLinkPage({ heading, appUrl, serverUrl }));
   }
+
+  app.get('/', { config: { access: 'public' }, schema: { hide: true } }, (_request, reply) =>
+    sendLinkPage(reply, 'This workspace opens in the Roomstead app', 'connect', { address: serverUrl }),
+  );
 
   app.get('/links/invitation', { config: { access: 'public' }, schema: { hide: true } }, (_request, reply) =>
     sendLinkPage(reply, 'Join your team in Roomstead', 'invitation'),
