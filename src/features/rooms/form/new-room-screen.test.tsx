@@ -93,3 +93,14 @@ it('asks before discarding what was typed', async () => {
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
+
+it('lets an admin add a missing team without leaving the form', async () => {
+  await openForm('Launch');
+  await selectOption('Cross-team room');
+  await pressButton(/New team/);
+  await fillField('Team name', 'Support');
+
+  await pressButton('Create team');
+
+  expect(await screen.findByRole('checkbox', { name: /Support/ })).toBeVisible();
+});

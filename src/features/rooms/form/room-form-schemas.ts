@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { nameSchema } from '../../../lib/account-schemas';
 
 const MAX_TOPIC_LENGTH = 250;
-const MIN_TEAM_COUNT = 2;
+export const MIN_TEAM_COUNT = 2;
 const MAX_DIRECT_MEMBER_COUNT = 8;
 
 export const roomDetailsSchema = z.object({
