@@ -22,10 +22,11 @@ function printMail({ to, subject, text }: Mail): void {
   console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  | ')}\n`);
 }
 
-async function printInstructions({ config, database }: ServerContext): Promise<void> {
+async function printInstructions({ config, database }: ServerContext, modelUrl: string): Promise<void> {
   console.log('\nThe Roomstead server is running.');
   console.log(`  On this computer:  http://localhost:${config.port}`);
-  console.log(`  On a phone:        ${config.publicUrl}\n`);
+  console.log(`  On a phone:        ${config.publicUrl}`);
+  console.log(`  Fake model:        ${modelUrl}\n`);
 
   const { items: existingUsers } = await listUsers(database);
   if (existingUsers.length === 0) {
@@ -52,7 +53,7 @@ try {
   const modelUrl = await startDevelopmentModel(context.database);
   const isEmpty = (await context.database.$count(users)) === 0;
   if (isEmpty && process.env.SEED_SAMPLE_DATA !== 'false') await seedSampleWorkspace(context, modelUrl);
-  await printInstructions(context);
+  await printInstructions(context, modelUrl);
 } catch (error) {
   exitWithError(error);
 }
