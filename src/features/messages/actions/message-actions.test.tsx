@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { createApiClient } from '../../../../test/fixtures/api-client';
 import { addReaction, createConversation } from '../../../../test/fixtures/conversations';
+import { createAdminRoom, createServiceAccount } from '../../../../test/fixtures/integrations';
 import { listMessages, sendMessage } from '../../../../test/fixtures/messages';
 import { findHeading, pressButton, waitUntilTextIsGone } from '../../../../test/jest/interactions';
 import {
@@ -117,6 +119,18 @@ describe('reactions', () => {
     fireEvent(await findInFeed('🎉 1'), 'longPress');
 
     expect(await screen.findByLabelText('Reactions')).toHaveTextContent(/Ben Okri🎉/);
+  });
+
+  it('names an app that reacted', async () => {
+    const { ada, room } = await createAdminRoom(server);
+    const message = await sendMessage(ada, room, 'Lunch at noon');
+    const { token } = await createServiceAccount(ada, [room]);
+    await addReaction({ api: createApiClient(server.url, token) }, message, '🎉');
+    await renderApp({ user: ada, route: `/rooms/${room.id}` });
+
+    fireEvent(await findInFeed('🎉 1'), 'longPress');
+
+    expect(await within(await screen.findByLabelText('Reactions')).findByText('Alerts')).toBeVisible();
   });
 });
 
