@@ -2,6 +2,15 @@ import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
 
 const LONG_PRESS_DURATION_MS = 350;
 
+const NATIVE_DEFAULTS_CSS = `
+  /* A multiline input grows with its text. */
+  textarea { field-sizing: content; }
+  /* Yoga lets a Text with a line limit shrink below its longest word. */
+  :where([style*='line-clamp']) { min-width: 0; }
+  /* No text font supplies a monochrome emoji. */
+  * { font-variant-emoji: unicode !important; }
+`;
+
 /** A browser clicks whatever is under the finger when a long press ends, such as the sheet that it opened. */
 function suppressClickAfterLongPress(): void {
   let touchStartTime = 0;
@@ -32,9 +41,8 @@ export function installPolyfills(): void {
   // A browser has no native views to restyle.
   Appearance.setColorScheme = () => {};
 
-  // On a phone, a multiline input grows with its text, and no text font supplies a monochrome emoji.
   const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content; } * { font-variant-emoji: unicode !important; }';
+  style.textContent = NATIVE_DEFAULTS_CSS;
   document.head.append(style);
 
   suppressClickAfterLongPress();
