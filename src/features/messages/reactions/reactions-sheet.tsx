@@ -46,6 +46,7 @@ function ReactionsRow({ userId, message: { roomId, reactions }, onPress }: React
     <ListRow
       title={user?.displayName ?? serviceAccount?.name ?? 'An app'}
       subtitle={serviceAccount && 'App'}
+      numberOfLines={1}
       leading={user ? <UserAvatar userId={userId} size={32} /> : <IconTile icon={Blocks} tone="pink" size={32} />}
       trailing={
         <Text variant="title" style={{ flexShrink: 1 }}>

@@ -21,6 +21,7 @@ import { SearchField } from '../../../ui/search-field';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { ChannelRow } from './channel-row';
 
+const MIN_FULL_TITLE_WIDTH = 340;
 const NEW_CHANNEL_ACTION = { label: 'New channel', icon: Plus, onPress: () => router.navigate('/rooms/new') };
 const ARCHIVED_ROOMS_ACTION = {
   label: 'Archived rooms',
@@ -30,7 +31,7 @@ const ARCHIVED_ROOMS_ACTION = {
 
 export function BrowseChannelsScreen(): ReactNode {
   const channelsQuery = useQuery(getChannelsQuery());
-  const title = useHasLargeText() ? 'Channels' : 'Browse channels';
+  const title = useHasLargeText(MIN_FULL_TITLE_WIDTH) ? 'Channels' : 'Browse channels';
   const [searchText, setSearchText] = useState('');
 
   const isMatch = ({ archived, name, topic }: Channel) => !archived && matchesSearchText(searchText, [name, topic]);

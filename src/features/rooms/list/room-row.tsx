@@ -56,7 +56,7 @@ const RoomRowContent = memo(function RoomRowContent({ room }: { room: RoomListEn
     <ListRow
       title={name}
       subtitle={<RoomPreview room={room} outboxItems={outboxItems} />}
-      numberOfLines={1}
+      numberOfLines={hasFailed ? 2 : 1}
       emphasized={unreadCount + room.mentionCount > 0}
       leading={<RoomIcon room={room} />}
       trailing={
