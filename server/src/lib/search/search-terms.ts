@@ -1,4 +1,4 @@
-import { tokenizeText } from './tokenize-text.js';
+import { formatLexeme, tokenizeText } from './tokenize-text.js';
 
 /** One or more tokens that must be adjacent, in this order. */
 export interface SearchTerm {
@@ -22,12 +22,18 @@ export function parseSearchTerms(query: string): SearchTerm[] {
   });
 }
 
+function formatTerm({ tokenValues, isPrefix }: SearchTerm, lexemePrefix: string): string {
+  return tokenValues
+    .map((value, index) => {
+      const nextValue = tokenValues[index + 1];
+      if (nextValue !== undefined) return formatLexeme(lexemePrefix, value, nextValue);
+      // Any token may follow the last one, so even a whole word is a prefix of its lexeme.
+      return isPrefix ? `'${lexemePrefix}${value}':*` : `${formatLexeme(lexemePrefix, value)}:*`;
+    })
+    .join(' <-> ');
+}
+
 /** Returns the `tsquery` literal that requires every term. */
 export function formatSearchQuery(terms: SearchTerm[], lexemePrefix = ''): string {
-  return terms
-    .map(({ tokenValues, isPrefix }) => {
-      const phrase = tokenValues.map((value) => `'${lexemePrefix}${value}'`).join(' <-> ');
-      return isPrefix ? `${phrase}:*` : phrase;
-    })
-    .join(' & ');
+  return terms.map((term) => formatTerm(term, lexemePrefix)).join(' & ');
 }

@@ -56,9 +56,19 @@ export function tokenizeText(text: string): SearchToken[] {
   return tokens;
 }
 
+/**
+ * A lexeme ends with the first character of the next token. GIN stores no positions, so a phrase would otherwise read
+ * every row that has its words anywhere.
+ */
+export function formatLexeme(lexemePrefix: string, value: string, nextValue = ''): string {
+  const [nextCharacter = ''] = nextValue;
+  return `'${lexemePrefix}${value} ${nextCharacter}'`;
+}
+
 /** Returns the `tsvector` literal of `text`. A query matches it only with the same `lexemePrefix`. */
 export function createSearchVector(text: string, lexemePrefix = ''): string {
-  return tokenizeText(text)
-    .map((token, index) => `'${lexemePrefix}${token.value}':${index + 1}`)
+  const tokens = tokenizeText(text);
+  return tokens
+    .map(({ value }, index) => `${formatLexeme(lexemePrefix, value, tokens[index + 1]?.value)}:${index + 1}`)
     .join(' ');
 }
