@@ -3,6 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import { createConversation, sendNumberedMessages } from '../test/fixtures/conversations';
 import { sendMessage } from '../test/fixtures/messages';
 import { getRoomByName } from '../test/fixtures/rooms';
+import type { TestServer } from '../test/test-server';
 import { longPress } from './support/device';
 import { expect, test } from './support/test';
 
@@ -19,6 +20,14 @@ async function scrollToNote(page: Page, number: number, stepDistance: number) {
     await scrollFeed(page, stepDistance);
     await expect(getNote(page, number)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
+}
+
+/** Creates a room of 150 messages, of which Ada has read the first 70. */
+async function createPartlyReadRoom(server: TestServer) {
+  const { ada, ben, room, route } = await createConversation(server);
+  const messages = await sendNumberedMessages(ben, room, 150);
+  await ada.api.put(`/rooms/${room.id}/read-marker`, { sequence: messages[69]?.sequence });
+  return { ada, route, getUnreadCount: async () => (await getRoomByName(ada, 'design')).unreadCount };
 }
 
 test('Acceptance check 3: Real-time message', async ({ server, openApp }) => {
@@ -85,18 +94,22 @@ test('loading an older page does not move the messages on screen', async ({ serv
 });
 
 test('a room opens at its first unread message and marks only what was seen as read', async ({ server, openApp }) => {
-  const { ada, ben, room, route } = await createConversation(server);
-  const messages = await sendNumberedMessages(ben, room, 150);
-  await ada.api.put(`/rooms/${room.id}/read-marker`, { sequence: messages[69]?.sequence });
-  const getUnreadCount = async () => (await getRoomByName(ada, 'design')).unreadCount;
+  const { ada, route, getUnreadCount } = await createPartlyReadRoom(server);
   const page = await openApp({ user: ada, route });
 
   await expect(page.getByText('New', { exact: true })).toBeInViewport();
   await expect(getNote(page, 71)).toBeInViewport();
   await expect.poll(getUnreadCount).toBeLessThan(80);
   expect(await getUnreadCount()).toBeGreaterThan(60);
+});
+
+test('jumping to the latest message marks the room as read', async ({ server, openApp }) => {
+  const { ada, route, getUnreadCount } = await createPartlyReadRoom(server);
+  const page = await openApp({ user: ada, route });
+  await expect(getNote(page, 71)).toBeInViewport();
 
   await page.getByRole('button', { name: 'Jump to latest' }).tap();
+
   await expect.poll(getUnreadCount).toBe(0);
 });
 

@@ -27,7 +27,15 @@ function respondWith(status: number, contentType: string, body: string) {
 const getLastRequest = () => handleRequest.mock.lastCall?.[0];
 const getToken = () => useSessionStore.getState().session?.token;
 
-it("keeps the server's sub-path and encodes path parameters", async () => {
+it("keeps the server's sub-path", async () => {
+  respondWith(200, 'application/json', '{}');
+
+  await api.get('/rooms');
+
+  expect(getLastRequest()?.url).toBe('/Crew/rooms');
+});
+
+it('encodes path parameters', async () => {
   respondWith(200, 'application/json', '{}');
 
   await api.get('/rooms/{id}', { path: { id: '../me?#' } });

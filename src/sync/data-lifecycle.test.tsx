@@ -48,13 +48,21 @@ it('erases the query cache on a 401', async () => {
   expect(app.queryClient.getQueriesData({})).toEqual([]);
 });
 
-it('restores drafts and sends the outbox when the same user signs in after a 401', async () => {
-  const { app, ada, ben, room } = await startFixture();
+it('restores drafts when the same user signs in after a 401', async () => {
+  const { app, ben, room } = await startFixture();
   await revokeSession(app, ben);
 
   await signIn(app, ben);
 
   expect(useDraftsStore.getState().drafts).toEqual({ [room.id]: 'draft text' });
+});
+
+it('sends the outbox when the same user signs in after a 401', async () => {
+  const { app, ada, ben, room } = await startFixture();
+  await revokeSession(app, ben);
+
+  await signIn(app, ben);
+
   expect(await listMessages(ada, room)).toMatchObject([{ text: 'queued text' }, { text: 'cached text' }]);
 });
 

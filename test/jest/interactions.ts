@@ -19,6 +19,11 @@ export async function waitUntilTextIsGone(text: string | RegExp): Promise<void> 
   await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
+/** For an element that the app replaces with an identical one, which can happen between a query and its assertion. */
+export async function waitUntilVisible(findElement: () => ReturnType<typeof screen.findByText>): Promise<void> {
+  await waitFor(async () => expect(await findElement()).toBeVisible());
+}
+
 export function findHeading(name: string | RegExp): ReturnType<typeof screen.findByRole> {
   return screen.findByRole('heading', { name });
 }

@@ -4,7 +4,7 @@ import { createConversation, postAutomatedMessage, sendNumberedMessages } from '
 import { sendMessage } from '../../../test/fixtures/messages';
 import { getRoomByName } from '../../../test/fixtures/rooms';
 import { createUser, type TestUser } from '../../../test/fixtures/users';
-import { pressButton } from '../../../test/jest/interactions';
+import { pressButton, waitUntilVisible } from '../../../test/jest/interactions';
 import {
   findComposer,
   findInFeed,
@@ -75,7 +75,7 @@ describe('feed', () => {
     await sendFromComposer('Back to today');
 
     expect(await findInFeed('note 200')).toBeVisible();
-    expect(await findInFeed('Back to today')).toBeVisible();
+    await waitUntilVisible(() => findInFeed('Back to today'));
   });
 });
 

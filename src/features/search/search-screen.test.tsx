@@ -4,7 +4,13 @@ import { sendMessage, sendMessages } from '../../../test/fixtures/messages';
 import { createRoom } from '../../../test/fixtures/rooms';
 import { createSharedRoom } from '../../../test/fixtures/shared-room';
 import type { TestUser } from '../../../test/fixtures/users';
-import { findHeading, pressButton, pressDialogButton, waitUntilTextIsGone } from '../../../test/jest/interactions';
+import {
+  findHeading,
+  pressButton,
+  pressDialogButton,
+  waitUntilTextIsGone,
+  waitUntilVisible,
+} from '../../../test/jest/interactions';
 import { renderApp } from '../../../test/jest/render-app';
 import { setUpServer } from '../../../test/jest/set-up-server';
 
@@ -38,7 +44,7 @@ it('opens a reply in its thread, highlighted', async () => {
 
   await pressButton(/The outline ones/);
 
-  expect(await findHeading('Thread')).toBeVisible();
+  await waitUntilVisible(() => findHeading('Thread'));
   expect(await screen.findByTestId('highlighted-message')).toHaveTextContent(/The outline ones/);
 });
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { listMessages } from '../../../../test/fixtures/messages';
 import { createBoard, listTaskTitles } from '../../../../test/fixtures/tasks';
-import { fillField, findHeading, pressButton } from '../../../../test/jest/interactions';
+import { fillField, findHeading, pressButton, waitUntilVisible } from '../../../../test/jest/interactions';
 import { renderApp } from '../../../../test/jest/render-app';
 import { setUpServer } from '../../../../test/jest/set-up-server';
 
@@ -48,7 +48,7 @@ it('opens the form for /task without a title', async () => {
 
   await pressButton('Send');
 
-  expect(await findHeading('New task')).toBeVisible();
+  await waitUntilVisible(() => findHeading('New task'));
 });
 
 it('offers to send an unknown command as text', async () => {
