@@ -46,7 +46,7 @@ module.exports = {
     createDeviceProject('android', ['**/*.android.test.tsx']),
   ],
   // With an empty cache, the first test also transforms the routes that it opens.
-  testTimeout: 180_000,
+  testTimeout: 60_000,
   // Each worker's server holds 13 of PostgreSQL's 100 connections.
   maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',

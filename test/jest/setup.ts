@@ -4,7 +4,7 @@ import { configure } from '@testing-library/react-native';
 import { resetSystemEvents } from './system-events';
 
 // With an empty cache, Jest transforms a route's modules while the test is waiting for its screen.
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // In development React captures a stack for every element, and Jest raises Node's limit of 10 frames to 100.
 Error.stackTraceLimit = 10;
