@@ -1,6 +1,6 @@
-import { createAdmin } from '../../test/fixtures/users';
-import { captureScreen } from '../support/capture-screen';
-import { setOnline } from '../support/device';
+import { createAdmin, createUser } from '../../test/fixtures/users';
+import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
+import { setOnline, tapButton } from '../support/device';
 import { expect, test } from '../support/test';
 
 test('Admin Console', async ({ sampleUsers, openApp }) => {
@@ -81,17 +81,27 @@ test('Teams and Invitations of a new workspace', async ({ server, openApp }) => 
 test('Audit log', async ({ server, sampleUsers, openApp }) => {
   await sampleUsers.maya.api.patch(`/users/${sampleUsers.jonas.id}`, { role: 'admin' });
   await sampleUsers.maya.api.patch(`/users/${sampleUsers.kenji.id}`, { active: false });
-  const page = await openApp({ user: sampleUsers.maya, route: '/admin/audit-log' });
-  await expect(page.getByText('Maya Lind deactivated Kenji Mori')).toBeVisible();
-  await captureScreen(page, 'admin-audit-log');
+  const page = await openApp({ user: sampleUsers.maya });
+  await captureLoadStates(page, '/admin/audit-log', `${server.url}/audit-events`, 'admin-audit-log');
+  await tapButton(page, 'Retry');
+  await captureWithText(page, 'Maya Lind deactivated Kenji Mori', 'admin-audit-log');
+});
 
-  await page.route(`${server.url}/audit-events`, () => {});
-  await page.reload();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await captureScreen(page, 'admin-audit-log-loading');
+test.describe('on a server without mail', () => {
+  test.use({ workspaceOptions: { hasMailer: false } });
 
-  await page.route(`${server.url}/audit-events`, (route) => route.abort());
-  await page.reload();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'admin-audit-log-failed');
+  test('Invitations for a new and an imported user', async ({ server, openApp }) => {
+    await createUser(server, 'Ben Okri', { claimed: false });
+    const page = await openApp({ user: await createAdmin(server, 'Ada Byron'), route: '/admin/invite' });
+    await page.getByLabel('Email addresses').fill('ben.work.test');
+    await tapButton(page, 'Invite');
+    await captureWithText(page, "isn't an email address", 'admin-invite-invalid');
+
+    await page.getByLabel('Email addresses').fill('ben@work.test katharina.vale-hohenberg@customer-success.work.test');
+    await tapButton(page, 'Invite');
+    await captureWithText(page, 'Ask whoever runs your server', 'admin-invite-not-mailed');
+
+    await tapButton(page, /Ask whoever runs your server/);
+    await captureWithText(page, "Couldn't email this invitation", 'admin-invite-imported-user');
+  });
 });

@@ -1,7 +1,7 @@
 import { createBotFixture, createBotRoom, listApprovals } from '../../test/fixtures/bots';
 import { sendMessage } from '../../test/fixtures/messages';
 import { getRoomByName } from '../../test/fixtures/rooms';
-import { captureScreen, captureWithText } from '../support/capture-screen';
+import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
 import { setOnline, tapButton } from '../support/device';
 import { closeSheet } from '../support/sheets';
 import { expect, test } from '../support/test';
@@ -67,6 +67,29 @@ test('No bots, and an incomplete one', async ({ server, openApp }) => {
   await captureWithText(page, 'Add at least one action', 'bot-builder-invalid');
 });
 
+test('Loading, failed, paused and deleted states', async ({ server, openApp }) => {
+  const { ada, bot } = await createBotFixture(server);
+  const page = await openApp({ user: ada });
+  await captureLoadStates(page, '/bots', `${server.url}/bots`, 'bots');
+  await tapButton(page, 'Retry');
+
+  await tapButton(page, 'Actions for Purchases');
+  await tapButton(page, 'Run history');
+  await captureWithText(page, 'No runs yet', 'bot-run-history-empty');
+  await tapButton(page, 'Back');
+
+  await tapButton(page, 'Actions for Purchases');
+  await tapButton(page, 'Pause');
+  await captureWithText(page, 'Undo', 'bots-undo');
+
+  await tapButton(page, 'Actions for Purchases');
+  await tapButton(page, 'Delete bot');
+  await captureWithText(page, 'Its open requests are withdrawn', 'bot-delete');
+  await ada.api.delete(`/bots/${bot.id}`);
+  await page.goto(`/bots/${bot.id}`);
+  await captureWithText(page, 'This bot was deleted', 'bot-deleted');
+});
+
 test('An approval in Activity, in its room and offline', async ({ sampleUsers: { maya }, openApp }) => {
   const page = await openApp({ user: maya, route: '/activity' });
   await captureWithText(page, 'Campaign updates stopped', 'approval-activity');
@@ -79,17 +102,17 @@ test('An approval in Activity, in its room and offline', async ({ sampleUsers: {
 });
 
 test('Approval outcomes', async ({ server, openApp }) => {
-  const { ada, ben, room, route } = await createBotFixture(server);
+  const { ada, ben, room } = await createBotFixture(server);
   for (const item of ['Monitor, €310', 'Espresso machine, €2,400', 'Desk lamp'])
     await sendMessage(ben, room, `/purchase ${item}`);
   await expect.poll(() => listApprovals(ada, room)).toHaveLength(3);
-  const [, rejectedApproval, approvedApproval] = await listApprovals(ada, room);
+  const [pendingApproval, rejectedApproval, approvedApproval] = await listApprovals(ada, room);
   await ada.api.post(`/approvals/${approvedApproval?.id}/decision`, { state: 'approved' });
   await ada.api.post(`/approvals/${rejectedApproval?.id}/decision`, { state: 'rejected' });
-  const page = await openApp({ user: ben, route });
+  const page = await openApp({ user: ben, route: `/messages/${approvedApproval?.messageId}` });
   await captureWithText(page, 'Approved by Ada Byron', 'approval-outcomes');
-  await page.getByText('Waiting for Ada Byron').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'approval-waiting');
+  await page.goto(`/messages/${pendingApproval?.messageId}`);
+  await captureWithText(page, 'Waiting for Ada Byron', 'approval-waiting');
 });
 
 test('Bots in Room Settings', async ({ sampleUsers: { maya }, openApp }) => {

@@ -5,7 +5,7 @@ import { sendMessage } from '../../test/fixtures/messages';
 import { getRoomByName } from '../../test/fixtures/rooms';
 import { createSharedRoom } from '../../test/fixtures/shared-room';
 import { createAdmin } from '../../test/fixtures/users';
-import { captureScreen, captureWithText } from '../support/capture-screen';
+import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
 import { longPress, setOnline, tapButton } from '../support/device';
 import { createPickedAsset, getDocumentViewer, pickFiles } from '../support/files';
 import { expect, test } from '../support/test';
@@ -56,9 +56,33 @@ test('File Preview by type', async ({ sampleUsers: { maya }, openApp }) => {
   await captureDocument(page, 'Onboarding interviews', 'file-text');
   await openFile('timeline.xlsx');
   await captureWithText(page, 'Restore', 'file-download');
+  await tapButton(page, 'Restore version 1');
+  await captureWithText(page, 'Undo', 'file-restore-undo');
   await uploadFile(maya, await getRoomByName(maya, 'design'), 'scan.pdf', { content: '%PDF-1.7 truncated' });
   await openFile('scan.pdf');
   await captureDocument(page, 'This PDF is damaged', 'file-damaged');
+});
+
+test('loading, failed, invalid, offline and deleted states', async ({ server, openApp }) => {
+  const { ada, room } = await createSharedRoom(server);
+  const file = await uploadFile(ada, room, 'notes.txt');
+  const page = await openApp({ user: ada });
+  await captureLoadStates(page, `/files/${file.id}`, `${server.url}/files/*`, 'file');
+  await captureLoadStates(page, `/rooms/${room.id}/files`, '**/folders', 'files');
+  await tapButton(page, 'Retry');
+
+  await tapButton(page, 'New folder');
+  await tapButton(page, 'Create');
+  await captureWithText(page, 'Enter a name', 'files-folder-invalid');
+  await tapButton(page, 'Cancel');
+
+  await setOnline(page, false);
+  await tapButton(page, /^notes/);
+  await captureWithText(page, /Previews need a connection|Not available offline/, 'file-offline');
+
+  await ada.api.delete(`/files/${file.id}`);
+  await setOnline(page, true);
+  await captureWithText(page, 'This file was deleted', 'file-deleted');
 });
 
 test('upload states', async ({ server, openApp }) => {

@@ -1,6 +1,6 @@
 import { sendOldMessages } from '../../test/fixtures/retention';
 import { getRoomByName } from '../../test/fixtures/rooms';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, captureWithText } from '../support/capture-screen';
 import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ sampleUsers }) => {
@@ -10,12 +10,10 @@ test.beforeEach(async ({ sampleUsers }) => {
 
 test('Retention in the Admin Console', async ({ sampleUsers, openApp }) => {
   const page = await openApp({ user: sampleUsers.maya, route: '/admin' });
-  await expect(page.getByText("Hasn't run yet")).toBeVisible();
-  await captureScreen(page, 'retention-admin');
+  await captureWithText(page, "Hasn't run yet", 'retention-admin');
 
   await page.getByRole('button', { name: 'Channels 365 days' }).tap();
-  await expect(page.getByRole('radio', { name: 'Custom' })).toBeInViewport();
-  await captureScreen(page, 'retention-periods');
+  await captureWithText(page, /^Custom$/, 'retention-periods');
 
   await page.getByRole('radio', { name: 'Custom' }).tap();
   await page.getByLabel('Number of days').fill('0');
@@ -31,15 +29,13 @@ test('Retention in the Admin Console', async ({ sampleUsers, openApp }) => {
   await expect(page.getByRole('button', { name: 'Channels 1 day' })).toBeVisible();
   await page.getByRole('button', { name: 'Run now' }).tap();
   await page.getByLabel('Run the cleanup now?').getByRole('button', { name: 'Run now' }).tap();
-  await expect(page.getByText(/^Today .* messages deleted/)).toBeVisible();
-  await captureScreen(page, 'retention-result');
+  await captureWithText(page, /^Today .* messages deleted/, 'retention-result');
 });
 
 test('A failed retention run', async ({ server, sampleUsers, openApp }) => {
   await server.runCommand('insertFailedRetentionRun', {});
   const page = await openApp({ user: sampleUsers.maya, route: '/admin' });
-  await expect(page.getByText("Didn't finish")).toBeVisible();
-  await captureScreen(page, 'retention-failed');
+  await captureWithText(page, "Didn't finish", 'retention-failed');
 });
 
 test('Retention in Room Settings', async ({ sampleUsers, openApp }) => {
@@ -49,6 +45,5 @@ test('Retention in Room Settings', async ({ sampleUsers, openApp }) => {
   await captureScreen(page, 'retention-room');
 
   await page.getByRole('button', { name: 'Keep messages' }).tap();
-  await expect(page.getByRole('radio', { name: 'Custom' })).toBeInViewport();
-  await captureScreen(page, 'retention-room-periods');
+  await captureWithText(page, /^Custom$/, 'retention-room-periods');
 });

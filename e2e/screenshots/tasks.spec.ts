@@ -1,9 +1,9 @@
 import { getRoomByName } from '../../test/fixtures/rooms';
 import { createBoard, createTask } from '../../test/fixtures/tasks';
 import type { TestUser } from '../../test/fixtures/users';
-import { chooseFilter, getCard, getStageChip } from '../support/board';
-import { captureScreen } from '../support/capture-screen';
-import { longPress, setOnline, startTouch } from '../support/device';
+import { chooseFilter, getCard, getStageChip, showTable } from '../support/board';
+import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
+import { longPress, setOnline, startTouch, tapButton } from '../support/device';
 import { expect, test } from '../support/test';
 
 async function createLaunchOptions(user: TestUser, roomName = 'design') {
@@ -37,7 +37,7 @@ test('Board during a drag', async ({ sampleUsers, openApp }) => {
 
 test('Table', async ({ sampleUsers, openApp }) => {
   const page = await openApp(await createLaunchOptions(sampleUsers.maya));
-  await page.getByRole('tab', { name: 'Table' }).or(page.getByLabel('Show as table')).tap();
+  await showTable(page);
   await chooseFilter(page, 'Stage', 'To do');
   await page.getByRole('button', { name: 'Sort by priority' }).tap();
   await captureScreen(page, 'table');
@@ -84,6 +84,10 @@ test('Empty list and new task', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Save' }).tap();
   await page.getByText('Give the task a title').waitFor();
   await captureScreen(page, 'task-new-invalid');
+
+  await page.getByLabel('Title').fill('Book the venue');
+  await tapButton(page, 'Close');
+  await captureWithText(page, 'Discard changes?', 'task-unsaved');
 });
 
 test('Archived board with long content', async ({ server, openApp }) => {
@@ -101,19 +105,11 @@ test('Archived board with long content', async ({ server, openApp }) => {
 });
 
 test('Loading, failed and deleted states', async ({ server, openApp }) => {
-  const { ada, room, list } = await createBoard(server);
+  const { ada, list, route } = await createBoard(server);
   const task = await createTask(ada, list);
-  const page = await openApp({ user: ada, route: `/rooms/${room.id}` });
-  let reportSkeletonCaptured = () => {};
-  const skeletonCaptured = new Promise<void>((resolve) => (reportSkeletonCaptured = resolve));
-  await page.route('**/lists/*/tasks', (route) => skeletonCaptured.then(() => route.abort()));
-  await page.getByRole('tab', { name: 'Lists' }).tap();
-  await page.getByRole('button', { name: 'New task' }).waitFor();
-  await captureScreen(page, 'board-loading');
-
-  reportSkeletonCaptured();
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen(page, 'board-failed');
+  const page = await openApp({ user: ada, route: '/profile' });
+  await captureLoadStates(page, `/tasks/${task.id}`, `${server.url}/tasks/*`, 'task');
+  await captureLoadStates(page, route, '**/lists/*/tasks', 'board');
 
   await ada.api.delete(`/tasks/${task.id}`);
   await page.goto(`/tasks/${task.id}`);
@@ -125,6 +121,12 @@ test('My tasks', async ({ sampleUsers, openApp }) => {
   const page = await openApp({ user: sampleUsers.maya, route: '/my-tasks' });
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
   await captureScreen(page, 'my-tasks');
+  await setOnline(page, false);
+  await page
+    .getByRole('button', { name: /as done$/ })
+    .first()
+    .tap();
+  await captureWithText(page, 'Undo', 'my-tasks-offline-undo');
 
   const emptyPage = await openApp({ user: sampleUsers.noor, route: '/my-tasks' });
   await emptyPage.getByText('Nothing on your plate').waitFor();

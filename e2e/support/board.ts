@@ -23,3 +23,8 @@ export async function chooseFilter(page: Page, label: string, option: string): P
   await page.getByRole('dialog').getByRole('button', { name: option, exact: true }).tap();
   await page.getByRole('button', { name: `Clear ${label} filter` }).waitFor();
 }
+
+/** A narrow screen has a button in place of the Board and Table tabs. */
+export function showTable(page: Page): Promise<void> {
+  return page.getByRole('tab', { name: 'Table' }).or(page.getByLabel('Show as table')).tap();
+}
