@@ -2,7 +2,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { DevSettings, Platform } from 'react-native';
+import { DevSettings, LogBox, Platform } from 'react-native';
 
 import { deviceServices } from '../src/services/device-services';
 import { createApp } from '../src/shell/create-app';
@@ -21,6 +21,8 @@ if (isPreview) {
   Object.assign(window, { fakePushService: pushService });
 } else {
   DevSettings.addMenuItem('Emit a test notification', () => pushService.emitTestNotification());
+  // react-native-dropdown-picker reads SafeAreaView in every `listMode`, although only its modal renders it.
+  LogBox.ignoreLogs(['SafeAreaView has been deprecated']);
 }
 
 const App = createApp({
