@@ -78,7 +78,7 @@ test('loading, failed, invalid, offline and deleted states', async ({ server, op
 
   await setOnline(page, false);
   await tapButton(page, /^notes/);
-  await captureWithText(page, /Previews need a connection|Not available offline/, 'file-offline');
+  await captureWithText(page, 'Not available offline', 'file-offline');
 
   await ada.api.delete(`/files/${file.id}`);
   await setOnline(page, true);

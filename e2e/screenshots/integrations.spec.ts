@@ -13,7 +13,7 @@ const tapFirstButton = (page: Page, name: string | RegExp) => page.getByRole('bu
 
 test('Integrations and a new incoming webhook', async ({ sampleUsers, openApp }) => {
   const page = await openApp({ user: sampleUsers.maya, route: '/integrations' });
-  await captureWithText(page, /operations ·/, 'integrations');
+  await captureWithText(page, /operations/, 'integrations');
 
   await tapFirstButton(page, 'New integration');
   await captureWithText(page, 'through the API', 'integrations-new');

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../../theme/create-styles';
 import { radii, spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import { TextButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { copyToClipboard } from '../../ui/copy-to-clipboard';
@@ -38,7 +39,14 @@ function SecretsCard({ secrets, onDismiss }: { secrets: Secret[]; onDismiss: () 
     <Card color="warningContainer" style={styles.card}>
       <View style={styles.title}>
         <Icon icon={KeyRound} size={18} color="warning" />
-        <Text role="alert" variant="rowTitle" weight="bold" color="warning" style={styles.text}>
+        <Text
+          role="alert"
+          variant="rowTitle"
+          weight="bold"
+          color="warning"
+          maxFontSizeMultiplier={maxFontScales.heading}
+          style={styles.text}
+        >
           {isSingle ? "Copy this now. It's shown once." : "Copy these now. They're shown once."}
         </Text>
       </View>
@@ -48,7 +56,7 @@ function SecretsCard({ secrets, onDismiss }: { secrets: Secret[]; onDismiss: () 
             <Text variant="caption" color="textTertiary">
               {label}
             </Text>
-            <Text variant="subhead" selectable>
+            <Text variant="subhead" selectable maxFontSizeMultiplier={maxFontScales.compact}>
               {value}
             </Text>
           </View>

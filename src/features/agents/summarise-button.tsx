@@ -8,18 +8,18 @@ import { useRoom } from '../../sync/rooms/use-rooms';
 import type { Message } from '../../types/messages';
 import { Button } from '../../ui/button';
 import { IconButtonGroup } from '../../ui/icon-button';
-import { useHasLargeText } from '../../ui/use-has-large-text';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import { useAskAgent } from './use-ask-agent';
 
 export function SummariseButton({ threadParent: { id, roomId } }: { threadParent: Message }): ReactNode {
   const room = useRoom(roomId).data;
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const askAgent = useAskAgent({ roomId, threadParentId: id });
   const { mutate, isPending } = useMutation({ mutationFn: () => askAgent('', 'summarise'), onError: showErrorToast });
   if (!canWriteInRoom(room)) return null;
 
   const buttonProps = { icon: Sparkles, label: 'Summarise', onPress: () => mutate() };
   // The label would leave no room for the header's title.
-  if (hasLargeText) return <IconButtonGroup actions={[{ ...buttonProps, color: 'agent', disabled: isPending }]} />;
+  if (isNarrow) return <IconButtonGroup actions={[{ ...buttonProps, color: 'agent', disabled: isPending }]} />;
   return <Button variant="agent" size="small" loading={isPending} {...buttonProps} />;
 }

@@ -6,7 +6,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getBotsQuery } from '../../api/bots/bot-queries';
 import { QueryState } from '../../components/query-state';
@@ -21,6 +21,7 @@ import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { BOT_PRESETS } from './definition/bot-presets';
 import { STATUS_BADGES } from './definition/bot-statuses';
 import { describeActivity } from './definition/describe-activity';
@@ -60,6 +61,7 @@ export function BotsScreen(): ReactNode {
 }
 
 function BotRow({ bot }: { bot: Bot }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const showBotActions = useBotActions();
   const { icon, tone } = TRIGGER_KINDS[bot.trigger.kind];
   return (
@@ -67,7 +69,6 @@ function BotRow({ bot }: { bot: Bot }): ReactNode {
       leading={<IconTile icon={icon} tone={tone} />}
       title={bot.name}
       subtitle={summarizeTrigger(bot.trigger)}
-      trailing={<Badge {...STATUS_BADGES[bot.status]} />}
       isControlFixed
       control={
         <IconButton
@@ -80,9 +81,12 @@ function BotRow({ bot }: { bot: Bot }): ReactNode {
       }
       onPress={() => router.push(`/bots/${bot.id}`)}
     >
-      <Text variant="caption" color="textTertiary">
-        {describeActivity(bot)}
-      </Text>
+      <View style={[styles.status, hasLargeText && styles.wrappingStatus]}>
+        <Badge {...STATUS_BADGES[bot.status]} />
+        <Text variant="caption" color="textTertiary" style={styles.activity}>
+          {describeActivity(bot)}
+        </Text>
+      </View>
     </ListRow>
   );
 }
@@ -105,5 +109,14 @@ function PresetsSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+  wrappingStatus: { flexWrap: 'wrap' },
+  activity: { flexShrink: 1 },
   menuButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { runAction } from '../../components/run-action';
 import { getDoneStage } from '../../lib/task-stages';
+import { truncateText } from '../../lib/truncate-text';
 import type { OverlaidTask } from '../../sync/tasks/task-overlay';
 import { createTask, deleteTask, moveTask, retryTaskChanges } from '../../sync/tasks/task-writes';
 import type { Task, TaskDestination, TaskFields, TaskList } from '../../types/tasks';
@@ -12,6 +13,8 @@ import { showOptionSheet } from '../../ui/option-sheet';
 import { showToast } from '../../ui/toast';
 import { getStageOptions } from './task-options';
 import { openTask } from './task-routes';
+
+const MAX_QUOTED_TITLE_LENGTH = 60;
 
 export async function addTask(
   list: TaskList,
@@ -48,7 +51,7 @@ async function pickStageAndMove(task: Task, list: TaskList): Promise<void> {
 /** `onConfirm` runs just before the task disappears. */
 export async function confirmAndDeleteTask(task: Task, onConfirm?: () => void): Promise<void> {
   const confirmation = {
-    title: `Delete “${task.title}”?`,
+    title: `Delete “${truncateText(task.title, MAX_QUOTED_TITLE_LENGTH)}”?`,
     message: "It's deleted for everyone in the room, and can't be restored.",
     confirmLabel: 'Delete',
   };

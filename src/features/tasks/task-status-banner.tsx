@@ -9,6 +9,7 @@ import { OfflineBanner } from '../../components/offline-banner';
 import { canWriteInRoom } from '../../components/room-permissions';
 import { runAction } from '../../components/run-action';
 import { spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import type { Room } from '../../types/rooms';
 import { Banner } from '../../ui/banner';
 
@@ -17,7 +18,15 @@ export function TaskStatusBanner({ room }: { room?: Room }): ReactNode {
   const queryClient = useQueryClient();
   if (!room || canWriteInRoom(room)) return <OfflineBanner consequence="Changes will sync later." />;
   if (room.archived) {
-    return <Banner tone="neutral" icon={Archive} message="This room is archived" style={styles.banner} />;
+    return (
+      <Banner
+        tone="neutral"
+        icon={Archive}
+        message="This room is archived"
+        maxFontSizeMultiplier={maxFontScales.compact}
+        style={styles.banner}
+      />
+    );
   }
   return (
     <Banner
@@ -25,6 +34,7 @@ export function TaskStatusBanner({ room }: { room?: Room }): ReactNode {
       icon={Eye}
       message="Join this channel to change its tasks"
       action={{ label: 'Join', onPress: () => runAction(() => joinChannel(queryClient, room.id)) }}
+      maxFontSizeMultiplier={maxFontScales.compact}
       style={styles.banner}
     />
   );

@@ -14,10 +14,12 @@ import { Badge } from '../../../ui/badge';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListRow } from '../../../ui/list-row';
 import { showToast } from '../../../ui/toast';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 import { showDeliveryOptions } from './issued-invitation';
 
 export function InvitationRow({ invitation: { id, email, role, expiresAt } }: { invitation: Invitation }): ReactNode {
   const queryClient = useQueryClient();
+  const isNarrow = useIsNarrow();
   const isExpired = isPast(expiresAt);
 
   async function reissueInvitation(): Promise<void> {
@@ -55,7 +57,7 @@ export function InvitationRow({ invitation: { id, email, role, expiresAt } }: { 
       subtitle={`${isExpired ? 'Expired' : 'Expires'} ${formatRelativeTime(expiresAt)}`}
       numberOfLines={1}
       trailing={role === 'admin' && <Badge label="Admin" tone="primary" />}
-      chevron
+      chevron={!isNarrow}
       onPress={() => showActionSheet({ title: email, groups: [[resendAction], [revokeAction]] })}
     />
   );

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getErrorMessage } from '../../../api/error-messages';
 import { SettingsHeader } from '../../../components/settings-header';
@@ -21,20 +22,34 @@ const ROLE_OPTIONS = [
 
 export function InviteScreen(): ReactNode {
   const { control, submitForm, isSubmitting, isComplete, invitations, failures } = useInviteForm();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // An invitation that was not mailed must be shared, so the results are shown before Done can be pressed.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [invitations, failures]);
+
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={<SettingsHeader leading="close" title="Invite people" />}
       footer={
-        <>
-          <Footnote text="Each invitation works once, for 7 days" />
-          {isComplete ? (
-            <Button label="Done" onPress={navigateBack} />
-          ) : (
-            <Button label="Invite" loading={isSubmitting} onPress={submitForm} />
-          )}
-        </>
+        isComplete ? (
+          <Button label="Done" onPress={navigateBack} />
+        ) : (
+          <Button label="Invite" loading={isSubmitting} onPress={submitForm} />
+        )
       }
     >
+      {failures.map(({ email, error }) => (
+        <Banner key={email} tone="danger" message={`${email}: ${getErrorMessage(error)}`} />
+      ))}
+      {invitations.length > 0 && (
+        <ListSection title="Invited">
+          {invitations.map((invitation) => (
+            <IssuedInvitationRow key={invitation.email} invitation={invitation} />
+          ))}
+        </ListSection>
+      )}
       <FormTextField
         control={control}
         name="emails"
@@ -46,9 +61,6 @@ export function InviteScreen(): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {failures.map(({ email, error }) => (
-        <Banner key={email} tone="danger" message={`${email}: ${getErrorMessage(error)}`} />
-      ))}
       <Controller
         control={control}
         name="role"
@@ -65,13 +77,7 @@ export function InviteScreen(): ReactNode {
           </ListSection>
         )}
       />
-      {invitations.length > 0 && (
-        <ListSection title="Invited">
-          {invitations.map((invitation) => (
-            <IssuedInvitationRow key={invitation.email} invitation={invitation} />
-          ))}
-        </ListSection>
-      )}
+      <Footnote text="Each invitation works once, for 7 days" />
     </FormScreen>
   );
 }

@@ -4,7 +4,7 @@ import { copyToClipboard } from '../../../ui/copy-to-clipboard';
 function getRemedyMessage(email: string): string {
   return email.endsWith('@slack.invalid')
     ? 'Slack had no email address for them. Ask whoever runs your server to send them a link.'
-    : 'Ask whoever runs your server to set up or fix email, then invite them again. Or ask for a link to be sent straight to them.';
+    : 'Ask whoever runs your server to send them a link, or to fix email so that you can invite them again.';
 }
 
 /** For an imported account's invitation that was not mailed, whose URL only the operator can obtain. */

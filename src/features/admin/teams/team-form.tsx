@@ -10,6 +10,7 @@ import { runAction } from '../../../components/run-action';
 import { SettingsFormScreen } from '../../../components/settings-form-screen';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { nameSchema } from '../../../lib/account-schemas';
+import { maxFontScales } from '../../../theme/typography';
 import type { RequestBody } from '../../../types/api';
 import type { Team } from '../../../types/users';
 import { Banner } from '../../../ui/banner';
@@ -71,7 +72,14 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
       title={team ? 'Team' : 'New team'}
       actions={team && [{ icon: Trash, label: 'Delete team', onPress: () => confirmAndDeleteTeam(team) }]}
       submitLabel={team ? 'Save' : 'Create team'}
-      notice={isRemovingMembers && <Banner message="People you remove also leave this team's rooms." />}
+      notice={
+        isRemovingMembers && (
+          <Banner
+            message="People you remove also leave this team's rooms."
+            maxFontSizeMultiplier={maxFontScales.compact}
+          />
+        )
+      }
       {...submission}
     >
       <FormTextField control={form.control} name="name" label="Team name" autoCapitalize="words" returnKeyType="done" />

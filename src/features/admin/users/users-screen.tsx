@@ -18,6 +18,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 import { useUserActions } from './use-user-actions';
 
 export function UsersScreen(): ReactNode {
@@ -28,6 +29,7 @@ export function UsersScreen(): ReactNode {
     <Screen header={<SettingsHeader title="Users" actions={[inviteAction]} />}>
       <SearchField
         label="Search by name or email"
+        placeholder="Name or email"
         value={searchText}
         onChangeText={setSearchText}
         style={styles.searchField}
@@ -62,6 +64,7 @@ function renderBadge({ active, claimed, role }: User): ReactNode {
 
 function UserRow({ user }: { user: User }): ReactNode {
   const { showUserActions } = useUserActions(user);
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       leading={<UserAvatar userId={user.id} />}
@@ -69,7 +72,7 @@ function UserRow({ user }: { user: User }): ReactNode {
       subtitle={user.email}
       numberOfLines={1}
       trailing={renderBadge(user)}
-      chevron
+      chevron={!isNarrow}
       onPress={showUserActions}
     />
   );

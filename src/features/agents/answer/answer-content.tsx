@@ -43,6 +43,7 @@ export function AnswerContent({ message, answer, canWrite, onLongPress }: Answer
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  attribution: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // With large text, the minimum width moves the button to a line of its own.
+  attribution: { flex: 1, minWidth: '70%' },
 });

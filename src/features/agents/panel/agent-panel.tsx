@@ -6,7 +6,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { isActiveRun } from '../../../api/agents/run-queries';
 import { describeAgent, getAgentIcon } from '../../../components/agent-appearance';
 import { Composer } from '../../../components/composer/composer';
-import { truncateText } from '../../../lib/truncate-text';
 import { Footnote } from '../../../ui/footnote';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListSection } from '../../../ui/list-section';
@@ -20,7 +19,7 @@ import { SuggestedPrompts } from './suggested-prompts';
 import { useAgentPanel, type AgentPanelOptions } from './use-agent-panel';
 
 // The placeholder of a multiline input wraps instead of truncating.
-const MAX_PLACEHOLDER_LENGTH = 22;
+const MAX_PLACEHOLDER_NAME_LENGTH = 14;
 
 interface AgentPanelProps extends AgentPanelOptions {
   header: ReactNode;
@@ -37,7 +36,7 @@ export function AgentPanel({ header, modelHost, ...options }: AgentPanelProps): 
       <Footnote icon={ShieldCheck} text={`Runs on your organisation's model at ${modelHost}`} />
       <Composer
         value={draft}
-        placeholder={truncateText(`Ask ${agent.name}`, MAX_PLACEHOLDER_LENGTH)}
+        placeholder={agent.name.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'Ask a question' : `Ask ${agent.name}`}
         maxLength={MAX_PROMPT_LENGTH}
         canSubmit={!isBusy && draft.trim() !== ''}
         isEditing={false}

@@ -8,7 +8,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { AnswerContent } from '../answer/answer-content';
-import { CardHeading } from '../run/card-heading';
+import { CardHeading, formatRunTitle } from '../run/card-heading';
 
 export function PostedAnswer({ messageId }: { messageId: string }): ReactNode {
   const message = useMessage(messageId).data;
@@ -16,7 +16,10 @@ export function PostedAnswer({ messageId }: { messageId: string }): ReactNode {
 
   return (
     <Card>
-      <CardHeading leading={<Icon icon={CircleCheck} color="agent" />} title={`${message.senderName} answered`} />
+      <CardHeading
+        leading={<Icon icon={CircleCheck} color="agent" />}
+        title={formatRunTitle(message.senderName ?? 'The agent', 'answered')}
+      />
       <AnswerContent message={message} answer={message.agentAnswer} canWrite />
       <Button
         label={message.threadParentId ? 'Show in thread' : 'Show in room'}

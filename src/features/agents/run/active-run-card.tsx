@@ -6,12 +6,12 @@ import { cancelRun } from '../../../api/agents/run-requests';
 import { showErrorToast } from '../../../components/show-error-toast';
 import { useStreamedText } from '../../../store/agent-progress-store';
 import { estimateServerTime } from '../../../store/server-clock-store';
-import { typography } from '../../../theme/typography';
+import { maxFontScales, typography } from '../../../theme/typography';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Spinner } from '../../../ui/spinner';
 import { Text } from '../../../ui/text';
-import { CardHeading } from './card-heading';
+import { CardHeading, formatRunTitle } from './card-heading';
 import { formatStreamedText } from './format-streamed-text';
 import type { NamedRun } from './use-latest-run';
 
@@ -20,7 +20,7 @@ const SECOND_MS = 1000;
 /** Shows the last `lineCount` lines of the answer as it streams. */
 export function ActiveRunCard({ run, lineCount }: { run: NamedRun; lineCount: number }): ReactNode {
   const queryClient = useQueryClient();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.compact);
   const scrollRef = useRef<ScrollView>(null);
   const text = formatStreamedText(useStreamedText(run.id));
   const cancelMutation = useMutation({ mutationFn: () => cancelRun(queryClient, run), onError: showErrorToast });
@@ -29,7 +29,7 @@ export function ActiveRunCard({ run, lineCount }: { run: NamedRun; lineCount: nu
     <Card>
       <CardHeading
         leading={<Spinner color="agent" />}
-        title={`${run.agentName} is ${text ? 'writing' : 'reading'}…`}
+        title={formatRunTitle(run.agentName, text ? 'is writing…' : 'is reading…')}
         trailing={<ElapsedTime startTime={run.createdAt} />}
       />
       {text !== '' && (
@@ -40,7 +40,9 @@ export function ActiveRunCard({ run, lineCount }: { run: NamedRun; lineCount: nu
           onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
           style={{ maxHeight: Math.ceil(lineCount / fontScale) * fontScale * typography.body.lineHeight }}
         >
-          <Text color="textSecondary">{text}</Text>
+          <Text color="textSecondary" maxFontSizeMultiplier={maxFontScales.compact}>
+            {text}
+          </Text>
         </ScrollView>
       )}
       <Button
@@ -62,5 +64,11 @@ function ElapsedTime({ startTime }: { startTime: string }): ReactNode {
   }, []);
 
   const elapsedSeconds = Math.max(0, Math.round((currentTime - Date.parse(startTime)) / SECOND_MS));
-  return <Text variant="caption" color="textTertiary">{`${elapsedSeconds} s`}</Text>;
+  return (
+    <Text
+      variant="caption"
+      color="textTertiary"
+      maxFontSizeMultiplier={maxFontScales.compact}
+    >{`${elapsedSeconds} s`}</Text>
+  );
 }

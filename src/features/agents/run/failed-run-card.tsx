@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { startRun } from '../../../api/agents/run-requests';
 import { showErrorToast } from '../../../components/show-error-toast';
+import { maxFontScales } from '../../../theme/typography';
 import type { AgentFailureReason, AgentRun } from '../../../types/agents';
 import { Button, ButtonRow } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -31,10 +32,10 @@ export function FailedRunCard({ run }: { run: AgentRun }): ReactNode {
   return (
     <Card>
       <CardHeading leading={<Icon icon={CircleAlert} color="danger" />} title="Agent didn't respond" />
-      <Text variant="subhead" color="textSecondary">
+      <Text variant="subhead" color="textSecondary" maxFontSizeMultiplier={maxFontScales.compact}>
         {run.failureReason && FAILURE_DESCRIPTIONS[run.failureReason]}
       </Text>
-      <PromptQuote prompt={run.prompt} selectable />
+      <PromptQuote prompt={run.prompt} selectable maxFontSizeMultiplier={maxFontScales.compact} />
       <ButtonRow>
         <Button label="Dismiss" variant="neutral" size="small" onPress={() => dismissRun(run)} />
         <Button

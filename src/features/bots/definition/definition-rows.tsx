@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useRoomTitles } from '../../../components/automations/use-room-titles';
 import { useUserNames } from '../../../components/use-user-names';
 import { formatNames } from '../../../lib/format-names';
+import { preventLineBreaks } from '../../../lib/prevent-line-breaks';
 import { createStyles } from '../../../theme/create-styles';
 import { radii } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import type { BotAction, BotTrigger } from '../../../types/bots';
 import { IconTile } from '../../../ui/icon-tile';
 import { ListRow, type ListRowProps } from '../../../ui/list-row';
@@ -80,8 +82,14 @@ function TemplateText({ template }: { template: string }): ReactNode {
     index % 2 === 0 ? (
       part
     ) : (
-      <Text key={index} variant="label" color="primary" style={styles.value}>
-        {` ${getValueLabel(part)} `.replaceAll(' ', PADDING_SPACE)}
+      <Text
+        key={index}
+        variant="label"
+        color="primary"
+        maxFontSizeMultiplier={maxFontScales.control}
+        style={styles.value}
+      >
+        {preventLineBreaks(` ${getValueLabel(part)} `)}
       </Text>
     ),
   );

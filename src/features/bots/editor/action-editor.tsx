@@ -90,5 +90,5 @@ function ActionEditor({ form, index, onClose }: ActionEditorProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  secondaryButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xxl },
+  secondaryButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: spacing.sm },
 });

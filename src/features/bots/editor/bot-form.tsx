@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SettingsHeader } from '../../../components/settings-header';
+import { maxFontScales } from '../../../theme/typography';
 import type { Bot } from '../../../types/bots';
 import { Badge } from '../../../ui/badge';
 import { Banner } from '../../../ui/banner';
@@ -14,6 +15,7 @@ import { Footnote } from '../../../ui/footnote';
 import { FormTextField } from '../../../ui/form-text-field';
 import { FormScreen } from '../../../ui/screen';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 import { STATUS_BADGES } from '../definition/bot-statuses';
 import { describeActivity } from '../definition/describe-activity';
 import { openRunHistory, useBotActions } from '../definition/use-bot-actions';
@@ -34,6 +36,7 @@ export function BotForm({ bot, defaultValues }: { bot?: Bot; defaultValues: BotF
   const showBotActions = useBotActions(leaveScreen);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const statusBadge = STATUS_BADGES[bot?.status ?? 'draft'];
   // A step's own message may have scrolled out of view.
   const hasInvalidStep = Boolean(getError('trigger') ?? getError('actions'));
@@ -46,20 +49,24 @@ export function BotForm({ bot, defaultValues }: { bot?: Bot; defaultValues: BotF
         <SettingsHeader
           leading="close"
           title={bot?.name ?? 'New bot'}
-          subtitle={hasLargeText ? statusBadge.label : bot && describeActivity(bot)}
-          trailing={!hasLargeText && <Badge {...statusBadge} />}
+          subtitle={isNarrow ? statusBadge.label : bot && describeActivity(bot)}
+          trailing={!isNarrow && <Badge {...statusBadge} />}
           actions={bot && [{ icon: Ellipsis, label: 'Bot actions', onPress: () => showBotActions(bot) }]}
         />
       }
       footer={
         <>
-          {errorMessage && <Banner tone="danger" message={errorMessage} />}
-          {hasInvalidStep && <Banner tone="danger" message="Fix the marked steps first" />}
+          {errorMessage && (
+            <Banner tone="danger" message={errorMessage} maxFontSizeMultiplier={maxFontScales.compact} />
+          )}
+          {hasInvalidStep && (
+            <Banner tone="danger" message="Fix the marked steps first" maxFontSizeMultiplier={maxFontScales.compact} />
+          )}
           {changesDefinition && <Footnote text="Saving removes it from private rooms that you don't own." />}
           <ButtonRow>
             <Button
               label="Test run"
-              icon={Play}
+              icon={hasLargeText ? undefined : Play}
               variant="tonal"
               loading={testRun.isRunning}
               onPress={testRun.startTestRun}

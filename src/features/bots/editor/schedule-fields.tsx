@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 
 import { TimeZoneRow } from '../../../components/time-zone-row';
+import { preventLineBreaks } from '../../../lib/prevent-line-breaks';
 import { toggleItem } from '../../../lib/toggle-item';
 import type { BotTrigger, TriggerOfKind } from '../../../types/bots';
 import { Chip } from '../../../ui/chip';
@@ -125,7 +126,7 @@ export function ScheduleFields({ trigger, nextRunTimes, error, onChange }: Sched
         <TimeZoneRow timeZone={trigger.timeZone} onChange={(timeZone) => onChange({ ...trigger, timeZone })} />
       </ListSection>
       {!error && nextRunTimes.length > 0 && (
-        <FieldMessage hint={`Next: ${nextRunTimes.map(formatRunTime).join(' · ')}`} />
+        <FieldMessage hint={`Next: ${nextRunTimes.map(formatRunTime).map(preventLineBreaks).join(' · ')}`} />
       )}
     </>
   );

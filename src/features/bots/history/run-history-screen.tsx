@@ -23,6 +23,7 @@ import { ListSection } from '../../../ui/list-section';
 import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 import { ActionRow } from '../definition/definition-rows';
 import { describeFailure, getActionStatus, RUN_STATUSES } from './run-descriptions';
 
@@ -57,6 +58,7 @@ export function RunHistoryScreen(): ReactNode {
 }
 
 function RunRow({ run, roomTitle }: { run: BotRun; roomTitle: string }): ReactNode {
+  const isNarrow = useIsNarrow();
   const requester = useUser(run.requestedBy);
   const { label, icon, tone } = RUN_STATUSES[run.status];
   const failureReason = describeFailure(run);
@@ -66,7 +68,7 @@ function RunRow({ run, roomTitle }: { run: BotRun; roomTitle: string }): ReactNo
       title={run.status === 'waiting' ? 'Waiting for approval' : label}
       subtitle={requester ? `${requester.displayName} in ${roomTitle}` : roomTitle}
       value={formatListTimestamp(run.createdAt)}
-      chevron
+      chevron={!isNarrow}
       onPress={() => showRunDetails(run)}
     >
       {failureReason && (

@@ -10,6 +10,7 @@ import type { Upload } from '../../../store/uploads-store';
 import { useUploader } from '../../../sync/files/uploader';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import { Banner } from '../../../ui/banner';
 import { IconButton } from '../../../ui/icon-button';
 import { IconTile } from '../../../ui/icon-tile';
@@ -26,6 +27,7 @@ function formatStatus({ errorCode, fileId, progress, localFile }: Upload): strin
 function AttachmentChip({ upload, onRemove }: { upload: Upload; onRemove: () => void }): ReactNode {
   const styles = useStyles();
   const { localFile, errorCode, fileId, progress } = upload;
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.compact };
   return (
     <View style={styles.chip}>
       {localFile.mime.startsWith('image/') ? (
@@ -34,10 +36,10 @@ function AttachmentChip({ upload, onRemove }: { upload: Upload; onRemove: () => 
         <IconTile {...getFileAppearance(localFile)} size={sizes.touchTarget} />
       )}
       <View style={styles.labels}>
-        <Text variant="subhead" weight="bold" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="subhead" weight="bold" ellipsizeMode="middle" {...textProps}>
           {localFile.name}
         </Text>
-        <Text variant="caption" color={errorCode ? 'danger' : 'textTertiary'} numberOfLines={1}>
+        <Text variant="caption" color={errorCode ? 'danger' : 'textTertiary'} {...textProps}>
           {formatStatus(upload)}
         </Text>
         {!errorCode && !fileId && <ProgressBar progress={progress} label={`Uploading ${localFile.name}`} />}
@@ -77,6 +79,7 @@ export function AttachmentTray({
           tone="danger"
           message={getMessageForErrorCode(errorCode)}
           action={{ label: 'Retry', onPress: () => failedUploads.forEach(retryUpload) }}
+          maxFontSizeMultiplier={maxFontScales.compact}
         />
       )}
     </View>

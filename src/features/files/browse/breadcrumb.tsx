@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import { Icon } from '../../../ui/icon';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
@@ -10,44 +11,51 @@ import { TOP_LEVEL_NAME } from '../folder-tree';
 import { openLocation, type FileLocation } from './use-file-location';
 
 const TOP_LEVEL = { id: undefined, name: TOP_LEVEL_NAME };
+const CHEVRON_SIZE = 16;
+const NAME_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.compact };
 
-/** A long path scrolls sideways and rests at its end. */
+/** The open folder and its parent are truncated to fit, so the way up is always visible. Other ancestors scroll. */
 export function Breadcrumb({ path }: Pick<FileLocation, 'path'>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
-  const ancestors = [TOP_LEVEL, ...path].slice(0, -1);
+  const [visibleWidth, setVisibleWidth] = useState<number>();
+  const locations = [TOP_LEVEL, ...path];
+  const parent = locations.at(-2);
 
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
       onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
     >
-      {ancestors.map(({ id, name }) => (
-        <Fragment key={id ?? name}>
-          <Pressable onPress={() => openLocation(id)} style={styles.ancestor}>
-            <Text color="textTertiary" style={styles.name}>
-              {name}
-            </Text>
-          </Pressable>
-          <Icon icon={ChevronRight} size={16} />
-        </Fragment>
+      {locations.slice(0, -2).map(({ id, name }) => (
+        <AncestorButton key={id ?? name} id={id} name={name} />
       ))}
-      <Text role="heading" variant="headline" style={styles.name}>
-        {(path.at(-1) ?? TOP_LEVEL).name}
-      </Text>
+      <View style={[styles.row, { maxWidth: visibleWidth }]}>
+        {parent && <AncestorButton id={parent.id} name={parent.name} />}
+        <Text role="heading" variant="headline" style={styles.name} {...NAME_PROPS}>
+          {(path.at(-1) ?? TOP_LEVEL).name}
+        </Text>
+      </View>
     </ScrollView>
   );
 }
 
+function AncestorButton({ id, name }: { id?: string; name: string }): ReactNode {
+  return (
+    <Pressable onPress={() => openLocation(id)} style={[styles.row, styles.ancestor]}>
+      <Text color="textTertiary" style={styles.name} {...NAME_PROPS}>
+        {name}
+      </Text>
+      <Icon icon={ChevronRight} size={CHEVRON_SIZE} />
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { minHeight: sizes.touchTarget, alignItems: 'center' },
-  ancestor: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  name: { paddingHorizontal: spacing.xs },
+  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  // The parent's name shrinks before that of the open folder.
+  ancestor: { minWidth: sizes.touchTarget + CHEVRON_SIZE, flexShrink: 10_000 },
+  name: { flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -14,17 +14,19 @@ import { formatBytes } from '../../../lib/format-bytes';
 import { useCurrentUserId } from '../../../store/session-store';
 import { useRoom } from '../../../sync/rooms/use-rooms';
 import { radii, sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import type { FileVersion, RoomFile } from '../../../types/files';
 import { Banner } from '../../../ui/banner';
 import { Header } from '../../../ui/header';
 import { navigateBack } from '../../../ui/navigate-back';
 import { Screen, useScrollContentStyle } from '../../../ui/screen';
+import { ScrollEdgeFade } from '../../../ui/scroll-edge-fade';
 import { Skeleton, SkeletonBlock } from '../../../ui/skeleton';
 import { getFilePermissions } from '../file-permissions';
 import { formatProgress } from '../format-progress';
 import { useFileActions } from '../use-file-actions';
 import { AccessSection } from './access-section';
-import { PreviewPane } from './preview-pane';
+import { PreviewPane, useCollapsedPaneHeight } from './preview-pane';
 import { useFileDownload } from './use-file-download';
 import { VersionHistory } from './version-history';
 
@@ -59,10 +61,12 @@ function FilePreview({ file }: { file: RoomFile }): ReactNode {
           icon={Download}
           message={formatProgress('Downloading', progress)}
           action={{ label: 'Cancel', onPress: cancelDownload }}
+          maxFontSizeMultiplier={maxFontScales.compact}
           style={styles.pageMargin}
         />
       )}
       <PreviewPane content={content} onDownload={saveFile}>
+        <ScrollEdgeFade />
         {room && (
           <ScrollView contentContainerStyle={[contentStyle, styles.details]}>
             <AccessSection room={room} file={file} />
@@ -80,9 +84,10 @@ function FilePreview({ file }: { file: RoomFile }): ReactNode {
 }
 
 function PreviewSkeleton(): ReactNode {
+  const paneHeight = useCollapsedPaneHeight();
   return (
     <Skeleton style={[styles.pageMargin, styles.details]}>
-      <SkeletonBlock height={320} radius={radii.card} />
+      <SkeletonBlock height={paneHeight} radius={radii.card} />
       <SkeletonBlock height={sizes.row} radius={radii.card} />
     </Skeleton>
   );

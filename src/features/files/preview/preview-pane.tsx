@@ -8,11 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getFileAppearance } from '../../../components/files/file-appearance';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import { Button, TextButton } from '../../../ui/button';
 import { IconButtonGroup } from '../../../ui/icon-button';
 import { IconTile } from '../../../ui/icon-tile';
 import { Text } from '../../../ui/text';
 import { useHardwareBack } from '../../../ui/use-hardware-back';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { CONTENT_VIEWERS, getViewerKind, type FileContent } from './content-viewers';
 
 const COLLAPSED_WINDOW_FRACTION = 0.39;
@@ -24,11 +26,16 @@ interface PreviewPaneProps {
   children: ReactNode;
 }
 
+export function useCollapsedPaneHeight(): number {
+  return useWindowDimensions().height * COLLAPSED_WINDOW_FRACTION;
+}
+
 /** Shows a file's content. Expanding resizes the same viewer, so a document keeps its scroll position. */
 export function PreviewPane({ content, onDownload, children }: PreviewPaneProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const height = useWindowDimensions().height * COLLAPSED_WINDOW_FRACTION;
+  const hasLargeText = useHasLargeText();
+  const height = useCollapsedPaneHeight();
   const [isExpanded, setIsExpanded] = useState(false);
   const [failedVersion, setFailedVersion] = useState<number>();
   const collapsePane = useCallback(() => setIsExpanded(false), []);
@@ -40,10 +47,13 @@ export function PreviewPane({ content, onDownload, children }: PreviewPaneProps)
     return (
       <>
         <View style={[styles.pane, styles.fallback, { minHeight: height }]}>
-          <View style={styles.fallbackTile}>
-            <IconTile {...getFileAppearance(content)} size={64} />
-          </View>
-          <Text variant="headline" align="center">
+          {/* The pane does not scroll, so large text takes the tile's height. */}
+          {!hasLargeText && (
+            <View style={styles.fallbackTile}>
+              <IconTile {...getFileAppearance(content)} size={64} />
+            </View>
+          )}
+          <Text variant="headline" align="center" maxFontSizeMultiplier={maxFontScales.heading}>
             {viewerKind ? "Couldn't show this file" : 'No preview for this type of file'}
           </Text>
           <View>

@@ -8,6 +8,7 @@ import { QueryState } from '../../../components/query-state';
 import { runAction } from '../../../components/run-action';
 import { UserAvatar } from '../../../components/user-avatar';
 import { formatDateTime } from '../../../lib/format-date';
+import { preventLineBreaks } from '../../../lib/prevent-line-breaks';
 import type { FileVersion, RoomFile } from '../../../types/files';
 import { Badge } from '../../../ui/badge';
 import { TextButton } from '../../../ui/button';
@@ -15,6 +16,7 @@ import { Icon } from '../../../ui/icon';
 import { ListRow, type ListRowProps } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { ListSkeleton } from '../../../ui/skeleton';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { UploadRow } from '../upload-row';
 import { useUploaderName } from '../use-uploader-name';
 import { useVersionUpload } from './use-version-upload';
@@ -32,7 +34,7 @@ function VersionRow({ fileVersion, ...rowProps }: Partial<ListRowProps> & { file
   return (
     <ListRow
       title={`Version ${fileVersion.version}`}
-      subtitle={[uploaderName, formatDateTime(fileVersion.createdAt)].filter(Boolean).join(' · ')}
+      subtitle={[uploaderName, preventLineBreaks(formatDateTime(fileVersion.createdAt))].filter(Boolean).join(' · ')}
       leading={<UserAvatar userId={fileVersion.uploadedBy} size={34} />}
       {...rowProps}
     />
@@ -45,6 +47,7 @@ export function VersionHistory({ file, canEdit, shownVersion, onShowVersion }: V
   const versionsQuery = useQuery(getFileVersionsQuery(file.id));
   const { uploads, uploadVersion } = useVersionUpload(file);
   const canAddVersion = canEdit && file.purpose === 'document';
+  const addLabel = useHasLargeText() ? 'Add' : 'Add version';
 
   async function restoreVersion(version: number): Promise<void> {
     const isRestored = await runAction(() => updateFile(queryClient, file, { currentVersion: version }), {
@@ -77,7 +80,7 @@ export function VersionHistory({ file, canEdit, shownVersion, onShowVersion }: V
   return (
     <ListSection
       title="Version history"
-      action={canAddVersion ? { label: 'Add version', onPress: uploadVersion } : undefined}
+      action={canAddVersion ? { label: addLabel, 'aria-label': 'Add version', onPress: uploadVersion } : undefined}
     >
       {uploads.map((upload) => (
         <UploadRow key={upload.clientTempId} upload={upload} />

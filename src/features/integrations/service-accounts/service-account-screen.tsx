@@ -17,6 +17,7 @@ import { EntityHeading } from '../../../ui/entity-heading';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { getServiceAccountRoute } from '../integration-routes';
+import { IntegrationSkeleton } from '../integration-skeleton';
 import { IntegrationTile } from '../integration-tile';
 import { RoomsSection } from './rooms-section';
 import {
@@ -45,7 +46,7 @@ export function ServiceAccountScreen(): ReactNode {
       route={getServiceAccountRoute(serviceAccountId)}
       header={<SettingsHeader title="App" actions={actions} />}
     >
-      <QueryState query={accountQuery} notFoundTitle="This app was deleted">
+      <QueryState query={accountQuery} skeleton={<IntegrationSkeleton />} notFoundTitle="This app was deleted">
         {(account) => (
           <>
             <EntityHeading

@@ -11,7 +11,6 @@ import type { Webhook, WebhookDirection } from '../../../types/integrations';
 import { Banner } from '../../../ui/banner';
 import { FormTextField } from '../../../ui/form-text-field';
 import { useUnsavedChangesGuard } from '../../../ui/use-unsaved-changes-guard';
-import { INTEGRATION_KINDS } from '../integration-kinds';
 import { INTEGRATIONS_ROUTE } from '../integration-routes';
 import { useWebhookRoom } from './use-webhook-room';
 import { revealWebhookSecrets } from './webhook-actions';
@@ -54,7 +53,8 @@ export function WebhookForm({ direction, webhook }: { direction: WebhookDirectio
 
   return (
     <SettingsFormScreen
-      title={webhook ? 'Edit webhook' : `New ${INTEGRATION_KINDS[direction].label.toLowerCase()}`}
+      title={webhook ? 'Edit webhook' : 'New webhook'}
+      subtitle={direction === 'in' ? 'Incoming' : 'Outgoing'}
       submitLabel={webhook ? 'Save' : 'Create webhook'}
       {...submission}
     >

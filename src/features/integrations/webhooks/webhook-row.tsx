@@ -8,6 +8,8 @@ import type { Webhook } from '../../../types/integrations';
 import { Badge } from '../../../ui/badge';
 import { ListRow } from '../../../ui/list-row';
 import { Switch } from '../../../ui/switch';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 import { getWebhookRoute } from '../integration-routes';
 import { IntegrationTile } from '../integration-tile';
 import { useWebhookRoom } from './use-webhook-room';
@@ -18,14 +20,17 @@ export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
   const queryClient = useQueryClient();
   const { id, name, direction, events, enabled } = webhook;
   const { roomTitle } = useWebhookRoom(webhook.roomId);
+  const hasLargeText = useHasLargeText();
+  const separator = useIsNarrow() ? '\n' : ' · ';
+  const summary = direction === 'in' ? roomTitle : formatCount(events.length, 'event');
   const hasSwitch = direction === 'in' && webhook.isAttached;
   return (
     <ListRow
       leading={<IntegrationTile kind={direction} />}
       title={name}
-      subtitle={`${direction === 'in' ? roomTitle : formatCount(events.length, 'event')} · ${maskSecret(webhook.secretSuffix)}`}
+      subtitle={[summary, maskSecret(webhook.secretSuffix)].join(separator)}
       trailing={!hasSwitch && <Badge {...getWebhookBadge(webhook)} />}
-      isControlFixed
+      isControlFixed={!hasLargeText}
       control={
         hasSwitch && (
           <Switch

@@ -24,9 +24,11 @@ import { EntityHeading } from '../../../ui/entity-heading';
 import { ListRow } from '../../../ui/list-row';
 import { ListSection } from '../../../ui/list-section';
 import { SwitchRow } from '../../../ui/switch';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { RecentDeliveriesSection } from '../deliveries/recent-deliveries-section';
 import { INTEGRATION_KINDS } from '../integration-kinds';
 import { getWebhookRoute } from '../integration-routes';
+import { IntegrationSkeleton } from '../integration-skeleton';
 import { IntegrationTile } from '../integration-tile';
 import { EVENT_TYPES } from './event-types';
 import { SetupGuidesSection } from './setup-guides-section';
@@ -38,13 +40,14 @@ export function WebhookScreen(): ReactNode {
   const webhookQuery = useQuery(getWebhookQuery(webhookId));
   const route = getWebhookRoute(webhookId);
   const editAction = { icon: Pencil, label: 'Edit webhook', onPress: () => router.push(`${route}/edit`) };
-  const title = webhookQuery.data ? INTEGRATION_KINDS[webhookQuery.data.direction].label : 'Webhook';
+  const hasLargeText = useHasLargeText();
+  const title = webhookQuery.data && !hasLargeText ? INTEGRATION_KINDS[webhookQuery.data.direction].label : 'Webhook';
   return (
     <SecretsScreen
       route={route}
       header={<SettingsHeader title={title} actions={webhookQuery.isSuccess ? [editAction] : []} />}
     >
-      <QueryState query={webhookQuery} notFoundTitle="This webhook was deleted">
+      <QueryState query={webhookQuery} skeleton={<IntegrationSkeleton />} notFoundTitle="This webhook was deleted">
         {(webhook) => <WebhookDetails webhook={webhook} />}
       </QueryState>
     </SecretsScreen>

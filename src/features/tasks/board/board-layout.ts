@@ -10,6 +10,7 @@ export const CARD_FOOTER_HEIGHT = 28;
 export const MAX_TITLE_LINE_COUNT = 3;
 
 const COLUMN_WIDTH_FRACTION = 0.73;
+const LARGE_TEXT_COLUMN_WIDTH_FRACTION = 0.85;
 const MAX_COLUMN_WIDTH = 340;
 const AVERAGE_CHARACTER_WIDTH = 7.6;
 /** How far above and below a column's viewport its cards are mounted. */
@@ -26,8 +27,9 @@ export interface BoardGeometry {
   mountedColumnRadius: number;
 }
 
-export function calculateBoardGeometry(boardWidth: number, columnCount: number): BoardGeometry {
-  const columnWidth = Math.round(Math.min(boardWidth * COLUMN_WIDTH_FRACTION, MAX_COLUMN_WIDTH));
+export function calculateBoardGeometry(boardWidth: number, columnCount: number, hasLargeText = false): BoardGeometry {
+  const widthFraction = hasLargeText ? LARGE_TEXT_COLUMN_WIDTH_FRACTION : COLUMN_WIDTH_FRACTION;
+  const columnWidth = Math.round(Math.min(boardWidth * widthFraction, MAX_COLUMN_WIDTH));
   const columnStride = columnWidth + COLUMN_GAP;
   const maxScrollOffset = 2 * spacing.page + columnCount * columnStride - COLUMN_GAP - boardWidth;
   const columnCenters = Array.from(

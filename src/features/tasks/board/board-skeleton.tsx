@@ -4,13 +4,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, spacing } from '../../../theme/metrics';
 import { Skeleton, SkeletonBlock } from '../../../ui/skeleton';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { calculateBoardGeometry, CARD_GAP, COLUMN_GAP, COLUMN_HEADER_HEIGHT, COLUMN_PADDING } from './board-layout';
 
 const CARD_COUNTS = [4, 2];
 
 export function BoardSkeleton(): ReactNode {
   const styles = useStyles();
-  const { columnWidth } = calculateBoardGeometry(useWindowDimensions().width, CARD_COUNTS.length);
+  const { columnWidth } = calculateBoardGeometry(useWindowDimensions().width, CARD_COUNTS.length, useHasLargeText());
   return (
     <Skeleton style={styles.board}>
       {CARD_COUNTS.map((cardCount) => (

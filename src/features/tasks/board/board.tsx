@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { OverlaidTask } from '../../../sync/tasks/task-overlay';
 import { spacing } from '../../../theme/metrics';
 import type { TaskList } from '../../../types/tasks';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { calculateBoardGeometry, calculateCardOffsets, CARD_GAP, COLUMN_GAP } from './board-layout';
 import { ColumnCards } from './column-cards';
 import { ColumnFrame } from './column-frame';
@@ -28,11 +29,15 @@ interface BoardProps {
 
 export function Board({ list, tasks, canWrite }: BoardProps): ReactNode {
   const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const columns = useMemo(
     () => list.stages.map((stage) => ({ stage, tasks: tasks.filter((task) => task.stage === stage) })),
     [list.stages, tasks],
   );
-  const geometry = useMemo(() => calculateBoardGeometry(width, columns.length), [width, columns.length]);
+  const geometry = useMemo(
+    () => calculateBoardGeometry(width, columns.length, hasLargeText),
+    [width, columns.length, hasLargeText],
+  );
   const { snapOffsets } = geometry;
 
   const { liftedTask, handleLift, handleDrop, showActions } = useCardHandlers({ list, columns });

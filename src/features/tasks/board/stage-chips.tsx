@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { formatCount } from '../../../lib/format-count';
+import { truncateText } from '../../../lib/truncate-text';
 import { createStyles } from '../../../theme/create-styles';
 import { durations, radii, spacing } from '../../../theme/metrics';
 import { Chip } from '../../../ui/chip';
@@ -12,6 +13,9 @@ import { playSelectionHaptic } from '../../../ui/haptics';
 import type { BoardColumn } from './board-columns';
 import type { DragValues } from './use-drag-values';
 import { useEdgeScroll } from './use-edge-scroll';
+
+// A longer name would hide its count and the neighboring drop targets.
+const MAX_NAME_LENGTH = 16;
 
 interface StageChipsProps {
   columns: BoardColumn[];
@@ -62,7 +66,7 @@ export function StageChips({ columns, currentColumnIndex, drag, isCardLifted, on
           <View key={`${index}/${stage}`} onLayout={(event) => recordCenter(index, event.nativeEvent.layout)}>
             {isCardLifted && <DropRing columnIndex={index} target={target} />}
             <Chip
-              label={`${stage} ${tasks.length}`}
+              label={`${truncateText(stage, MAX_NAME_LENGTH)} ${tasks.length}`}
               aria-label={`Show ${stage}, ${formatCount(tasks.length, 'task')}`}
               selected={index === currentColumnIndex}
               onPress={() => onSelect(index)}

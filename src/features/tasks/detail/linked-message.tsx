@@ -55,7 +55,9 @@ function MessageExcerpt({ message }: { message: Message }): ReactNode {
         <SenderAvatar sender={message} size={36} />
         <View style={styles.body}>
           <View style={styles.senderLine}>
-            <Text variant="label">{senderName}</Text>
+            <Text variant="label" numberOfLines={1} style={styles.senderName}>
+              {senderName}
+            </Text>
             <SenderBadge sender={message} />
             <Text variant="caption" color="textTertiary">
               {formatDateTime(message.createdAt)}
@@ -75,4 +77,5 @@ const styles = StyleSheet.create({
   message: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   body: { flex: 1 },
   senderLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  senderName: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { canWriteInRoom } from '../../../components/room-permissions';
 import { useFormSubmission } from '../../../components/use-form-submission';
 import { useRoomTitle } from '../../../components/use-room-title';
 import { useRoom } from '../../../sync/rooms/use-rooms';
+import { maxFontScales } from '../../../theme/typography';
 import type { TaskFields, TaskList } from '../../../types/tasks';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
@@ -66,7 +67,9 @@ export function TaskForm({ list, savedFields, sourceMessageId, isNew, onSave, on
   );
   const footer = canWrite && (
     <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      {errorMessage ? (
+        <Banner tone="danger" message={errorMessage} maxFontSizeMultiplier={maxFontScales.compact} />
+      ) : null}
       <Button label="Save" loading={isSubmitting} onPress={submitForm} />
     </>
   );

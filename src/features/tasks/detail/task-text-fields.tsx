@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../../../theme/create-styles';
 import { sizes, spacing } from '../../../theme/metrics';
-import { typography } from '../../../theme/typography';
+import { maxFontScales, typography } from '../../../theme/typography';
 import type { TaskFields } from '../../../types/tasks';
 import { FieldMessage } from '../../../ui/text-field';
 import { TextInput } from '../../../ui/text-input';
@@ -32,6 +32,7 @@ export function TaskTextFields({ control, canWrite, autoFocus }: TaskTextFieldsP
         placeholder="What needs doing?"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
+        maxFontSizeMultiplier={maxFontScales.heading}
         value={title.field.value}
         onChangeText={title.field.onChange}
         style={[styles.input, styles.title]}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Table2 from 'lucide-react-native/icons/table-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
@@ -12,12 +12,10 @@ import { IconButtonGroup } from '../../../ui/icon-button';
 import { Pressable } from '../../../ui/pressable';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 import { openNewTask } from '../task-routes';
 import { updateListView, type ListView } from './list-view-store';
 import { useListMenu, type ListMenuOptions } from './use-list-menu';
-
-// Below this width at the default text size, one button replaces the toggle so that the list's name stays readable.
-const MIN_SEGMENTED_WIDTH = 290;
 
 const LAYOUTS = [
   { value: 'board', label: 'Board' },
@@ -30,8 +28,8 @@ export function ListToolbar({ view, ...menuOptions }: ListMenuOptions & { view: 
   const addTask = () => openNewTask({ roomId: list.roomId, stage: view.filters.stage });
   const setLayout = (layout: ListView['layout']) => updateListView(list.id, { layout });
 
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / Math.min(fontScale, maxFontScales.compact) < MIN_SEGMENTED_WIDTH;
+  // One button then replaces the toggle, so that the list's name stays readable.
+  const isNarrow = useIsNarrow();
   const layoutAction =
     view.layout === 'board'
       ? { icon: Table2, label: 'Show as table', onPress: () => setLayout('table') }

@@ -12,11 +12,13 @@ import { playImpactHaptic } from '../../../ui/haptics';
 import { IconButton } from '../../../ui/icon-button';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { moveToStage, openOrRetryTask, showTaskActions } from '../task-actions';
 import { TaskBadges } from '../task-badges';
 
 export function MyTaskRow({ task, list }: AssignedTask): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const roomTitle = useRoomTitle(useRoom(task.roomId).data);
 
   function markAsDone(): void {
@@ -32,10 +34,10 @@ export function MyTaskRow({ task, list }: AssignedTask): ReactNode {
         onLongPress={() => showTaskActions(task, list)}
       >
         <View style={styles.body}>
-          <Text variant="rowTitle" weight="bold" numberOfLines={2}>
+          <Text variant="rowTitle" weight="bold" numberOfLines={hasLargeText ? 4 : 2}>
             {task.title}
           </Text>
-          <Text variant="subhead" color="textTertiary" numberOfLines={1} style={styles.location}>
+          <Text variant="subhead" color="textTertiary" numberOfLines={hasLargeText ? 3 : 2} style={styles.location}>
             {roomTitle} · {list.name} · {task.stage}
           </Text>
           <TaskBadges task={task} />
@@ -46,7 +48,7 @@ export function MyTaskRow({ task, list }: AssignedTask): ReactNode {
         label={`Mark “${task.title}” as done`}
         color="textTertiary"
         onPress={markAsDone}
-        style={styles.doneButton}
+        style={[styles.doneButton, hasLargeText && styles.largeTextDoneButton]}
       />
     </View>
   );
@@ -62,4 +64,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   location: { marginBottom: spacing.sm },
   doneButton: { position: 'absolute', top: spacing.xxs, left: spacing.xs },
+  largeTextDoneButton: { top: 10 },
 }));

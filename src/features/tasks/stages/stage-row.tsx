@@ -12,6 +12,7 @@ import { sizes, spacing } from '../../../theme/metrics';
 import { IconButton } from '../../../ui/icon-button';
 import { TextField } from '../../../ui/text-field';
 import { showToast } from '../../../ui/toast';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import type { StagesFormValues } from '../task-schemas';
 
 interface StageRowProps {
@@ -25,14 +26,15 @@ interface StageRowProps {
 
 export function StageRow({ control, index, stageCount, taskCount, onMove, onRemove }: StageRowProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useHasLargeText();
   const { field, fieldState } = useController({ control, name: `stages.${index}.name` });
   const name = field.value || 'new stage';
   const isLast = index === stageCount - 1;
   const count = formatCount(taskCount, 'task');
 
   return (
-    <View style={styles.row}>
-      <View style={styles.field}>
+    <View style={[styles.row, isStacked ? styles.stackedRow : styles.inlineRow]}>
+      <View style={isStacked ? styles.stackedField : styles.inlineField}>
         <TextField
           hideLabel
           onSurface
@@ -74,13 +76,14 @@ export function StageRow({ control, index, stageCount, taskCount, onMove, onRemo
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     marginLeft: spacing.md,
     paddingVertical: spacing.md,
     borderBottomWidth: sizes.divider,
     borderBottomColor: colors.border,
   },
-  field: { flex: 1 },
-  buttons: { flexDirection: 'row', padding: spacing.xs },
+  inlineRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  stackedRow: { paddingBottom: 0 },
+  inlineField: { flex: 1 },
+  stackedField: { marginRight: spacing.md },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', padding: spacing.xs },
 }));

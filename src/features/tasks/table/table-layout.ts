@@ -5,7 +5,8 @@ import type { SortColumn } from './sort-tasks';
 export const TABLE_PADDING = spacing.lg;
 export const TITLE_LINE_COUNT = 2;
 
-const MIN_TITLE_WIDTH = 136;
+// What a 320-point screen leaves beside Priority and Due.
+const MIN_TITLE_WIDTH = 122;
 
 export interface TableLayout {
   columnWidths: Record<SortColumn, number>;
