@@ -8,4 +8,5 @@ export const Polygon = 'Polygon';
 export const Polyline = 'Polyline';
 export const Rect = 'Rect';
 
+/** @alias */
 export default Svg;
