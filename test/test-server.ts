@@ -46,13 +46,15 @@ export function forkServerProcess(): ServerProcess {
   const responseListeners = new Map<number, (response: CommandResponse) => void>();
   let nextCommandId = 0;
   child.on('message', (response: CommandResponse) => responseListeners.get(response.id)?.(response));
+  child.on('exit', (exitCode) => {
+    for (const [id, listener] of responseListeners) listener({ id, error: `the process exited with code ${exitCode}` });
+  });
 
   async function runCommand<Result>(name: string, input: object = {}): Promise<Result> {
     const id = nextCommandId++;
     const { result, error } = await new Promise<CommandResponse>((resolve) => {
       responseListeners.set(id, resolve);
-      void exit.then(([exitCode]) => resolve({ id, error: `the process exited with code ${exitCode}` }));
-      if (child.connected) child.send({ id, name, input });
+      child.send({ id, name, input }, (sendError) => sendError && resolve({ id, error: sendError.message }));
     });
     responseListeners.delete(id);
     if (error) throw new Error(`Test server command ${name} failed: ${error}`);
