@@ -2,13 +2,16 @@
 html {
   background: var(--background);
   color: var(--text, transparent);
-  font:
-    15px/1.45 system-ui,
-    sans-serif;
+  font-size: 17px;
+  /* Follows the text size on iOS, where it is 17px by default. Android ignores it and scales all text itself. */
+  font: -apple-system-body;
   -webkit-text-size-adjust: 100%;
 }
 
 body {
+  font:
+    0.88rem/1.45 system-ui,
+    sans-serif;
   margin: 0;
 }
 
@@ -57,7 +60,7 @@ body {
 pre {
   margin: 0;
   font:
-    14px/1.5 ui-monospace,
+    0.82rem/1.5 ui-monospace,
     monospace;
   overflow-wrap: anywhere;
   white-space: pre-wrap;
