@@ -6,15 +6,9 @@ import { LINK_PAGE_POLICY, renderLinkPage } from './link-page.js';
 
 /** Pages that open the app. They never query the database, so a mail scanner's visit reveals and consumes nothing. */
 export const linkRoutes: RoutePlugin = async (app, { context }) => {
-  const serverUrl = context.config.publicUrl;
-
-  function sendLinkPage(
-    reply: FastifyReply,
-    heading: string,
-    appPath: string,
-    parameters: Record<string, string> = { server: serverUrl },
-  ): FastifyReply {
-    const appUrl = `roomstead://${appPath}?${new URLSearchParams(parameters)}`;
+  function sendLinkPage(reply: FastifyReply, heading: string, appPath: string, parameterName = 'server'): FastifyReply {
+    const serverUrl = context.config.publicUrl;
+    const appUrl = `roomstead://${appPath}?${new URLSearchParams({ [parameterName]: serverUrl })}`;
     return reply
       .type('text/html; charset=utf-8')
       .header('content-security-policy', LINK_PAGE_POLICY)
@@ -22,7 +16,7 @@ export const linkRoutes: RoutePlugin = async (app, { context }) => {
   }
 
   app.get('/', { config: { access: 'public' }, schema: { hide: true } }, (_request, reply) =>
-    sendLinkPage(reply, 'This workspace opens in the Roomstead app', 'connect', { address: serverUrl }),
+    sendLinkPage(reply, 'This workspace opens in the Roomstead app', 'connect', 'address'),
   );
 
   app.get('/links/invitation', { config: { access: 'public' }, schema: { hide: true } }, (_request, reply) =>
