@@ -47,6 +47,7 @@ export async function startWorkspace(
   const server = await startServing(context, DEVELOPMENT_PLUGINS);
   // Set afterwards, because another process could take a port that was chosen before listening.
   config.publicUrl = server.url;
+  config.port = Number(new URL(server.url).port);
 
   async function stop(): Promise<void> {
     // The server would wait for a run whose stream the model holds.
