@@ -11,9 +11,13 @@ const BROWSER_ONLY_RULES = [
   'scrollable-region-focusable',
 ];
 
+/** Legacy mode opens no second page for each analysis, and `resultTypes` skips describing the elements that pass. */
+function createAxeBuilder(page: Page): AxeBuilder {
+  return new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+}
+
 async function listViolations(builder: AxeBuilder): Promise<string[]> {
-  // Legacy mode does not open a second page for each analysis.
-  const { violations } = await builder.setLegacyMode().analyze();
+  const { violations } = await builder.analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
@@ -23,10 +27,10 @@ export async function expectAccessibleScreen(page: Page, text: string): Promise<
 
   // The themes differ only in their colors.
   await setColorScheme(page, 'dark');
-  const darkViolations = await listViolations(new AxeBuilder({ page }).withRules('color-contrast'));
+  const darkViolations = await listViolations(createAxeBuilder(page).withRules('color-contrast'));
   await setColorScheme(page, 'light');
   const lightViolations = await listViolations(
-    new AxeBuilder({ page }).withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES),
+    createAxeBuilder(page).withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES),
   );
 
   expect.soft([...lightViolations, ...darkViolations], `Violations on the screen with "${text}"`).toEqual([]);
