@@ -15,12 +15,16 @@ function createNumberedTexts(prefix: string, count: number) {
   return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
 }
 
+/** Counts the row after each step, because an assertion with a short timeout could expire and scroll past it. */
 async function scrollToText(page: Page, text: string, deltaY: number) {
+  const row = page.getByText(text, { exact: true });
   await page.mouse.move(195, 400);
   await expect(async () => {
     await page.mouse.wheel(0, deltaY);
-    await expect(page.getByText(text, { exact: true })).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+    expect(await row.count()).toBe(1);
+  }).toPass({ intervals: [200] });
+  await row.scrollIntoViewIfNeeded();
+  await expect(row).toBeInViewport();
 }
 
 test('Acceptance check 12: Search privacy', async ({ server, openApp }) => {
@@ -51,8 +55,8 @@ test('opens a result 5,000 messages back and pages both ways from it', async ({ 
   await page.getByRole('button', { name: /The codename is zeppelin/ }).tap();
 
   await expect(page.getByTestId('highlighted-message').getByText('The codename is zeppelin')).toBeInViewport();
-  await scrollToText(page, 'Later 60', 400);
-  await scrollToText(page, 'Earlier 40', -400);
+  await scrollToText(page, 'Later 60', 300);
+  await scrollToText(page, 'Earlier 40', -300);
 });
 
 test("searches only the room from a room's header", async ({ server, openApp }) => {
