@@ -121,6 +121,9 @@ describe('rendering', () => {
     await createRoom(ada, { name: 'hiring' });
     await renderApp({ user: ada });
     await waitFor(() => expect(screen.getAllByText('No messages yet')).toHaveLength(2));
+    // The first message shows its sender only after the start-up requests, which render every row.
+    await sendMessage(ben, room, 'Morning');
+    await screen.findByText('Ben: Morning');
     roomPreviewSpy.mockClear();
 
     await sendMessage(ben, room, 'Hello');
