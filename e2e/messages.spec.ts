@@ -18,8 +18,10 @@ function scrollFeed(page: Page, distance: number) {
 async function scrollToNote(page: Page, number: number, stepDistance: number) {
   await expect(async () => {
     await scrollFeed(page, stepDistance);
-    await expect(getNote(page, number)).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+    expect(await getNote(page, number).count()).toBe(1);
+  }).toPass({ intervals: [300] });
+  await getNote(page, number).scrollIntoViewIfNeeded();
+  await expect(getNote(page, number)).toBeInViewport();
 }
 
 /** Creates a room of 150 messages, of which Ada has read the first 70. */
