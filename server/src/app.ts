@@ -6,6 +6,7 @@ import { createActorFinder } from './modules/auth/find-actor.js';
 import type { ServerContext } from './modules/context.js';
 import { routePlugins } from './modules/routes.js';
 import { authenticationPlugin } from './plugins/authentication.js';
+import { connectionDrainingPlugin } from './plugins/connection-draining.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
 import { rateLimitsPlugin } from './plugins/rate-limits.js';
 import { compileResponseSerializer } from './plugins/response-serializer.js';
@@ -32,6 +33,7 @@ export async function buildApp(
   app.setSerializerCompiler(compileResponseSerializer);
 
   await app.register(errorsPlugin);
+  await app.register(connectionDrainingPlugin);
   for (const plugin of entryPlugins) await app.register(plugin);
   await app.register(socketPlugin, { realtime: context.realtime });
   await app.register(securityHeadersPlugin);

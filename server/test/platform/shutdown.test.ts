@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
+
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { startTestServer } from '../support/server.js';
+
+/** Stops a server while it is reading a request from a client that keeps its connection, as a reverse proxy does. */
+async function stopDuringRequest() {
+  const server = await startTestServer();
+  // Without this, the server would close the idle connection before the test times out.
+  server.app.server.keepAliveTimeout = 0;
+  const agent = new Agent({ keepAlive: true });
+  onTestFinished(() => agent.destroy());
+  const signIn = request(`${server.url}/auth/login`, {
+    agent,
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+  });
+  signIn.flushHeaders();
+  await once(server.app.server, 'request');
+
+  const shutdown = server.stop();
+  await expect.poll(() => server.app.server.listening).toBe(false);
+  signIn.end(JSON.stringify({ email: 'ada@work.test', password: 'incorrect password' }));
+  const [response] = await once(signIn, 'response');
+  return { response: response.resume(), shutdown };
+}
+
+describe('a server that stops during a request', () => {
+  it('answers it', async () => {
+    const { response } = await stopDuringRequest();
+
+    expect(response.statusCode).toBe(401);
+  });
+
+  it('does not wait for the client to close the connection', async () => {
+    const { shutdown } = await stopDuringRequest();
+
+    await expect(shutdown).resolves.toBeUndefined();
+  });
+});
