@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useCurrentUserId } from '../../store/session-store';
@@ -18,9 +18,13 @@ export function getUsersQuery(): QueryDefinition<User[]> {
   });
 }
 
-export function useUser(userId: string | null | undefined): User | undefined {
+export function useUserQuery(userId: string | null | undefined): UseQueryResult<User | undefined> {
   const selectUser = useCallback((users: User[]) => users.find((user) => user.id === userId), [userId]);
-  return useQuery({ ...getUsersQuery(), select: selectUser }).data;
+  return useQuery({ ...getUsersQuery(), select: selectUser });
+}
+
+export function useUser(userId: string | null | undefined): User | undefined {
+  return useUserQuery(userId).data;
 }
 
 export function useCurrentUser(): User | undefined {

@@ -36,6 +36,19 @@ it('shows a saved name', async () => {
   expect(await findHeading('Kit Marlowe')).toBeOnTheScreen();
 });
 
+it('shows no empty name form on a device that has not loaded the user', async () => {
+  const connectivity = {
+    subscribe(listener: (isConnected: boolean) => void) {
+      listener(false);
+      return () => {};
+    },
+  };
+
+  await renderApp({ user: await createUser(server, 'Kit Vale'), route: '/profile/edit', services: { connectivity } });
+
+  expect(await findHeading('Not available offline')).toBeVisible();
+});
+
 it('keeps an unsaved name when the user chooses to keep editing', async () => {
   await renderProfile();
   await pressButton('Name and username');
