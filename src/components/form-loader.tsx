@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isInaccessibleError } from '../api/api-error';
 import { NotFoundState, QueryState, type QuerySnapshot } from './query-state';
@@ -8,24 +8,27 @@ import { Header } from '../ui/header';
 import { ScrollScreen } from '../ui/screen';
 import { Skeleton, SkeletonBlock } from '../ui/skeleton';
 
-interface FormLoaderProps<Data> {
+const SKELETON_FIELD_COUNT = 3;
+
+export interface FormLoaderProps<Data> {
   title: string;
   query: QuerySnapshot<Data>;
+  /** Text fields by default. */
+  skeleton?: ReactNode;
   notFoundTitle?: string;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's state on a screen of its own, until the form that `children` renders can replace it. */
-export function FormLoader<Data>({ title, query, notFoundTitle, children }: FormLoaderProps<Data>): ReactNode {
+export function FormLoader<Data>({
+  title,
+  query,
+  skeleton = <FieldsSkeleton />,
+  notFoundTitle,
+  children,
+}: FormLoaderProps<Data>): ReactNode {
   if (query.data !== undefined && !isInaccessibleError(query.error)) return children(query.data);
 
-  const skeleton = (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width="70%" height={24} />
-      <SkeletonBlock width="90%" />
-      <SkeletonBlock height={4 * sizes.row} radius={radii.card} />
-    </Skeleton>
-  );
   return (
     <ScrollScreen header={<Header leading="close" title={title} />}>
       <QueryState query={query} skeleton={skeleton} notFoundTitle={notFoundTitle}>
@@ -44,6 +47,20 @@ export function FormNotFoundScreen({ title, notFoundTitle }: { title: string; no
   );
 }
 
+function FieldsSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
+        <View key={index} style={styles.field}>
+          <SkeletonBlock width="30%" />
+          <SkeletonBlock height={sizes.row} radius={radii.field} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.xl, paddingTop: spacing.sm },
+  field: { gap: spacing.sm },
 });

@@ -14,16 +14,22 @@ import type { IconButtonProps } from '../../../ui/icon-button';
 interface MessageCollectionProps {
   queryDefinition: PagedQueryDefinition<Page<Message>>;
   emptyState: EmptyStateProps;
+  notFoundTitle?: string;
   /** Returns the button that takes `message` out of the collection. */
   getRemoveAction?: (message: Message) => IconButtonProps;
 }
 
 /** A paged list of saved or pinned messages. */
-export function MessageCollection({ queryDefinition, emptyState, getRemoveAction }: MessageCollectionProps): ReactNode {
+export function MessageCollection({
+  queryDefinition,
+  emptyState,
+  notFoundTitle,
+  getRemoveAction,
+}: MessageCollectionProps): ReactNode {
   const query = useInfiniteQuery(queryDefinition);
 
   return (
-    <QueryState query={query} skeleton={<CardListSkeleton />}>
+    <QueryState query={query} skeleton={<CardListSkeleton />} notFoundTitle={notFoundTitle}>
       {({ pages }) => (
         <CardList
           items={pages.flatMap((page) => page.items)}

@@ -36,6 +36,7 @@ export function PinnedScreen(): ReactNode {
           description: 'Press and hold a message, then choose Pin to room. Everyone here sees it.',
           action: { label: 'Go to the chat', onPress: () => router.dismissTo(`/rooms/${roomId}`) },
         }}
+        notFoundTitle="This room was deleted"
         getRemoveAction={canUnpin ? getUnpinAction : undefined}
       />
     </Screen>

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FormLoader } from '../../../components/form-loader';
 import { useMessage } from '../../../sync/messages/use-messages';
 import type { Message } from '../../../types/messages';
 import { createTaskFields } from '../create-task-fields';
@@ -9,6 +8,7 @@ import { useSelectedList } from '../selected-list';
 import { addTask } from '../task-actions';
 import type { NewTaskParams } from '../task-routes';
 import { TaskForm } from './task-form';
+import { TaskFormLoader } from './task-form-loader';
 
 const TITLE = 'New task';
 
@@ -19,16 +19,16 @@ export function NewTaskScreen(): ReactNode {
 
 function MessageTaskForm({ messageId }: { messageId: string }): ReactNode {
   return (
-    <FormLoader title={TITLE} query={useMessage(messageId)}>
+    <TaskFormLoader title={TITLE} query={useMessage(messageId)} notFoundTitle="This message no longer exists">
       {(message) => <NewTaskForm roomId={message.roomId} message={message} />}
-    </FormLoader>
+    </TaskFormLoader>
   );
 }
 
 function NewTaskForm({ roomId, stage, message }: NewTaskParams & { message?: Message }): ReactNode {
   const sourceMessageId = message?.id ?? null;
   return (
-    <FormLoader title={TITLE} query={useSelectedList(roomId)}>
+    <TaskFormLoader title={TITLE} query={useSelectedList(roomId)} notFoundTitle="This room was deleted">
       {(list) => {
         const initialFields = { ...createTaskFields(list, message?.plainText), ...(stage && { stage }) };
         return (
@@ -41,6 +41,6 @@ function NewTaskForm({ roomId, stage, message }: NewTaskParams & { message?: Mes
           />
         );
       }}
-    </FormLoader>
+    </TaskFormLoader>
   );
 }

@@ -1,19 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FormLoader } from '../../../components/form-loader';
 import { updateTask } from '../../../sync/tasks/task-writes';
 import { useTask, useTaskList } from '../../../sync/tasks/use-tasks';
 import type { Task, TaskFields } from '../../../types/tasks';
 import { confirmAndDeleteTask } from '../task-actions';
 import { TaskForm } from './task-form';
+import { TaskFormLoader } from './task-form-loader';
 
 export function TaskScreen(): ReactNode {
   const { taskId } = useLocalSearchParams<{ taskId: string }>();
   return (
-    <FormLoader title="Task" query={useTask(taskId)} notFoundTitle="This task was deleted">
+    <TaskFormLoader title="Task" query={useTask(taskId)} notFoundTitle="This task was deleted">
       {(task) => <SavedTaskForm key={task.id} task={task} />}
-    </FormLoader>
+    </TaskFormLoader>
   );
 }
 
@@ -25,7 +25,7 @@ function SavedTaskForm({ task }: { task: Task }): ReactNode {
   }
 
   return (
-    <FormLoader title="Task" query={useTaskList(task.roomId, task.listId)}>
+    <TaskFormLoader title="Task" query={useTaskList(task.roomId, task.listId)}>
       {(list) => (
         <TaskForm
           isNew={false}
@@ -36,6 +36,6 @@ function SavedTaskForm({ task }: { task: Task }): ReactNode {
           onDelete={(leaveScreen) => confirmAndDeleteTask(task, leaveScreen)}
         />
       )}
-    </FormLoader>
+    </TaskFormLoader>
   );
 }

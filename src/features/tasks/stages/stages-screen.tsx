@@ -17,7 +17,7 @@ import { useStagesForm } from './use-stages-form';
 export function StagesScreen(): ReactNode {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   return (
-    <FormLoader title="Stages" query={useSelectedList(roomId)}>
+    <FormLoader title="Stages" query={useSelectedList(roomId)} notFoundTitle="This room was deleted">
       {(list) => <StagesForm key={list.id} list={list} />}
     </FormLoader>
   );
