@@ -77,7 +77,7 @@ export function ListRow({
       ]}
     >
       {value ? (
-        <Text variant="subhead" color="textTertiary" numberOfLines={1} style={styles.value}>
+        <Text variant="subhead" color="textTertiary" numberOfLines={isStacked ? 2 : 1} style={styles.value}>
           {value}
         </Text>
       ) : null}

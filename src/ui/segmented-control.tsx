@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../theme/create-styles';
-import { radii, sizes } from '../theme/metrics';
+import { radii, sizes, spacing } from '../theme/metrics';
 import { maxFontScales } from '../theme/typography';
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => selectValue(segment.value)}
             style={[styles.touchTarget, !compact && widthStyle]}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <View style={[styles.segment, compact && styles.compactSegment, isSelected && styles.selectedSegment]}>
               {segment.icon && <Icon icon={segment.icon} size={16} color={color} />}
               <Text
                 variant="label"
@@ -85,9 +85,10 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.capsule,
   },
+  compactSegment: { paddingHorizontal: 10 },
   selectedSegment: { backgroundColor: colors.surface },
   label: { flexShrink: 1 },
 }));

@@ -17,9 +17,13 @@ export interface AutomationEntry {
   canManage: boolean;
 }
 
+function describeAutomation({ label }: AutomationSource, { description }: RoomAutomation): string {
+  return description ? `${label} · ${description}` : label;
+}
+
 /** Shows what an automation does, and lets a user who may manage it add it to the room or remove it. */
 export function showAutomationSheet({ source, automation, canManage }: AutomationEntry): Promise<void> {
-  const { id, name, description, isAttached, details, actions = [] } = automation;
+  const { id, name, isAttached, details, actions = [] } = automation;
   const toggleAttached = () =>
     runAction(() => source.setAttached(id, !isAttached), {
       successMessage: `${isAttached ? 'Removed' : 'Added'} ${name}`,
@@ -33,7 +37,7 @@ export function showAutomationSheet({ source, automation, canManage }: Automatio
         <EntityHeading
           image={<IconTile icon={source.icon} tone={source.tone} size={56} />}
           title={name}
-          subtitle={`${source.label} · ${description}`}
+          subtitle={describeAutomation(source, automation)}
         />
         {details}
         {canManage && !isAttached && <Button label="Add to room" onPress={() => selectAction(toggleAttached)} />}
@@ -59,7 +63,7 @@ export async function showAutomationPicker(entries: AutomationEntry[]): Promise<
               key={entry.automation.id}
               leading={<IconTile icon={entry.source.icon} tone={entry.source.tone} />}
               title={entry.automation.name}
-              subtitle={`${entry.source.label} · ${entry.automation.description}`}
+              subtitle={describeAutomation(entry.source, entry.automation)}
               chevron
               onPress={() => selectEntry(entry)}
             />

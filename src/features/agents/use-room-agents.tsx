@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { getRoomAgentsQuery } from '../../api/agents/agent-queries';
 import { setAgentAttached } from '../../api/agents/agent-requests';
-import { describeAgent, listCapabilities } from '../../components/agent-appearance';
+import { listCapabilities } from '../../components/agent-appearance';
 import type { AutomationSource, RoomAutomation } from '../../components/automations/automation-source';
 import type { RoomAgent } from '../../types/agents';
 import { ListRow } from '../../ui/list-row';
@@ -13,7 +13,6 @@ import { describeAgentAccess } from './agent-setup';
 function createRoomAutomation(agent: RoomAgent, modelHost: string | null): RoomAutomation {
   return {
     ...agent,
-    description: describeAgent(agent),
     badge: modelHost ? undefined : { label: 'No model', tone: 'warning' },
     details: (
       <ListSection footer={describeAgentAccess(agent, modelHost)}>

@@ -6,7 +6,6 @@ import { getErrorMessage } from '../../../api/error-messages';
 import { SettingsHeader } from '../../../components/settings-header';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { Footnote } from '../../../ui/footnote';
 import { FormTextField } from '../../../ui/form-text-field';
 import { ListSection } from '../../../ui/list-section';
 import { navigateBack } from '../../../ui/navigate-back';
@@ -65,7 +64,7 @@ export function InviteScreen(): ReactNode {
         control={control}
         name="role"
         render={({ field }) => (
-          <ListSection title="Role">
+          <ListSection title="Role" footer="Each invitation works once, for 7 days.">
             {ROLE_OPTIONS.map(({ role, ...rowProps }) => (
               <SelectableRow
                 key={role}
@@ -77,7 +76,6 @@ export function InviteScreen(): ReactNode {
           </ListSection>
         )}
       />
-      <Footnote text="Each invitation works once, for 7 days" />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Folder from 'lucide-react-native/icons/folder';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { maxFontScales } from '../../../theme/typography';
 import { Icon } from '../../../ui/icon';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { TOP_LEVEL_NAME } from '../folder-tree';
 import { openLocation, type FileLocation } from './use-file-location';
 
@@ -43,11 +45,21 @@ export function Breadcrumb({ path }: Pick<FileLocation, 'path'>): ReactNode {
 }
 
 function AncestorButton({ id, name }: { id?: string; name: string }): ReactNode {
+  // Large text would truncate the name to two letters.
+  const hasLargeText = useHasLargeText();
   return (
-    <Pressable onPress={() => openLocation(id)} style={[styles.row, styles.ancestor]}>
-      <Text color="textTertiary" style={styles.name} {...NAME_PROPS}>
-        {name}
-      </Text>
+    <Pressable
+      aria-label={name}
+      onPress={() => openLocation(id)}
+      style={[styles.row, hasLargeText ? styles.ancestorIcon : styles.ancestor]}
+    >
+      {hasLargeText ? (
+        <Icon icon={Folder} color="textTertiary" />
+      ) : (
+        <Text color="textTertiary" style={styles.name} {...NAME_PROPS}>
+          {name}
+        </Text>
+      )}
       <Icon icon={ChevronRight} size={CHEVRON_SIZE} />
     </Pressable>
   );
@@ -57,5 +69,6 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   // The parent's name shrinks before that of the open folder.
   ancestor: { minWidth: sizes.touchTarget + CHEVRON_SIZE, flexShrink: 10_000 },
+  ancestorIcon: { width: sizes.touchTarget, justifyContent: 'flex-end', gap: spacing.xs },
   name: { flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Hash from 'lucide-react-native/icons/hash';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -37,7 +37,8 @@ export function BrowseChannelsScreen(): ReactNode {
   const isMatch = ({ archived, name, topic }: Channel) => !archived && matchesSearchText(searchText, [name, topic]);
   const emptyState = searchText ? (
     <EmptyState
-      icon={Search}
+      icon={SearchX}
+      tone="neutral"
       sideIcons={null}
       title="No matches"
       description="No channel has that in its name or topic."
