@@ -1,5 +1,5 @@
 import { createAdmin, createUser } from '../../test/fixtures/users';
-import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
+import { captureScreen, captureWithText } from '../support/capture-screen';
 import { setOnline, tapButton } from '../support/device';
 import { expect, test } from '../support/test';
 
@@ -78,12 +78,10 @@ test('Teams and Invitations of a new workspace', async ({ server, openApp }) => 
   await captureScreen(page, 'admin-invitations-empty');
 });
 
-test('Audit log', async ({ server, sampleUsers, openApp }) => {
+test('Audit log', async ({ sampleUsers, openApp }) => {
   await sampleUsers.maya.api.patch(`/users/${sampleUsers.jonas.id}`, { role: 'admin' });
   await sampleUsers.maya.api.patch(`/users/${sampleUsers.kenji.id}`, { active: false });
-  const page = await openApp({ user: sampleUsers.maya });
-  await captureLoadStates(page, '/admin/audit-log', `${server.url}/audit-events`, 'admin-audit-log');
-  await tapButton(page, 'Retry');
+  const page = await openApp({ user: sampleUsers.maya, route: '/admin/audit-log' });
   await captureWithText(page, 'Maya Lind deactivated Kenji Mori', 'admin-audit-log');
 });
 

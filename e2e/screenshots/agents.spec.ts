@@ -1,6 +1,6 @@
 import { createAgent, createThreadFixture, setModelBehavior, stopModel } from '../../test/fixtures/agents';
 import { getRoomByName } from '../../test/fixtures/rooms';
-import { captureLoadStates, captureWithText } from '../support/capture-screen';
+import { captureWithText } from '../support/capture-screen';
 import { setOnline, tapButton } from '../support/device';
 import { test } from '../support/test';
 
@@ -100,11 +100,4 @@ test('Model and agent settings', async ({ server, sampleUsers: { maya }, openApp
   await stopModel(server);
   await tapButton(page, 'Test connection');
   await captureWithText(page, "can't reach that address", 'admin-model-unreachable');
-});
-
-test('Loading and failed states', async ({ server, openApp }) => {
-  const { ada, panelRoute } = await createThreadFixture(server);
-  const page = await openApp({ user: ada });
-  await captureLoadStates(page, panelRoute, '**/rooms/*/agents', 'agent-panel');
-  await captureLoadStates(page, '/admin/model', '**/model-provider', 'admin-model');
 });

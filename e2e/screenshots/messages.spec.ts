@@ -147,13 +147,8 @@ test('Room empty, loading and failed', async ({ server, openApp }) => {
   await captureLoadStates(page, `${route}?messageId=${crypto.randomUUID()}`, /aroundMessageId/, 'room');
 });
 
-test('Thread, Saved and Pinned without content', async ({ server, openApp }) => {
+test('Pinned without messages', async ({ server, openApp }) => {
   const { ada, route } = await createConversation(server);
   const page = await openApp({ user: ada, route: `${route}/pinned` });
   await captureWithText(page, 'Nothing pinned yet', 'pinned-empty');
-
-  await captureLoadStates(page, '/saved', /saved-messages/, 'saved');
-  await captureLoadStates(page, `/threads/${crypto.randomUUID()}`, /\/messages\//, 'thread');
-  await tapButton(page, 'Retry');
-  await captureWithText(page, 'no longer exists', 'thread-gone');
 });

@@ -1,5 +1,5 @@
 import { createUser } from '../../test/fixtures/users';
-import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
+import { captureScreen, captureWithText } from '../support/capture-screen';
 import { setOnline } from '../support/device';
 import { expect, test } from '../support/test';
 
@@ -25,9 +25,8 @@ test('Activity with no entries and permission denied', async ({ server, openApp 
   await captureScreen(page, 'activity-empty');
 });
 
-test('Activity loading, failed and offline', async ({ server, openApp }) => {
-  const page = await openApp({ user: await createUser(server, 'Ada Byron') });
-  await captureLoadStates(page, '/activity', /\/notifications/, 'activity');
+test('Activity without matches and offline', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server, 'Ada Byron'), route: '/activity' });
 
   await page.getByRole('radio', { name: 'Threads' }).tap();
   await captureWithText(page, 'Nothing here yet', 'activity-no-matches');

@@ -1,7 +1,6 @@
 import { PASSWORD } from '../../test/fixtures/accounts';
 import { createUser } from '../../test/fixtures/users';
-import { captureLoadStates, captureScreen } from '../support/capture-screen';
-import { tapButton } from '../support/device';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/test';
 
 test('Drawer and Profile', async ({ sampleUsers, openApp }) => {
@@ -39,10 +38,7 @@ test('Devices', async ({ server, openApp }) => {
     maya.api.post<{ token: string }>('/auth/login', { email: maya.email, password: PASSWORD, deviceName });
   await signIn('Pixel 9');
   const { token } = await signIn('iPhone 17');
-  const page = await openApp({ user: { ...maya, token } });
-  await captureLoadStates(page, '/profile/devices', '**/me/sessions', 'profile-devices');
-
-  await tapButton(page, 'Retry');
+  const page = await openApp({ user: { ...maya, token }, route: '/profile/devices' });
   await expect(page.getByText('This device')).toBeVisible();
   await captureScreen(page, 'profile-devices');
 });

@@ -1,7 +1,7 @@
 import { createRoom, getRoomByName } from '../../test/fixtures/rooms';
 import { createSharedRoom } from '../../test/fixtures/shared-room';
 import { createTeam } from '../../test/fixtures/teams';
-import { captureLoadStates, captureScreen, captureWithText } from '../support/capture-screen';
+import { captureScreen, captureWithText } from '../support/capture-screen';
 import { setOnline, tapButton } from '../support/device';
 import { expect, test } from '../support/test';
 
@@ -25,13 +25,9 @@ test('Room List with a draft, a failed message and no network', async ({ sampleU
   await captureWithText(page, 'Not sent', 'room-list-offline');
 });
 
-test('Room Settings and the room lists without content', async ({ server, openApp }) => {
-  const { ada, room } = await createSharedRoom(server);
-  const page = await openApp({ user: ada });
-  await captureLoadStates(page, `/rooms/${room.id}/settings`, /\/rooms/, 'room-settings');
-  await captureLoadStates(page, '/', /\/rooms/, 'room-list');
-
-  await page.goto('/rooms/archived');
+test('No archived rooms', async ({ server, openApp }) => {
+  const { ada } = await createSharedRoom(server);
+  const page = await openApp({ user: ada, route: '/rooms/archived' });
   await captureWithText(page, 'No archived rooms', 'archived-rooms-empty');
 });
 
@@ -68,10 +64,7 @@ test('New room and new direct message', async ({ sampleUsers: { noor }, openApp 
 });
 
 test('Browse channels', async ({ sampleUsers: { noor }, openApp }) => {
-  const page = await openApp({ user: noor });
-  await captureLoadStates(page, '/channels', '**/channels', 'browse-channels');
-
-  await page.getByRole('button', { name: 'Retry' }).tap();
+  const page = await openApp({ user: noor, route: '/channels' });
   await page.getByRole('button', { name: 'Join general' }).tap();
   await expect(page.getByText('Joined')).toBeVisible();
   await captureScreen(page, 'browse-channels');

@@ -21,7 +21,7 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
 
 /** Saves screenshots/<name>-dark.png and -light.png once animations end. Wait for the screen's content first. */
 export async function captureScreen(page: Page, name: string, waitForReload?: () => Promise<void>): Promise<void> {
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await mkdir(path.dirname(path.join(OUTPUT_DIRECTORY, name)), { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
     await setColorScheme(page, colorScheme);
     await waitForReload?.();

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import { test as baseTest, expect, type BrowserContext, type Page, type Route } from '@playwright/test';
 
 import { createSession, type TestUser } from '../../test/fixtures/users';
 import { forkServerProcess, type ServerProcess, type TestServer, type WorkspaceOptions } from '../../test/test-server';
@@ -10,6 +10,12 @@ import { startPreviewServer } from './preview-server';
 // Those of a 390×844 iPhone.
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
+interface AppOptions extends DeviceState {
+  route?: string;
+  /** Handles each of the app's requests to the server, from the first one on. */
+  interceptRequest?: (interception: Route) => Promise<void>;
+}
+
 interface TestFixtures {
   /** Set with `test.use`. */
   workspaceOptions: WorkspaceOptions;
@@ -20,7 +26,7 @@ interface TestFixtures {
   /** Fails the test unless it is empty at the end. */
   pageErrors: string[];
   /** Opens the app on a device of its own. Call it once per user. */
-  openApp(options?: DeviceState & { route?: string }): Promise<Page>;
+  openApp(options?: AppOptions): Promise<Page>;
 }
 
 interface WorkerFixtures {
@@ -69,7 +75,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   openApp: async ({ browser, previewUrl, server, pageErrors }, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async ({ route = '/', ...deviceState } = {}) => {
+    await provide(async ({ route = '/', interceptRequest, ...deviceState } = {}) => {
       const context = await browser.newContext({
         baseURL: previewUrl,
         storageState: {
@@ -82,6 +88,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       await collectPageErrors(page, [previewUrl, server.url], pageErrors);
       const devTools = await context.newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+      if (interceptRequest) await page.route(`${server.url}/**`, interceptRequest);
       await page.goto(route);
       return page;
     });
