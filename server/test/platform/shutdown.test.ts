@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
@@ -39,4 +40,13 @@ describe('a server that stops during a request', () => {
 
     await expect(shutdown).resolves.toBeUndefined();
   });
+});
+
+it('stops although a client has connected without sending a request', async () => {
+  const server = await startTestServer();
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  onTestFinished(() => void socket.destroy());
+  await once(server.app.server, 'connection');
+
+  await expect(server.stop()).resolves.toBeUndefined();
 });
