@@ -2,7 +2,7 @@ import { createRoom, getRoomByName } from '../../test/fixtures/rooms';
 import { createSharedRoom } from '../../test/fixtures/shared-room';
 import { createTeam } from '../../test/fixtures/teams';
 import { captureScreen, captureWithText } from '../support/capture-screen';
-import { setOnline, tapButton } from '../support/device';
+import { longPress, setOnline, tapButton } from '../support/device';
 import { expect, test } from '../support/test';
 
 test('Room List with a draft, a failed message and no network', async ({ sampleUsers: { maya }, openApp }) => {
@@ -23,6 +23,12 @@ test('Room List with a draft, a failed message and no network', async ({ sampleU
   await expect(page.getByRole('button', { name: 'Open Hiring panel' })).toBeVisible();
   await setOnline(page, false);
   await captureWithText(page, 'Not sent', 'room-list-offline');
+});
+
+test("A room's actions", async ({ sampleUsers: { maya }, openApp }) => {
+  const page = await openApp({ user: maya });
+  await longPress(page.getByRole('button', { name: /^engineering/ }));
+  await captureWithText(page, 'Room settings', 'room-list-actions');
 });
 
 test('No archived rooms', async ({ server, openApp }) => {

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listMessages, sendMessage, sendMessages } from '../../../../test/fixtures/messages';
-import { createRoom } from '../../../../test/fixtures/rooms';
+import { createRoom, getRoomByName } from '../../../../test/fixtures/rooms';
 import { createSharedRoom } from '../../../../test/fixtures/shared-room';
 import { createUser } from '../../../../test/fixtures/users';
 import { fillField, findHeading, pressButton, waitUntilTextIsGone } from '../../../../test/jest/interactions';
@@ -39,6 +39,32 @@ it('shows only mentions for a muted room', async () => {
 
   expect(await screen.findByLabelText('1 mention')).toBeVisible();
   expect(screen.queryByLabelText('2 unread')).toBeNull();
+});
+
+describe('a long press on a room', () => {
+  async function openRoomActions() {
+    const { ada, ben, room } = await createSharedRoom(server);
+    await sendMessage(ben, room, 'Morning');
+    await renderApp({ user: ada });
+    fireEvent(await screen.findByText('Ben: Morning'), 'longPress');
+    return ada;
+  }
+
+  it('marks it as read', async () => {
+    const ada = await openRoomActions();
+
+    await pressButton('Mark as read');
+
+    await waitFor(async () => expect(await getRoomByName(ada, 'design')).toMatchObject({ unreadCount: 0 }));
+  });
+
+  it('mutes it', async () => {
+    await openRoomActions();
+
+    await pressButton('Mute');
+
+    expect(await screen.findByLabelText('Muted')).toBeVisible();
+  });
 });
 
 it('names a direct room after the person who starts it', async () => {

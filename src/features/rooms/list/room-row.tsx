@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -25,6 +26,7 @@ import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { RoomPreview } from './room-preview';
+import { showRoomActions } from './show-room-actions';
 
 /** Subscribes to its own entry, so that a message in one room does not re-render the list. */
 export function RoomRow({ roomId }: { roomId: string }): ReactNode {
@@ -33,6 +35,7 @@ export function RoomRow({ roomId }: { roomId: string }): ReactNode {
 }
 
 const RoomRowContent = memo(function RoomRowContent({ room }: { room: RoomListEntry }): ReactNode {
+  const queryClient = useQueryClient();
   const name = useRoomName(room);
   const hasLargeText = useHasLargeText();
   const outboxItems = useRoomOutbox(room.id);
@@ -85,6 +88,7 @@ const RoomRowContent = memo(function RoomRowContent({ room }: { room: RoomListEn
         hasFailed && <IconButton icon={ChevronRight} color="textTertiary" label={`Open ${name}`} onPress={openRoom} />
       }
       onPress={hasFailed ? retryFailedItems : openRoom}
+      onLongPress={() => showRoomActions(queryClient, room, name)}
     />
   );
 });
