@@ -39,8 +39,8 @@ interface ComposerProps {
   isEditing: boolean;
   inputRef: RefObject<NativeTextInput | null>;
   inputNativeId: string;
-  /** Returns the completions of the word before the caret. */
-  getSuggestions: (word: string) => Suggestion[];
+  /** Returns the completions of the word before the caret. Without it, the toolbar offers no mention. */
+  getSuggestions?: (word: string) => Suggestion[];
   onChangeText: (text: string) => void;
   onSubmit: () => void;
   /** Adds the attach button. */
@@ -95,7 +95,7 @@ export function Composer({
   return (
     <View style={styles.capsule}>
       <SuggestionList
-        suggestions={getSuggestions(getWordBeforeCaret(editor.state))}
+        suggestions={getSuggestions?.(getWordBeforeCaret(editor.state)) ?? []}
         onSelect={({ completion }) => applyEdit(completeWord(editor.state, completion))}
       />
       {children}
@@ -129,7 +129,9 @@ export function Composer({
           </View>
         </Pressable>
       </View>
-      {isToolbarVisible && <FormattingToolbar state={editor.state} onEdit={applyEdit} />}
+      {isToolbarVisible && (
+        <FormattingToolbar state={editor.state} canMention={Boolean(getSuggestions)} onEdit={applyEdit} />
+      )}
     </View>
   );
 }

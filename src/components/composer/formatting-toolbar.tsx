@@ -15,22 +15,30 @@ import { insertTrigger } from './completion';
 import { insertLink, toggleCode, toggleDelimiter, toggleList } from './formatting';
 import type { EditorState } from './text-edit';
 
-const TOOLS: { icon: LucideIcon; label: string; edit: (state: EditorState) => EditorState }[] = [
+interface Tool {
+  icon: LucideIcon;
+  label: string;
+  edit: (state: EditorState) => EditorState;
+}
+
+const FORMATTING_TOOLS: Tool[] = [
   { icon: Bold, label: 'Bold', edit: (state) => toggleDelimiter(state, '**') },
   { icon: Italic, label: 'Italic', edit: (state) => toggleDelimiter(state, '_') },
   { icon: Code, label: 'Code', edit: toggleCode },
   { icon: List, label: 'Bulleted list', edit: (state) => toggleList(state, 'bulleted') },
   { icon: ListOrdered, label: 'Numbered list', edit: (state) => toggleList(state, 'numbered') },
   { icon: Link, label: 'Link', edit: insertLink },
-  { icon: AtSign, label: 'Mention someone', edit: (state) => insertTrigger(state, '@') },
 ];
+const MENTION_TOOL: Tool = { icon: AtSign, label: 'Mention someone', edit: (state) => insertTrigger(state, '@') };
 
 interface FormattingToolbarProps {
   state: EditorState;
+  canMention: boolean;
   onEdit: (state: EditorState) => void;
 }
 
-export function FormattingToolbar({ state, onEdit }: FormattingToolbarProps): ReactNode {
+export function FormattingToolbar({ state, canMention, onEdit }: FormattingToolbarProps): ReactNode {
+  const tools = canMention ? [...FORMATTING_TOOLS, MENTION_TOOL] : FORMATTING_TOOLS;
   return (
     <ScrollView
       horizontal
@@ -42,7 +50,7 @@ export function FormattingToolbar({ state, onEdit }: FormattingToolbarProps): Re
       style={styles.toolbar}
       contentContainerStyle={styles.content}
     >
-      {TOOLS.map(({ icon, label, edit }) => (
+      {tools.map(({ icon, label, edit }) => (
         <IconButton
           key={label}
           icon={icon}

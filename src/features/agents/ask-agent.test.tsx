@@ -58,6 +58,17 @@ describe('Summarise', () => {
     expect(await screen.findByText('A room owner can add one in Room settings.')).toBeOnTheScreen();
   });
 
+  it('continues once an owner has added the offered agent', async () => {
+    const { ada, threadRoute } = await createThreadFixture(server);
+    await createAgent(ada);
+    await renderApp({ user: ada, route: threadRoute });
+    await pressButton('Summarise');
+
+    await pressButton('Add Assistant');
+
+    expect(await findInFeed('Decided:')).toBeOnTheScreen();
+  });
+
   it('says that it needs a connection while offline', async () => {
     const { ben, threadRoute } = await createAgentFixture(server);
     const app = await renderApp({ user: ben, route: threadRoute });

@@ -42,7 +42,6 @@ export function AgentPanel({ header, modelHost, ...options }: AgentPanelProps): 
         isEditing={false}
         inputRef={inputRef}
         inputNativeId="agent-prompt"
-        getSuggestions={() => []}
         onChangeText={changeDraft}
         onSubmit={submitDraft}
       />
