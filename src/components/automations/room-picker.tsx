@@ -47,7 +47,9 @@ export function RoomPicker({ rooms, role, selectedIds, onSelect }: RoomPickerPro
             onPress={() => onSelect(room)}
           />
         ))}
-        {matches.length === 0 && <ListRow title={searchText ? 'No room matches that name' : 'Create a room first'} />}
+        {matches.length === 0 && (
+          <ListRow title={searchText ? 'No room matches that name' : "There's no room to choose"} />
+        )}
       </ListSection>
       {matches.length > rowCount && (
         <TextButton label="Show more rooms" onPress={() => setRowCount(rowCount + ADDITIONAL_ROW_COUNT)} />

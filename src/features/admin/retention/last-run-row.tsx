@@ -34,6 +34,7 @@ export function LastRunRow(): ReactNode {
           description
         )
       }
+      numberOfLines={3}
       control={<TextButton label="Run now" onPress={startRun} />}
     />
   );

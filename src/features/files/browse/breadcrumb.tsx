@@ -8,7 +8,7 @@ import { maxFontScales } from '../../../theme/typography';
 import { Icon } from '../../../ui/icon';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
-import { useHasLargeText } from '../../../ui/use-has-large-text';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 import { TOP_LEVEL_NAME } from '../folder-tree';
 import { openLocation, type FileLocation } from './use-file-location';
 
@@ -45,15 +45,15 @@ export function Breadcrumb({ path }: Pick<FileLocation, 'path'>): ReactNode {
 }
 
 function AncestorButton({ id, name }: { id?: string; name: string }): ReactNode {
-  // Large text would truncate the name to two letters.
-  const hasLargeText = useHasLargeText();
+  // A narrow screen would truncate the name to a few letters.
+  const isNarrow = useIsNarrow();
   return (
     <Pressable
       aria-label={name}
       onPress={() => openLocation(id)}
-      style={[styles.row, hasLargeText ? styles.ancestorIcon : styles.ancestor]}
+      style={[styles.row, isNarrow ? styles.ancestorIcon : styles.ancestor]}
     >
-      {hasLargeText ? (
+      {isNarrow ? (
         <Icon icon={Folder} color="textTertiary" />
       ) : (
         <Text color="textTertiary" style={styles.name} {...NAME_PROPS}>
