@@ -22,6 +22,8 @@ export function Breadcrumb({ path }: Pick<FileLocation, 'path'>): ReactNode {
   const [visibleWidth, setVisibleWidth] = useState<number>();
   const locations = [TOP_LEVEL, ...path];
   const parent = locations.at(-2);
+  // A narrow screen would truncate the parent's name to a few letters.
+  const isNarrow = useIsNarrow();
 
   return (
     <ScrollView
@@ -35,7 +37,7 @@ export function Breadcrumb({ path }: Pick<FileLocation, 'path'>): ReactNode {
         <AncestorButton key={id ?? name} id={id} name={name} />
       ))}
       <View style={[styles.row, { maxWidth: visibleWidth }]}>
-        {parent && <AncestorButton id={parent.id} name={parent.name} />}
+        {parent && <AncestorButton id={parent.id} name={parent.name} isIconOnly={isNarrow} />}
         <Text role="heading" variant="headline" style={styles.name} {...NAME_PROPS}>
           {(path.at(-1) ?? TOP_LEVEL).name}
         </Text>
@@ -44,16 +46,14 @@ export function Breadcrumb({ path }: Pick<FileLocation, 'path'>): ReactNode {
   );
 }
 
-function AncestorButton({ id, name }: { id?: string; name: string }): ReactNode {
-  // A narrow screen would truncate the name to a few letters.
-  const isNarrow = useIsNarrow();
+function AncestorButton({ id, name, isIconOnly }: { id?: string; name: string; isIconOnly?: boolean }): ReactNode {
   return (
     <Pressable
       aria-label={name}
       onPress={() => openLocation(id)}
-      style={[styles.row, isNarrow ? styles.ancestorIcon : styles.ancestor]}
+      style={[styles.row, isIconOnly ? styles.ancestorIcon : styles.ancestor]}
     >
-      {isNarrow ? (
+      {isIconOnly ? (
         <Icon icon={Folder} color="textTertiary" />
       ) : (
         <Text color="textTertiary" style={styles.name} {...NAME_PROPS}>
