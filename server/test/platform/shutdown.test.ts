@@ -9,22 +9,22 @@ import { startTestServer } from '../support/server.js';
 /** Stops a server while it is reading a request from a client that keeps its connection, as a reverse proxy does. */
 async function stopDuringRequest() {
   const server = await startTestServer();
-  // Without this, the server would close the idle connection before the test times out.
+  // Disables the keep-alive timeout, so that only the shutdown can end the connection.
   server.app.server.keepAliveTimeout = 0;
   const agent = new Agent({ keepAlive: true });
   onTestFinished(() => agent.destroy());
-  const signIn = request(`${server.url}/auth/login`, {
+  const signInRequest = request(`${server.url}/auth/login`, {
     agent,
     method: 'POST',
     headers: { 'content-type': 'application/json' },
   });
-  signIn.flushHeaders();
+  signInRequest.flushHeaders();
   await once(server.app.server, 'request');
 
   const shutdown = server.stop();
   await expect.poll(() => server.app.server.listening).toBe(false);
-  signIn.end(JSON.stringify({ email: 'ada@work.test', password: 'incorrect password' }));
-  const [response] = await once(signIn, 'response');
+  signInRequest.end(JSON.stringify({ email: 'ada@work.test', password: 'incorrect password' }));
+  const [response] = await once(signInRequest, 'response');
   return { response: response.resume(), shutdown };
 }
 

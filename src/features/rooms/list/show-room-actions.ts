@@ -13,7 +13,8 @@ import { showActionSheet } from '../../../ui/action-sheet';
 
 export function showRoomActions(queryClient: QueryClient, room: RoomListEntry, roomName: string): Promise<void> {
   const { id: roomId, muted, unreadCount, lastMessage } = room;
-  const readAction = lastMessage !== null && {
+  const hasUnreadMessages = unreadCount > 0 && lastMessage !== null;
+  const readAction = hasUnreadMessages && {
     label: 'Mark as read',
     icon: CheckCheck,
     onPress: () => runAction(() => setReadMarker({ roomId, sequence: lastMessage.sequence })),
@@ -33,5 +34,5 @@ export function showRoomActions(queryClient: QueryClient, room: RoomListEntry, r
     onPress: () => router.navigate(`/rooms/${roomId}/settings`),
   };
 
-  return showActionSheet({ title: roomName, groups: [[unreadCount > 0 && readAction, muteAction, settingsAction]] });
+  return showActionSheet({ title: roomName, groups: [[readAction, muteAction, settingsAction]] });
 }
